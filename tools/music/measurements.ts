@@ -1,0 +1,23 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export interface Measurement {
+  durationSec: number;
+  loudnessLufs: number;
+  truePeakDb: number;
+  seamStep: number;
+}
+
+export const ASSETS_DIRECTORY = join(import.meta.dirname, '../../apps/app/assets');
+const MEASUREMENTS_PATH = join(ASSETS_DIRECTORY, 'music/measurements.json');
+
+export const getTrackPath = (trackId: string) => join(ASSETS_DIRECTORY, `music/${trackId}.m4a`);
+
+export const readMeasurements = (): Record<string, Measurement> =>
+  JSON.parse(readFileSync(MEASUREMENTS_PATH, 'utf8'));
+
+export function saveMeasurement(trackId: string, measurement: Measurement): void {
+  const entries = Object.entries({ ...readMeasurements(), [trackId]: measurement });
+  entries.sort(([a], [b]) => a.localeCompare(b, 'en'));
+  writeFileSync(MEASUREMENTS_PATH, `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
+}
