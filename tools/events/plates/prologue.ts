@@ -1,0 +1,5 @@
+import { MOONRISE } from './moonrise';
+
+export const PROLOGUE_PLATES = {
+  moonrise: MOONRISE,
+};

@@ -1,0 +1,5 @@
+import { FESTIVAL } from './festival';
+
+export const ROUTE_C_PLATES = {
+  festival: FESTIVAL,
+};
