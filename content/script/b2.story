@@ -1,4 +1,4 @@
-@ids 404
+@ids 500
 @title Unscheduled Load #1
 @recap Sayo dived alone, put out every light in town, and let Koharu take the blame. She is looking for someone under her floor, and Itsuki has not told her that his memories are going missing. #2
 
@@ -170,6 +170,115 @@ Itsuki: Did you have a nice time today? #137
 Sayo (surprised): That is a waste of a question. #138
 Itsuki: It's mine to waste. #139
 Sayo (blush): Yes. From the ice works to the school, where it is downhill. I forgot to say "Bell", and we might have killed someone. #140
+
+== the-other-instrument
+@date 13 July
+@bg chart-room night
+@music nineteen-minutes
+@ambience crickets
+On Monday night Mrs Oda found that she had made too much stew by exactly one portion, and that it had got into a can with a handle. #405
+Oda: You're to watch it go in. Don't take her word. #406
+The house with five rooms was dark. I tried the Institute, and there was a line of light under CHARTS at ten past eleven. #407
+Sayo (surprised): I have had supper. #408
+Itsuki: What was it? #409
+Sayo (neutral): It was rectangular. #410
+I put the can on top of the range of hills, and stood there. She looked at me, and at the can, and got a spoon out of Pinch by holding him upside down. #411
+Sayo (neutral): You need not watch. #412
+Itsuki: I've been told to. #413
+Sayo (angry): It is very disagreeable, being observed. One becomes aware of one's jaw. #414
+Itsuki: You've been doing it to me for twelve days. #415
+Sayo (neutral): You are an instrument. #416
+Itsuki: So are you. It's on the fire list. "In the event of fire save the following: chronometer, barometer, Miss Tokiwa." #417
+Itsuki: Who calibrated you? #418
+The spoon slowed down. #419
+Sayo (neutral): I was tested at fifteen, for aptitude. It took a quarter of an hour. #420
+Itsuki: So nobody knows what ways you're wrong in. #421
+Sayo (surprised): That is a serious gap. Everything on the island is referred to me. #422
+She finished the stew, washed the spoon, gave it back to Pinch, and went and stood on the cross. #423
+I hadn't expected to get that far. I picked up the ruler. #424
+Itsuki: A hundred and sixty-four. #425
+Sayo (neutral): Point two. You are pressing. #426
+Itsuki: Shut your eyes and tell me when it's been a minute. #427
+She stood with her chin up and her hands by her sides. With the eyes shut it was a much younger face. It had a bit of carrot on it. #428
+Sayo (neutral): Now. #429
+Sixty seconds dead. She got all five jars, and said of the empty one that it had once held buttons. She walked to the door blind along a single floorboard. #430
+Itsuki: This is hopeless. You're right in every direction. #431
+Sayo (sad): I was afraid of that. #432
+Itsuki: How many people in this town would come if you were ill? #433
+Sayo (neutral): That is not a standard test. #434
+Itsuki: It's an estimate. You love an estimate. #435
+Sayo (neutral): The Director, who is obliged to. Dr Kuroda, who is paid. Two. #436
+Itsuki: Mrs Oda cut those carrots into flowers. Mr Tamura's kept your end of the bench. Daigo asked me if you'd like a cactus. #437
+Sayo (neutral): Those are not people who would come. They are people who would be in the area. #438
+Itsuki: How many have you ever annoyed? #439
+Sayo (neutral): Two thousand nine hundred. #440
+Itsuki: I've asked around, and it's about six. #441
+I wrote it on one of her own index cards. "Reads low on one thing, high on the other. Reliably." #442
+She held it close to the lamp, and turned it over in case there was working. #443
+Sayo (sad): And now you will fix it, I suppose. #444
+Itsuki: Certainly not. #445
+Sayo (blush): I did not say it in that voice. #446
+Sayo (blush): You have left yourself out. Of the people in the area. I mention it only because the list is incomplete. #447
+Itsuki: I'm the one holding the ruler. It wouldn't be scientific. #448
+Sayo (neutral): No. Quite right. #449
+She put the card in the box with my fifty-seven, at the back, behind a divider of its own. #450
+Sayo (neutral): You must go now. It is nearly midnight and you have Rule One, and I have something to do at one o'clock that does not concern you. #451
+Itsuki: You've got carrot on your chin. #452
+Sayo (angry): Since when? #453
+Itsuki: Since before the minute. #454
+Sayo (angry): Then the whole series is compromised. #455
+
+== ship-to-shore
+@date 15 July
+@bg bathhouse day
+@music spoon-thief
+Monday's dive had taken number nineteen, and the Thursday before had taken forty. One was a sports day. The other just says "Hiccups". #456
+On Wednesday the Director asked me his question, and I said no, and went and did six metres with a bad conscience. It's surprisingly heavy. #457
+@sfx telephone
+We were dripping in the front room when the telephone went. I'd had our number at home forwarded to it, in June, when I was cleverer. #458
+Oda (neutral): It's a ship. It wants a Mr Amagai junior, at the library. I've said nothing, I've only breathed. #459
+She held it out at arm's length, and went and stood in the yard with her hands over her ears. #460
+@hide oda
+Father: Itsuki? I've got four minutes of satellite. How's the shelving? #461
+Itsuki: Dad! Fine. There's a lot of it. #462
+Father: It sounds very echoey. #463
+Itsuki: That's the reading room. #464
+Father: Is that a gull? #465
+Itsuki: It's the children's section. #466
+Father: Listen, put your supervisor on a second, would you? I'd just like to say thanks. It's a weight off my mind, you being somewhere dry. #467
+I looked round the room. It contained a massage chair, a crab, and the only person on the island who'd been made physically ill by a nought. #468
+Sayo (surprised): No. #469
+Itsuki: You don't have to say anything false. #470
+Sayo (angry): He will ask me what it is like here. #471
+Itsuki: Thirty minutes off what you owe me. #472
+She took the receiver in two fingers. #473
+Sayo (neutral): Good morning. I am in charge of your son. #474
+Father: Hello! And he's at the library all right, is he? Turning up? #475
+Sayo (neutral): He is in the library every Monday and Thursday at ten. The rest of the week he is in training. #476
+Father: Is it a big one? #477
+Sayo (neutral): Nobody has found the end of it. #478
+Father: Ha! That's good. Warm enough? He gets chesty. #479
+Sayo (sad): There have been complaints about the heating. #480
+Father: And it's nowhere near any water. #481
+I shut my eyes. I could hear her going along the sentence, looking for a loose board. #482
+Sayo (neutral): It is not on any map of the coast. #483
+Father: Good. Good. Sorry. You'll think I'm an old woman. Is he any use to you? #484
+Sayo (neutral): He is the best that we have had. He reports his errors, and he is the first who has ever asked how the librarian is. #485
+The satellite hissed for a bit. #486
+Father: Is he? He was never... That's nice. That's very nice to hear. I didn't catch your name. #487
+Sayo (neutral): No. Here is your son. #488
+She gave it back and went and put her forehead against the milk fridge. #489
+Itsuki: Dad, quick one. Did we have a sandpit? When I was about six? #490
+Father: Why? #491
+Itsuki: I just can't picture it. #492
+Father: You could at New Year. You went through them all for me. You had a ruler. #493
+Father: Itsuki. You've not been having headaches? Nobody's put anything on you, any sort of a clip, or a— #494
+The four minutes ran out. I stood there listening to space. #495
+Sayo (sad): What did he want at the end? I had my ear against the motor. #496
+Itsuki: Whether I'm wearing a vest. #497
+Sayo (neutral): He sounds like a man who has been told something by a doctor. I did not enjoy that, and I shall be taking off thirty-five. #498
+Itsuki: Was it true? The best you've had? #499
+Sayo (blush): It was all true. That was the whole difficulty. #500
 
 == the-hole
 @date 16 July
