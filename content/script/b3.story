@@ -1,0 +1,505 @@
+@ids 402
+@title Errata #1
+@recap The Board trims every forecast, so Sayo broadcasts the true ones from a transmitter that Itsuki carried up the shrine hill. She has been seen to laugh, and her charts now show a third signal. #2
+
+== the-cupboard
+@date 18 July
+@bg chart-room day
+@music three-burglars
+@ambience hum
+It was in the cupboard marked OBSOLETE ISOBARS, under a tablecloth. #3
+It was about the size of a washing machine, and parts of it had been one. There were valves. There was a coat hanger. A cable ran out through the skirting board. #4
+Sayo (neutral): It weighs forty-four kilos. I built it from a book. #5
+Itsuki: You said you couldn't change a light bulb. #6
+Sayo (neutral): It is supposed to weigh three. #7
+Itsuki: What does it do? #8
+Sayo (neutral): I should prefer you to carry it without knowing. Then if you are caught you will be merely stupid. #9
+Itsuki: This is the question. #10
+Sayo (angry): I had hoped that you would squander that on geese again. #11
+Sayo (neutral): Very well. I shall give you why today, and you may see what on Wednesday. What was the reading that you brought up for this morning's tide? #12
+Itsuki: One point eight two. #13
+She handed me the Official Forecast, which comes over from the mainland every day with a crest on it, and is pinned up in the post office and the school. #14
+Itsuki: One point six seven. They've got it wrong. #15
+Sayo (neutral): Here is Tuesday's, and what you brought up for Tuesday. Here is last week. Here are the last three years. #16
+I'm not quick at sums, but it was the same sum every time. #17
+Itsuki: They take off fifteen centimetres. #18
+Sayo (neutral): It is called the Reassurance Adjustment. There is a man whose whole job it is. #19
+Itsuki: Why? #20
+Sayo (neutral): If the forecast passes two metres on more than ten days in a year, the Board is obliged by law to raise the Ring. It would cost as much as an airport. #21
+Sayo (neutral): It has not passed two metres on more than nine days since the law was made. #22
+Itsuki: And the actual sea? #23
+Sayo (neutral): Thirty-one, last year. The sea has not been told. #24
+I thought about the cone, and the stepladder, and my nose. I thought about her lying in a tank twice a week being the entire Pacific. #25
+Itsuki: So I go in there and fetch it, correct to two centimetres, and then a man takes off fifteen. #26
+Sayo (sad): He does it very accurately. #27
+Sayo (neutral): They adjust the times, too, if a peak falls at an awkward hour. Night work is paid double. You will notice that nothing ever happens here on a Sunday. #28
+Itsuki: Does it matter much? It's only this far. #29
+I showed her with my hands. She took hold of one of them and moved it a centimetre in. #30
+Sayo (sad): On the ninth of May Mr Hirano was mending nets on the outer steps, on the step that the forecast said would be dry. He is eighty-four. #31
+Sayo (sad): They got him out. It was his hip. I had known the right figure for four days, and I had initialled the wrong one, because initialling it is my job. #32
+Sayo (neutral): I have written to the Board sixty-two times. They send a card. #33
+She showed me one. It thanked her for her interest in tides. #34
+Sayo (neutral): So on the tenth of May I went to the library, the ordinary one, and asked for something on wireless. #35
+Itsuki: It's a transmitter. #36
+Sayo (angry): That is Wednesday's. You are not to deduce things ahead of the schedule. #37
+Itsuki: Why can't we move it tonight? #38
+Sayo (neutral): The place that I have in mind is full of festival drums until Tuesday. And Monday is Sea Day, and I am told that we are in a tub. #39
+Itsuki: We're in a what? #40
+Sayo (neutral): The Institute enters two. The Director put your name down himself. I think he hopes that you will be frightened into leaving. #41
+Itsuki: On the harbour? On top of it? #42
+Sayo (neutral): For as long as possible. You did swim forty metres, Amagai. It would look odd if you refused. #43
+She put the tablecloth back and smoothed it down, and gave the thing a small pat, as if it had been good at the vet's. #44
+
+== stamps
+@bg high-street noon
+@music okinose-morning
+@ambience cicadas
+The post office shuts at noon on Saturdays. At six minutes to, in the middle of a sentence about buoyancy, she stood up and walked out of the building. #45
+I followed, since I was holding the other end of the tape measure. #46
+Postmistress: Cutting it fine, Miss Tokiwa. The usual? #47
+Sayo (neutral): One stamp, please. #48
+Postmistress: There's a new lighthouse. Or I've still got the sea slugs. #49
+Sayo (neutral): It is of no importance. The slug with the frill. #50
+@near stamps
+It came to me that I had seen her at that postbox every day since I'd landed. One stamp, every day, paid for in exact change. #51
+Itsuki: You can get them in sheets. #52
+Sayo (neutral): If I had a sheet I should use them all at once. They are for journals. #53
+Itsuki: You write to a journal every day? #54
+Sayo (neutral): There is a great deal wrong with them. #55
+Postmistress: Oh, she's a wonderful correspondent. I often say so, when I'm sorting. #56
+Sayo (angry): It is not part of sorting. #57
+She took the stamp over to the shelf with the chained pen, and did something behind her forearm, like a child guarding a spelling test. #58
+There was a wireless behind the counter. It was playing last night's Slack Water, which the Postmistress tapes, so as to have it twice. #59
+Radio: ...and if you've just joined us, it's dark. We're coming to you by pedal power, and the pedals would like a word with their union. #60
+Sayo (angry): Must we have that? #61
+Itsuki: Don't you like it? I listen most nights. #62
+Sayo (neutral): It is an hour of unsupported statements. Last week she said that Thursday had been cancelled, and two people stayed in bed. #63
+Sayo (neutral): I despise the radio. It comes into one's house and is familiar. #64
+Itsuki: The postcards are good. People write in. #65
+Sayo (neutral): I cannot imagine what kind of person would. #66
+@farside stamps sayo
+  @show sayo blush
+  She could not imagine it. She had tried, from outside, and it always came out as somebody nicer, with a cat. #67
+  Under her forearm the card was nearly full. "Dear Slack Water. Yesterday I was rescued. I had not been before, and wish to ask about the etiquette." #68
+  "Does one send something? It seems too large for a melon. I have looked in three books, and they all stop at being lent an umbrella." #69
+  "The party concerned is at present holding the other end of a tape measure. I find that I have not wound it in. Yours, Decimal Point." #70
+  @show sayo sad
+  It had begun two winters ago as a correction. Urabe had said that the moon was the size of a tea tray, and somebody had to. #71
+  There had been a space left at the bottom. She disliked waste. She had put, "It is very quiet in my kitchen," and Urabe had read it out. #72
+  Urabe had said, "Mine too, Decimal Point," and played a record. Sayo had stood by the refrigerator until it was over. #73
+  She never made jokes in them. She only put down what had happened, and forty people laughed until they rang the tower, and for once it did not feel like a mistake. #74
+  One a day. With a sheet of stamps in the house, she would have told them everything by Tuesday. #75
+  @show sayo neutral
+  She crossed out the tape measure. It was identifying. Then she got a fresh card, and copied it all out again, and put "a piece of string". #76
+@end
+She carried it to the postbox face down against her coat, and stood there with it half in the slot. #77
+@choice #78
+* [-2] Try to get a look at the address. #79
+  I only leaned. She posted it so fast that the flap rang. #80
+  Sayo (angry): That is the Emperor's mail. #81
+  Itsuki: I just wondered which journal. #82
+  Sayo (angry): You have one question a day, and I answer it if it takes the skin off. I had thought that in return I might have the rest of the day. #83
+  The tape measure came out of my hand and went home across the pavement with a snap. #84
+* [0] "Do the journals ever write back to you?" #85
+  Sayo (neutral): There is a form of acknowledgement. #86
+  Itsuki: Like the Board's card? #87
+  Sayo (smile): No. Not at all like that. #88
+  She let go, and listened to it land. #89
+* [+5] Go and read the tram timetable. #90
+  It's not a long read. I went through it twice, with the footnote, until I heard the flap. #91
+  Sayo (neutral): You did not need the tram timetable. #92
+  Itsuki: I like to keep up. #93
+  Sayo (smile): There is an error in the footnote. I have been saving it. You may have it, if you like. #94
+* [+5 far stamps] "I bet the journals look forward to yours." #95
+  Sayo (surprised): Why should you say that? #96
+  Itsuki: I don't know. If I were a journal, I'd do yours last, to have something to get through the others for. #97
+  Sayo (blush): They are generally taken at about ten to one. #98
+  Sayo (blush): In the afternoon. I assume. That would be when an editor has lunch. Please stop looking at me, I am posting. #99
+@end
+Postmistress: And how's the young man? Any letters for the ship? I could do you a nice one with no postmark. #100
+Itsuki: How did you know I'd want that? #101
+Postmistress: Sorting. #102
+
+== tub
+@date 20 July
+@bg quay regatta
+@music tub-race
+@ambience crowd
+Sea Day came up bright and blowy, with flags. Fourteen wooden washtubs were lined up at the harbour steps, two idiots to a tub, for three buoys and home. #103
+Ours had a line painted round it, with numbers. Sayo had been up for two nights with a scale model and a washing-up bowl. #104
+Sayo (neutral): A tub is round, and so has no opinion about forwards. Other crews lose sixty per cent of their effort in revolving. #105
+Sayo (neutral): You will paddle when I say, on the side that I say. I have computed all two hundred and twelve strokes. We shall win by four seconds. #106
+I was wearing two life jackets, one from Mrs Oda and one that had been left on the step anonymously by eight people. #107
+Itsuki: How much have we got between the water and the edge? #108
+Sayo (neutral): Thirty-one millimetres. I have weighed everything. Do not eat, or be given anything. #109
+Koharu (smile): Nice ruler, Tokiwa. I'll tell you what the finish was like. #110
+Sayo looked at her knuckles, which were raw from the scouring powder above the gloves, and for once had no figure ready. #111
+@hide koharu
+Mr Goto blew his whistle. #112
+@sfx splash
+Daigo: And they're away, and Manabe's— no. No, Manabe's not. #113
+Sayo (neutral): Left. Left. Right. Rest. Left. #114
+And it worked. That's what people forget. All round us tubs were spinning like plates, and we went through the middle as if on a wire. #115
+Loudspeaker: The Institute takes the first buoy, pursued by a walrus. The walrus is not a member of the club. #116
+Sayo (neutral): There is no walrus. Right. Right. What is your number? #117
+Itsuki: Too busy! #118
+Sayo (surprised): That is interesting. Left. #119
+We were first at the second buoy. I could hear Koharu behind us, saying things to her partner that I hoped were nautical. #120
+Sayo had risen on to her knees. Her hair had come out from behind her ears. The calls were getting louder than they strictly needed to be. #121
+Sayo (angry): Left! Left! She is gaining! Hit it, Amagai, hit the water, it has been asking for it all your life! #122
+We came to the last buoy a length clear, leaning into the turn at just the angle on the diagram, with thirty of our thirty-one millimetres in use. #123
+@sfx pinch
+Pinch: Click! #124
+He had walked out along the bottom of the harbour to be with me. He hooked one claw over the rim, and held up a spoon that he'd found on the way. #125
+Sayo (surprised): He weighs six kil— #126
+@sfx splash
+@music off
+@hide all
+It didn't capsize. It was too well designed for that. It went straight down, level, with both of us still in position. #127
+The last buoy is on the sandbar. We sank until the tub touched bottom, and sat there in it, up to our chests. #128
+Thirteen tubs went by, less Daigo. A long way off there was cheering. #129
+Her two hundred and twelve strokes floated out of her pocket, page by page, and set off for the finish without us. #130
+I didn't dare turn round. There was a noise behind me like a hinge. #131
+It came again. Then there was a sort of honk. #132
+@music significant-figures
+@cg sunk-tub #133
+She had her head right back and weed on her shoulder. It was a terrible laugh. It had been in a drawer so long that it came out in the creases. #134
+Sayo: It went down level. Did you see? It was, it was perfectly— #135
+Itsuki: Are you all right? #136
+Sayo: I weighed your shoelaces! #137
+She honked again. On the quay, people were turning round and touching each other's arms. Mr Tamura had to be taken behind the tent. #138
+Sayo: He brought a spoon. He thought that we might, he thought it would help to bail— #139
+Itsuki: Breathe in. You're only doing the outs. #140
+Sayo: I cannot. Oh, it hurts. Is it meant to hurt? Here, at the sides? #141
+The loudspeaker, which had been describing a mutiny, had gone quiet. #142
+Loudspeaker: ...I've nothing to add to that, listeners. That one's really happening. #143
+@cg off
+@show sayo laugh
+It ran down at last, in hiccups. She wiped her eyes with a sleeve that was wetter than they were. #144
+Then she noticed the quay, and all the faces on it, and I saw her start to put everything back. #145
+@choice #146
+* [+5] "Left. Left. Right." #147
+  I picked up the paddle and went on with the course, under water. #148
+  Sayo (laugh): Do not. Do not, I have only just— that is the wrong side, it is right, left, right— #149
+  We did all nineteen remaining strokes, sitting on the bottom of the harbour, and she called the finish. #150
+  Sayo (smile): Four seconds. I told you so. #151
+* [-2] "You should laugh more often. It really suits you." #152
+  That finished it. The hair went back behind the ears. #153
+  Sayo (neutral): How much more often? #154
+  Itsuki: I just meant it was nice. #155
+  Sayo (sad): It was nice until it was a thing that I had done. Now I shall be waiting for it, and so will you. #156
+* [0] "Sorry about the crab. We'd have won." #157
+  Sayo (smile): We would. I shall always have that. #158
+  Sayo (neutral): It was my omission. I allowed for wind, and for your breakfast, and not for anyone being fond of you. #159
+  She accepted the spoon from Pinch, and thanked him. #160
+@end
+We waded in. They give a prize for everything on Sea Day, and we had our pick of what was left on the table. #161
+@choice #162
+* [set b3_duck] The rubber duck with a thermometer in it. #163
+  Sayo (surprised): It reads two degrees high. #164
+  Itsuki: We can swap it. #165
+  Sayo (blush): No. It does so reliably. #166
+* [set b3_rosette] The rosette that says GOOD EFFORT. #167
+  Sayo (neutral): I have never been commended for effort. I have always simply been right. #168
+  She pinned it on the inside of her coat, where it wouldn't mislead anybody. #169
+@end
+
+== up-the-hill
+@date 22 July
+@bg high-street night
+@music three-burglars
+@ambience crickets
+At half past eleven on Wednesday night, a bicycle went up the high street with an old lady on the back. #170
+That was the idea, anyway. We'd roped the thing to the rack and put the tablecloth round it, and Sayo had added a hat. #171
+Sayo (neutral): If anyone asks, I shall say that I have known her since May, and that she has trouble with her valves. #172
+@sfx door
+Oda (angry): Rule one. #173
+She was at the bathhouse gate in her hairnet. She looked at me, and at Sayo, and at the coat hanger sticking out from under the hat. #174
+Oda (neutral): Evening, madam. #175
+Oda (neutral): I find my clock's three hours slow. I shan't get round to it until morning. There's rice balls on the gatepost, they're going off. #176
+@hide oda
+@bg shrine-hill night
+The shrine has a hundred and eighty-eight steps. The bicycle managed none of them. #177
+She had made me a harness out of chart straps. I squatted, she buckled, and I stood up in instalments. #178
+Sayo (neutral): I shall go behind with the battery, and be encouraging. That is one. That is two. You are one per cent of the way. #179
+Itsuki: Could you be encouraging more quietly? #180
+At sixty I could taste pennies. At a hundred I'd stopped being a person with a transmitter and become a sort of bracket. #181
+There's a landing at a hundred and twenty, with a stone fox. I backed the load on to its plinth and hung there in the straps. #182
+Sayo (sad): Your shoulders are bleeding slightly. I did not think of padding. I thought of everything that would happen to the apparatus. #183
+She had the grey book out already, and was trying to see it by starlight. #184
+Sayo (sad): I shall put it at triple time. And the shirt. You are now my second largest creditor, and I have known you for three weeks. #185
+Itsuki: Who's the largest? #186
+Sayo (neutral): Ask another. #187
+Sayo (sad): I do this, you know. I find what a person is good for, and then I find that I have used it all. You ought to be keeping your own account. #188
+@choice #189
+* [0] "I am. It's mostly about the jars." #190
+  Sayo (neutral): The jars were necessary. #191
+  Itsuki: The third one wasn't. #192
+  Sayo (neutral): No. That was a squid that I had been meaning to throw away. I shall add five minutes. #193
+* [-2] "Put the book away. Friends don't keep count." #194
+  Sayo (sad): Then how do they know? #195
+  Itsuki: Know what? #196
+  Sayo (sad): When they have had too much. I should simply go on taking, Amagai. This is the only thing that I have instead of being nice. #197
+  She did put it away. She climbed the next flight with her lips moving, so as not to lose the figure. #198
+* [+5] "Put the fox down too." #199
+  Sayo (surprised): The fox? #200
+  Itsuki: He's had half the weight for three minutes. #201
+  She looked at me to see whether she was being laughed at. Then she turned to a clean page and wrote FOX. #202
+  Sayo (smile): Everyone else tells me to stop keeping it. You are the first to have found an omission. #203
+  She folded her coat in four and pushed it under the straps, and did the rest of the hill in her blouse. #204
+@end
+The drum store is behind the shrine, and smells of mice and old applause. We got the thing on to a shelf at ten to one. #205
+She ran the coat hanger up a camphor tree. Then she took a cassette out of her pocket, and fed it in, and stood watching the dark with a finger on the switch. #206
+Sayo (neutral): Have you Urabe's radio? Turn it all the way to the left, past the end of the numbers. #207
+Itsuki: It only gets her. #208
+Sayo (neutral): It gets one other thing. #209
+@sfx radio-tune
+@music the-quiet
+@ambience static
+Slack Water had just signed off. I rolled the wheel until it jammed, into a hiss like rain on a tent. #210
+@sfx tape-click
+Voice: Friday. High water, oh one twelve. One point seven one metres. Outer steps covered to the fourth. Friday. High water, thirteen forty. #211
+It wasn't a man or a woman. It sounded like a very sad lift. #212
+Sayo (neutral): That is the Sounder's synthesiser. I type the true figures into it at lunchtime. Every night at one, since the seventeenth of May. #213
+Itsuki: But nobody's listening. It's off the end of the dial. #214
+Sayo (neutral): If I gave them to the harbour master he would have to report me. If I gave them to the fishermen they would ask what I knew about fishing. #215
+Sayo (neutral): It needed somebody who is awake at one, who listens to empty channels for company, and who will repeat anything. #216
+Across the dark, on the next hill, there was one lit window at the top of the tower. #217
+And I remembered the horoscopes. She does them every night after the lost property. I'd thought that they were just unusually specific. #218
+Itsuki: "Pisces. You will meet a tall, wet stranger at about twenty to two. Move your boat." #219
+Sayo (neutral): "Taurus, avoid the fourth step." Mr Hirano is a Taurus. The whole fleet goes by them now. They think that she has a gift. #220
+@reveal voice
+Sayo (sad): So I am the voice on the dead channel. I send out the forecasts that the Board will not, to the one person on this island who would use them. #221
+Itsuki: Does she know it's you? #222
+Sayo (neutral): Certainly not. She would stop. She thinks that I am a drowned weatherman, or possibly a whale. #223
+Sayo (sad): Ten weeks, and she has never dropped a decimal. She lies about her own age, her parentage and the day of the week, and she has not once rounded me. #224
+Itsuki: You could tell her that. #225
+Sayo (neutral): It is the best working relationship that I have. I am not going to spoil it by being in it. #226
+The tape ran out. In the tower the window went dark, and lit again, and went dark: twice, quickly, like someone lifting a hat. #227
+Sayo (surprised): Does she always do that? One cannot see it from the cupboard. #228
+She stood looking at the place where it had been. Then she picked up the torch, and thought about it, and put it down again. #229
+We ate the rice balls on the top step. Mine had a plum in it. Hers, when she bit it, turned out to have been made round a caramel. #230
+
+== inspector
+@date 23 July
+@bg chart-room day
+@music spoon-thief
+@ambience hum
+The Inspector came on the early boat. He was small and damp and had a wand on a wire, which he pointed at things apologetically until they confessed. #231
+By half past nine he had found an unauthorised toaster, Daigo's foot spa, and three hundred and six spoons. #232
+Hatori (neutral): Those are being dealt with internally. #233
+Inspector: And this cupboard? #234
+Sayo (neutral): Obsolete isobars. #235
+He opened it. There was a clean square on the floor, a hole in the skirting board, and a hat pin. #236
+Inspector: It's empty. #237
+Sayo (neutral): They are very obsolete. #238
+Inspector: Only we've had reports of a signal, you see. At night. Somebody's been giving out tide heights in an alarmist manner. #239
+Hatori (neutral): Are they incorrect? #240
+Inspector: That's not really the Board's concern. #241
+Hatori (neutral): No. I shall be in the hall, not hearing this. #242
+@hide hatori
+@music the-quiet
+The Inspector sat down on the charts and wiped his glasses. Without them he looked a good deal less silly. #243
+Inspector: I'm the one who sends the cards, Miss Tokiwa. I've read all sixty-two. The one with the appendix on hips, I took home. #244
+Sayo (surprised): You read the appendix? #245
+Inspector: I put it up to the committee. They thanked me for my interest. #246
+Inspector: So I know you don't tell lies. It comes across very strongly. And I've only to ask you one plain question, and then I'll have to write down what you say. #247
+She had gone the colour of the day of the nought. She put her heels together. #248
+I could see it coming, and so could she. He'd say "Is it you?" and she would say "Yes", and probably give the frequency. #249
+He got out his pen, and it didn't work. He shook it. I had about as long as it takes to find another pen. #250
+@choice #251
+* [-2] "It's me. I'm the signal. I do it for a hobby." #252
+  Inspector: Do you? What's the wavelength? #253
+  Itsuki: ...Medium. #254
+  Sayo (angry): He is not the signal. He could not be the signal if he were struck by lightning. Amagai, I will not have false figures entered on my behalf. #255
+  Sayo (angry): There is one person scrubbing baths already. #256
+  Inspector: Well, that's one eliminated. It's a start. #257
+* [+5] "Is your ferry the two o'clock?" #258
+  Inspector: It is, why? #259
+  Itsuki: Tokiwa, will he need boots? #260
+  Sayo (neutral): The official forecast has the pier dry at two. I would stand on the second bollard from the hut, and hold your case up. #261
+  He looked down at his shoes. They were suede, and had a white line round them from last time. #262
+  Inspector: Nobody's ever told me that before it happened. #263
+* [0] Knock the tin of pins off the desk. #264
+  It went beautifully. All three of us spent four minutes on our hands and knees. #265
+  Sayo (angry): There are only thirty-one. #266
+  Inspector: I'm so sorry. It was in my mouth before I thought. #267
+  It had put things off, but he'd found another pen under the radiator. #268
+@end
+He held the pen over the form for a moment. #269
+Inspector: Here's my question, then. Is there, at this moment, any transmitting apparatus inside this building? #270
+Sayo (surprised): Inside this building. #271
+Inspector: At this moment. #272
+Sayo (neutral): No. #273
+Inspector: There. That's what I'm sent to ask. It's a badly drafted form, I've often said so. #274
+Inspector: My mother's a Pisces. She's on the other island, she gets it quite clearly on a wet night. She moved her hens in June. #275
+He blew his nose. #276
+Inspector: They'll go on taking it off, you know. They'd take it off a typhoon. Now, I'm to watch a dive, if it's no trouble. I'm told there's a biscuit. #277
+
+== second-dive
+@bg sounder-hall lit
+@music shallows
+@ambience hum
+Sayo (neutral): He read the appendix. #278
+She said it to the roof, lying in the cradle. She had been saying it at intervals since the chart room. #279
+Sayo (neutral): Number? #280
+Itsuki: Five. The shoulders sting. #281
+Sayo (sad): It is salt water. I shall add that on. #282
+@sfx dive
+@bg black
+@hide all
+@ambience underwater
+@synchro
+I'd had half an idea that I would find the place wrecked, after Friday. But I came down toward it through the dark, and all the lamps were lit. #283
+@depth 1
+@bg sea-library shallows
+@music shallows
+There was a trestle table in the lobby, with a pot of paste on it. She was working her way through a stack of Official Forecasts with a brush. #284
+Sayo (neutral): Errata. You may do the pressing down. #285
+Each slip was the size of a bus ticket. "For 1.67, read 1.82." She pasted, I leaned, and she put it on the finished pile, which went up through the ice. #286
+Itsuki: Do you do all of them? #287
+Sayo (neutral): Everything that has gone out wrong with my initials on it. It is restful. Nobody reads them, but the book lies flatter. #288
+After a dozen or so I noticed that they weren't all tides. #289
+"For 'I have had supper', read 'I have had a cracker'." That went into the thirteenth of July. #290
+"For 'The instruments are unharmed', read 'It was me'." She used a lot of paste on that one, and it still curled. #291
+Itsuki: Should I be seeing these? #292
+Sayo (neutral): This is the public counter. They are all available on request. It is not my fault if there is no demand. #293
+I pressed down the next without looking, to show that I could. She waited. She moved it a little nearer to my side of the table. #294
+Sayo (neutral): That one is not straight. You had better check it. #295
+"For 'satisfactory instrument', read", it said, and then there was a blank, with a lot of rubbing-out. #296
+Itsuki: It's not finished. #297
+Sayo (blush): I know that the original is wrong. That is sufficient for a slip. The correction can follow in a later edition. #298
+Itsuki: When's that coming out? #299
+Sayo (neutral): We have had difficulties with the printer. #300
+In the corner of the lobby, roped off like something in a museum, there was a wooden tub half full of harbour. #301
+Every so often, when she thought I was busy pressing, she glanced across at it, and her shoulders gave one small jump. #302
+@depth 2
+@bg sea-library shelf
+@music shelf
+I sank past the lobby and landed in a part of the stacks where somebody had put a kitchen table. #303
+It had two chairs, and two places laid. On one plate was a piece of toast with one bite gone, under a glass dome, furred with frost. #304
+Sayo (sad): Do not lean on that. It is the thirty-first of August. #305
+Itsuki: Whose is the toast? #306
+Sayo (neutral): She was called in early, because of the storm. She said that she would finish it later, and she did not say things that were not so. #307
+There was a menu propped against the teapot, from the noodle shop. It had been corrected in green ink. So had the cereal packet, and the calendar. #308
+So had a birthday card, in a child's writing. "To the best mother in the world." A green line, and in the margin, "Sample size?" #309
+Itsuki: Ouch. #310
+Sayo (surprised): Why? Turn it over. #311
+On the back, in the same green, very small: "Result nevertheless gratefully accepted." #312
+Sayo (smile): I was seven. It was my first publication. #313
+She sat down in the smaller chair. It took her a moment to get her knees under. #314
+Sayo (neutral): We had a game at breakfast. She would ask me something that nobody could know. How many fish are looking at the Ring. What the Director weighs in the bath. #315
+Sayo (neutral): And there was one answer that was not allowed. It has four words, and most people say it all day long. One had to give a range instead. #316
+Itsuki: "I don't know"? #317
+Sayo (neutral): That is three, as you do it. Yes. #318
+Itsuki: You've never said it? #319
+Sayo (sad): She said that it was where thinking went to lie down. I have not had occasion. #320
+I went back through three weeks. "It has not been determined." "I cannot tell." "Ask another." She'd been stepping round it like a puddle. #321
+Itsuki: How many fish are looking at the Ring? #322
+Sayo (tearful): Between nine and fourteen thousand. #323
+She straightened the dome, which was straight. #324
+Sayo (sad): You did it too kindly. She used to bark it. But thank you. #325
+@depth 3
+@bg sea-library trench
+@music trench
+I went down past the lit floors to where the shelves lean together overhead, and followed a noise. #326
+It was coming from a packing case, roped and nailed and stencilled NOT WANTED ON VOYAGE. Something inside it was honking. #327
+Sayo was sitting on the lid. #328
+Sayo (angry): It got out on Monday. I have had the greatest difficulty. #329
+The case bucked. She rose a few centimetres, with dignity, and came down again. #330
+Itsuki: Why does it have to be in there? #331
+Sayo (neutral): It was eighty-one seconds. In the tub. I have checked it against the commentary. #332
+Sayo (sad): For eighty-one seconds I did not think about her at all. #333
+Itsuki: That's not very long. #334
+Sayo (tearful): It is the longest that there has been. I do it in my sleep. I did it throughout my appendix. #335
+Sayo (sad): Nobody else believes that she is there, you see. So if I stop, then for that time there is nobody. I have always felt that she might go out. #336
+Itsuki: Like a pilot light. #337
+Sayo (sad): It is not a scientific view. That is why it is kept down here. #338
+There were other cases behind her, stacked up into the dark. I could read some of the stencils. SINGING. BEING CARRIED. SECOND HELPINGS. #339
+A new one stood open near the front, with straw in it, and no stencil yet. It was about a hundred and seventy-three centimetres long. #340
+I didn't mention that. #341
+Itsuki: I was thinking about her. In the tub. #342
+Sayo (surprised): You were not. #343
+Itsuki: When we hit the bottom. I thought, I wish whoever it is down there could hear this. #344
+Sayo (surprised): For how long? #345
+Itsuki: Most of it. Say a minute. #346
+Sayo (tearful): Then it was covered. There was only a gap of twenty-one seconds. #347
+Itsuki: I could do Mondays regularly, if you wanted a rota. #348
+She didn't answer. But she shifted her weight, and one corner of the lid came up, and something small got out and went honking away among the shelves. #349
+@end
+@bg sea-library shallows
+@music the-quiet
+@hide all
+I fetched Monday from the right-hand side. On the way out I looked in at the hole, which had got to the size of a well. #350
+The reading was going on down there as usual. Then it broke off, and I had that feeling of the doorpost again. #351
+Voice: ...Shoulders. #352
+Itsuki: They're fine. It's only where the straps were. #353
+Voice: One point two metres, falling. ...Iodine. #354
+@sfx paper
+Two slips of paper went up that time, one from each cuff. I watched them go. I was getting quite good at not grabbing. #355
+
+== fog
+@date 24 July
+@bg shrine-hill night
+@music nineteen-minutes
+@ambience crickets
+The battery in the drum store has to be changed every other night. On Friday we went up with it through a fog so thick that the steps arrived one at a time. #356
+It stopped just below the shrine. We came out of the top of it like two people getting out of a bath, and there was the tower, and nothing else in the world. #357
+We were an hour early. Neither of us had remarked on it when she set the time. #358
+@show sayo neutral
+@if b3_duck
+  She had brought the duck. She stood it on the step between us, and said that it was twenty-four degrees, and therefore twenty-two. #359
+@elif b3_rosette
+  When she sat down her coat fell open, and I saw that GOOD EFFORT had been moved to the clean one. #360
+@else
+  She dusted the top step with a sheet of graph paper, and then, after consideration, dusted a second place. #361
+@end
+Sayo (neutral): Take off your shirt. #362
+Itsuki: Sorry? #363
+Sayo (blush): Lower it. To the extent of the injury. I have been told to put iodine on you, and it is the first instruction that I have had in seven years. #364
+I'd given her the two words on Thursday, as soon as the Inspector had gone. She had been to the chemist and bought the litre size. #365
+It stung like a wasp with a grievance. She did it in parallel strokes, and blew on each one, and I don't think she knew that she was blowing. #366
+Sayo (sad): Three words in three weeks, and all of them about you. #367
+Itsuki: I'm the only one who goes by. #368
+Sayo (neutral): I am not jealous. I am merely noting the distribution. #369
+@music off
+@sfx crossing-bell
+It came from under the fog, away to the left, where there's nothing but water. A flat, cheerful, everyday clanging, the sound of a tram about to cross a road. #370
+It rang nine times. #371
+Sayo (surprised): That is the Low Quarter crossing. It has been standing in the sea since I was twelve. There is no current to it. #372
+Itsuki: What time is it? #373
+Sayo (sad): Five to midnight. It would be. #374
+The cotton wool had stopped against my shoulder. I got out the pocket radio, and we waited for the hour, and for once she didn't say what she thought of it. #375
+@sfx radio-tune
+There was no signature tune. There was just somebody breathing, close to the microphone. #376
+@quote
+Noemi: I heard you, Grandpa. Same time next week? #377
+@music low-quarter
+Then a record, started in the middle. #378
+Sayo (sad): He kept the siren. He was the only one who died. #379
+Itsuki: What do you think it was? #380
+Sayo (neutral): I can think of three explanations, and she is not to be told any of them. #381
+Itsuki: I thought you couldn't leave an error alone. #382
+Sayo (sad): I am sitting on a hill, applying iodine on the advice of a tide table. I am not well placed. #383
+@echo stamps sayo
+  @show sayo sad
+  Tomorrow's was written already. It was about the Inspector's shoes, and she had been pleased with it. It would have to wait. #384
+  "Dear Slack Water. I do not believe in ghosts, and I also have someone who gets in touch. I find that the two can be kept in the same house." #385
+  "Wrap up warmly if you go out to listen." No. Too much. She would be recognised by the concern. #386
+  She would put it in anyway. It was only a stamp. #387
+@end
+She did the other shoulder. Then she screwed the cap back on, and took a long roll of paper out of her sleeve, and held the torch in her teeth to unroll it. #388
+Sayo (neutral): I was not going to show you this until I had more. It is Thursday's dive. This line is me. This one, that looks like a dropped rope, is you. #389
+Itsuki: What's the fuzz along the bottom? #390
+Sayo (neutral): Noise. It has been on every trace since the machine was restarted. We subtract it. I have subtracted it myself, twice a week, for four years. #391
+Sayo (neutral): You told me when she spoke, to within a few seconds. So I went and looked at what I had been throwing away. #392
+She put her fingernail under the place. The fuzz ran along, ran along, and stood up in two small spikes, like the ears of something in long grass. #393
+Sayo (sad): "Shoulders." "Iodine." #394
+Sayo (tearful): There are three people on this chart, Amagai. There always have been. I have been filing her under Interference. #395
+I held the end of the paper so that it wouldn't roll up. #396
+Itsuki: This is the question. It's after midnight, so it's Saturday's. Who is she? #397
+I knew, of course. She knew that I knew. But there's knowing and there's being told, and she has always been strict about the difference. #398
+Sayo (neutral): I should like to answer that one properly, and it cannot be done here. May I owe it to you? #399
+Itsuki: They don't accumulate. #400
+Sayo (sad): I am asking for an exception. Visiting hours are from four until five. It will take me about a week to get used to the idea. #401
+Sayo (neutral): You will need a shirt with a collar. #402
