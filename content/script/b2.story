@@ -1,4 +1,4 @@
-@ids 500
+@ids 537
 @title Unscheduled Load #1
 @recap Sayo dived alone, put out every light in town, and let Koharu take the blame. She is looking for someone under her floor, and Itsuki has not told her that his memories are going missing. #2
 
@@ -170,6 +170,50 @@ Itsuki: Did you have a nice time today? #137
 Sayo (surprised): That is a waste of a question. #138
 Itsuki: It's mine to waste. #139
 Sayo (blush): Yes. From the ice works to the school, where it is downhill. I forgot to say "Bell", and we might have killed someone. #140
+
+== the-goose
+@date 12 July
+@bg high-street sunset
+@music spoon-thief
+@ambience cicadas
+We had done twenty-nine. She left the thirtieth until Sunday evening, and then had me stop a good way short of it. #501
+It was the clinic's, in a green box on the side wall, with the emergency battery underneath. Between us and it lay eight metres of lawn. #502
+On the lawn was a goose. #503
+Sayo (sad): That is Matron. She belongs to Dr Kuroda. I had hoped that she might be at her tea. #504
+Itsuki: She doesn't look too bad. #505
+Sayo (angry): She has teeth on her tongue. It is in the literature. Nobody believes me until it is too late. #506
+Itsuki: Can't you estimate this one? It's only a small clinic. #507
+Sayo (neutral): It is not the meter that I want. I have to test the battery. I have to see the needle go over myself. #508
+Itsuki: I could do it. #509
+Sayo (neutral): You could tell me that you had, and I should believe you, and at three in the morning I should be back here in my nightdress. #510
+She had got behind the bicycle, and was holding it in front of her by the saddle, like a lion tamer. #511
+Itsuki: What's your number? #512
+Sayo (angry): I have told you that the scale is for divers. #513
+Matron raised her head and looked at us out of the side of it. #514
+Sayo (sad): Eight. #515
+Itsuki: What's a reference point? #516
+Sayo (sad): Being asked to say a few words is six. #517
+Itsuki: Right. You're denser than the goose. I've not weighed her, but there's no doubt about it. #518
+Sayo (angry): That is not how the argument works. #519
+Itsuki: I'm going to walk on the goose side. I'll tell you before I do anything, and I won't do anything else. #520
+She recognised it. She looked as if she'd been served her own cooking. #521
+We crossed the lawn in step, sideways, with her hand wound into the back of my belt. Matron let us get exactly halfway. #522
+Itsuki: I'm going to be bitten now. #523
+@shake
+It's like being shut in a car door by someone who then tries to drive off. I stayed where I was and kept her occupied. #524
+Behind me I heard the box open. Anybody else would have glanced at the needle and run. She pressed the button and held it for the full thirty seconds. #525
+Then she did it again. #526
+Itsuki: Tokiwa, she's found the same place. #527
+Sayo (neutral): Once more. It must be three. #528
+We finished up on the far side of the hedge, sitting in the road. I'd lost a pocket. She had lost nothing, and was shaking like a spin dryer. #529
+Sayo (neutral): Two hours and five minutes at full load. That is ample. That would be ample for anything. #530
+Itsuki: What's it run? #531
+Sayo (sad): A lamp, a refrigerator for the vaccines, and a small pump in the end room. #532
+The end room had its blind down. There was a path worn to the side door under it, which went round three sides of the lawn, just out of reach of a neck. #533
+It was a narrow path, and deep. It would have taken one person years. #534
+Itsuki: Why didn't we go that way? #535
+Sayo (neutral): That does not go to the battery. Show me the leg. #536
+Sayo (surprised): You can see the teeth. Look, there is the whole row. May I photograph it? I have been waiting so long for a clear one. #537
 
 == the-other-instrument
 @date 13 July
