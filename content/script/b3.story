@@ -1,4 +1,4 @@
-@ids 402
+@ids 477
 @title Errata #1
 @recap The Board trims every forecast, so Sayo broadcasts the true ones from a transmitter that Itsuki carried up the shrine hill. She has been seen to laugh, and her charts now show a third signal. #2
 
@@ -120,6 +120,62 @@ Postmistress: And how's the young man? Any letters for the ship? I could do you 
 Itsuki: How did you know I'd want that? #101
 Postmistress: Sorting. #102
 
+== grouting
+@date 19 July
+@bg bathhouse night
+@music spoon-thief
+At four on Sunday morning I was woken by the boiler not being the loudest thing in the house. #403
+I went down with Mrs Oda's pole. There was a light in the men's bath, and a small, regular, furtive noise, like a mouse doing its teeth. #404
+@show sayo surprised
+She was on her knees in the empty tub, in a shower cap, with a toothbrush. #405
+Sayo (neutral): I am early for your lesson. #406
+Itsuki: By two hours. #407
+Sayo (neutral): Isobe comes at five. If the baths are already clean she will have nothing to do, and can sit down. I have done eleven hundred tiles. #408
+Itsuki: How did you get in? #409
+Sayo (sad): Mrs Oda left the key under a pot, with a note saying that it was not there. #410
+I got a cloth. We did the deep end together, without talking, and at five to five we heard boots in the yard and climbed into the towel cupboard. #411
+@hide sayo
+It has a slatted door. It's designed for towels, and I had her shower cap in my mouth. #412
+@sfx door
+@show koharu neutral
+Koharu put down her bucket, and looked at the bath, and ran one gloved finger along it. #413
+Koharu (angry): Oh, very funny. #414
+Koharu (angry): She's done them first. The old bat's done them first, so I'll see how it's meant to look. #415
+Koharu (angry): Right. You want clean? I'll give you clean. #416
+She went out, and came back with a ladder, and started on the ceiling. #417
+I felt Sayo make a very small sound against my collarbone. #418
+We were in there for the ceiling, the skylight and the whole of Mount Fuji. Then Koharu took the taps apart and did the insides, and went through to the women's. #419
+@hide koharu
+@bg bathhouse day
+@music significant-figures
+We fell out with the towels. #420
+Sayo (sad): I have added fifty minutes to her day. #421
+Itsuki: She's done a lovely job on the snow. #422
+Sayo (sad): She will do it tomorrow as well. She cannot go backwards, it is like a ratchet. I have made it a month of ceilings. #423
+Sayo (neutral): I could come at three and do the ceiling. #424
+Itsuki: She'd do the roof. #425
+Sayo (angry): Then what am I to do? I cannot pay her without her knowing, and I cannot let her know. It is like trying to post a letter to someone who is holding the postbox. #426
+She had taken off the shower cap, and it had left a red line round her forehead like the mark on a measuring jug. #427
+@choice #428
+* [+5] "Owe it, for now." #429
+  Sayo (surprised): Simply go about, owing it? #430
+  Itsuki: The toothbrush wasn't really for her. #431
+  She started to say something, and I watched it fail an internal check. #432
+  Sayo (sad): No. It was so that my knees would hurt. They do, and I had been finding it a great comfort. #433
+  Sayo (neutral): Very well. I shall carry it forward, and it can be as heavy as it is. #434
+* [0] "You could dirty them a bit, so that she feels useful." #435
+  Sayo (neutral): With what? #436
+  Itsuki: I could have a bath. #437
+  Sayo (neutral): You are about to. I had not thought of it as a contribution. #438
+  She looked me over, and seemed to feel that I might be worth ten minutes. #439
+* [-2] "Eleven hundred tiles. I'd say you're about square." #440
+  Sayo (angry): With whom? She has not received them. #441
+  Itsuki: It's the thought that counts. #442
+  Sayo (angry): The thought does not count. I count. The thought just stands there, looking pleased with itself. #443
+@end
+We filled the bath. It seemed a shame to put me in it. #444
+I did nine metres that morning, with a turn, and without the plank. Through the wall, somebody was up a ladder, swearing steadily at a light fitting. #445
+
 == tub
 @date 20 July
 @bg quay regatta
@@ -203,6 +259,44 @@ We waded in. They give a prize for everything on Sea Day, and we had our pick of
   Sayo (neutral): I have never been commended for effort. I have always simply been right. #168
   She pinned it on the inside of her coat, where it wouldn't mislead anybody. #169
 @end
+
+== the-method
+@date 22 July
+@bg sounder-hall lit
+@music ferry-weather
+@ambience hum
+Hatori (neutral): It is Wednesday. Any lapse? #446
+Itsuki: No. #447
+It stood at five. He made his tick, and I waited to be told to mind the step, but he went on looking at the clipboard. #448
+Hatori (neutral): I was not present at the regatta. I was at Gate Eight, with a seal. I understand that there was an incident. #449
+Itsuki: We sank. It was only a metre deep. #450
+Hatori (neutral): Subsequent to the sinking. #451
+Itsuki: Oh. Yes. She did. #452
+Hatori (neutral): I have had it from several sources, but they were emotional. I should like a factual account. What was the duration? #453
+Itsuki: A bit over a minute. #454
+Hatori (surprised): Continuously? #455
+Itsuki: There were hiccups at the end. #456
+Hatori (neutral): And the character of the sound. #457
+Itsuki: Sort of a honk. #458
+He shut his eyes. #459
+Hatori (sad): Yes. That is correct. It used to be audible from the car park. #460
+Hatori (neutral): I have made a number of attempts myself. In the second year I obtained a book of riddles. She solved them. #461
+Hatori (sad): On her fifteenth birthday I wore a nose. #462
+Itsuki: What did she say? #463
+Hatori (sad): She asked whether I had seen Dr Kuroda. #464
+The rings went round overhead. He turned to a fresh sheet and clicked his pen. #465
+Hatori (neutral): If you would outline the method. #466
+Itsuki: There wasn't one. She worked everything out perfectly, and then a crab got in. #467
+Hatori (neutral): "Crab." #468
+Itsuki: I don't think it'd work twice. #469
+Hatori (sad): No. I do not suppose that it was the crab. #470
+He looked at me over the clipboard, with something like dislike, and something like a man outside a cake shop. #471
+Hatori (neutral): You place me in a difficulty, Amagai. I wish you to leave this island more than I have ever wished for anything but one. #472
+Hatori (sad): And I find that I have put you both down for the three-legged race in October. #473
+Itsuki: Why do you want me to go? #474
+Hatori (neutral): I am not a party to your arrangement. Oh, I know of it. She has begun leaving a gap after my questions, to see whether they are the one. #475
+Hatori (neutral): The Inspector lands at eight tomorrow. Tonight I shall be at home with the wireless turned up, and Mr Abe will be checking the far side of the building. #476
+Hatori (neutral): He will be checking it from half past eleven until a quarter to twelve. I mention it as a matter of general interest. Mind the step. #477
 
 == up-the-hill
 @date 22 July
