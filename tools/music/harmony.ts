@@ -1,9 +1,9 @@
 /** Static checks of a score: instrument ranges, and dissonances that its chord symbols do not name. */
 import { findChord, isChordTone } from './chords.ts';
-import { parsePitch } from './notation.ts';
+import { type Note, parsePitch } from './notation.ts';
 import { buildTimeline, type Part, type Score, type TimedSection } from './score.ts';
 
-/** A dissonance shorter than this counts as a passing note. */
+/** Dissonances shorter than this are not reported. */
 const MIN_CLASH_SEC = 0.55;
 const CLASH_SEMITONES = [1, 13];
 const PITCH_CLASS_NAMES = ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'Ab', 'A', 'Bb', 'B'];
@@ -14,13 +14,31 @@ interface Tone {
   key: number;
   at: number;
   end: number;
+  isPassing: boolean;
+}
+
+/** A dotted quarter or shorter that is approached and left by step. */
+export function isPassingNote(line: Note[], note: Note): boolean {
+  const index = line.indexOf(note);
+  const isStep = (other?: Note) =>
+    other !== undefined && Math.abs(other.keys[0] - note.keys[0]) <= 2;
+  return note.length <= 3 && isStep(line[index - 1]) && isStep(line[index + 1]);
 }
 
 function listTones(score: Score, section: TimedSection): Tone[] {
   return section.lines.flatMap(({ partName, notes }) =>
-    notes.flatMap(({ at, length, keys, isStaccato }) => {
+    notes.flatMap((note) => {
+      const { at, length, keys, isStaccato } = note;
+      const isPassing = isPassingNote(notes, note);
       const end = at + (isStaccato ? length / 2 : length);
-      return keys.map((key) => ({ partName, part: score.parts[partName], key, at, end }));
+      return keys.map((key) => ({
+        partName,
+        part: score.parts[partName],
+        key,
+        at,
+        end,
+        isPassing,
+      }));
     }),
   );
 }
@@ -70,11 +88,11 @@ function findClashes(section: TimedSection, tones: Tone[]): string[] {
 export function findScoreFaults(score: Score): string[] {
   return buildTimeline(score).sections.flatMap((section) => {
     const tones = listTones(score, section);
-    const pitchedTones = tones.filter(({ part }) => !part.isUnpitched);
+    const harmonicTones = tones.filter(({ part, isPassing }) => !part.isUnpitched && !isPassing);
     return [
       ...findRangeFaults(section, tones),
-      ...findUnresolvedTones(section, pitchedTones),
-      ...findClashes(section, pitchedTones),
+      ...findUnresolvedTones(section, harmonicTones),
+      ...findClashes(section, harmonicTones),
     ];
   });
 }

@@ -1,8 +1,8 @@
 import type { Instrument, Part } from './score.ts';
 
 const WIND = { reverbSend: 0.9, advanceSec: 0.015 };
-const FAST_BOW = { reverbSend: 1, advanceSec: 0.035 };
-const SLOW_BOW = { reverbSend: 1, advanceSec: 0.07, velocityOffset: -8 };
+const FAST_BOW = { reverbSend: 1, advanceSec: 0.05 };
+const SLOW_BOW = { reverbSend: 1, advanceSec: 0.11, velocityOffset: -8 };
 
 // Drum keys: C2 kick, C#2 side stick, D2 snare, F#2 hi-hat, G#2 pedal hi-hat, C#3 crash, D#3 ride,
 // F#3 tambourine, A#5 shaker, E5 and F5 woodblocks, A5 triangle.

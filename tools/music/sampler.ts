@@ -13,7 +13,7 @@ const SOUNDFONT_PATH = process.env.SOUNDFONT ?? '/usr/share/sounds/sf2/MuseScore
 const BLOCK_FRAMES = 128;
 const CHANNEL = 0;
 /** Rendered before the first beat, for notes played ahead of it. */
-export const LEAD_IN_SEC = 0.1;
+export const LEAD_IN_SEC = 0.15;
 
 let soundBank: BasicSoundBank | undefined;
 
