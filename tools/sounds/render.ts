@@ -1,25 +1,54 @@
 /** Renders sounds into the app's assets: `npm run sounds -w tools -- [id ...]`. */
 import { join } from 'node:path';
-import { countFrames, fadeEdges } from '../music/audio.ts';
+import { countFrames, fadeEdges, type Stereo } from '../music/audio.ts';
 import { writeMaster } from '../music/master.ts';
 import { ASSETS_DIRECTORY } from '../music/measurements.ts';
 import { addReverb } from '../music/reverb.ts';
 import { getRequestedIds } from '../music/tracks.ts';
+import { AMBIENCE_LOOPS, STORY_CUES } from './catalogue.ts';
 import { INTERFACE_CUES } from './interface.ts';
-import { type Cue, mixLayers } from './sound.ts';
+import { LOOP_FRAMES } from './loop.ts';
+import { type Cue, mixLayers, type Sound } from './sound.ts';
+import { delayLayers } from './sources.ts';
 
-const FADE_IN_SEC = 0.001;
-const FADE_OUT_FRACTION = 0.2;
+/** Silence before a cue, so that the fade-in leaves its attack intact. */
+const LEAD_IN_SEC = 0.005;
+const FADE_OUT_FRACTION = 0.15;
 
-async function renderCue({ durationSec, reverb, createLayers }: Cue) {
-  const mix = mixLayers(await createLayers(), countFrames(durationSec), 'truncate');
+function renderCue({ durationSec, reverb, createLayers }: Cue): Stereo {
+  const mix = mixLayers(
+    delayLayers(LEAD_IN_SEC, createLayers()),
+    countFrames(durationSec),
+    'truncate',
+  );
   addReverb(mix, mix, reverb);
-  fadeEdges(mix, FADE_IN_SEC, FADE_OUT_FRACTION * durationSec);
+  fadeEdges(mix, LEAD_IN_SEC, FADE_OUT_FRACTION * durationSec);
   return mix;
 }
 
-for (const id of getRequestedIds(Object.keys(INTERFACE_CUES))) {
-  const cue = INTERFACE_CUES[id];
-  const path = join(ASSETS_DIRECTORY, 'interface', `${id}.m4a`);
-  console.log(id, JSON.stringify(writeMaster(await renderCue(cue), cue.lufs, path)));
+/** Keeps the second of two passes, which starts with the reverb tail of the first. */
+function renderAmbience({ reverb, createLayers }: Sound): Stereo {
+  const loop = mixLayers(createLayers(), LOOP_FRAMES, 'wrap');
+  const twoPasses = new Float32Array(2 * loop.length);
+  twoPasses.set(loop);
+  twoPasses.set(loop, loop.length);
+  addReverb(twoPasses, twoPasses, reverb);
+  return twoPasses.slice(loop.length);
+}
+
+function writeSound(directory: string, id: string, audio: Stereo, lufs: number): void {
+  const { measurement, limitedDb } = writeMaster(
+    audio,
+    lufs,
+    join(ASSETS_DIRECTORY, directory, `${id}.m4a`),
+  );
+  console.log(id, JSON.stringify({ ...measurement, limitedDb }));
+}
+
+const sounds = { ...AMBIENCE_LOOPS, ...STORY_CUES, ...INTERFACE_CUES };
+for (const id of getRequestedIds(Object.keys(sounds))) {
+  const { lufs } = sounds[id];
+  if (id in AMBIENCE_LOOPS) writeSound('ambience', id, renderAmbience(AMBIENCE_LOOPS[id]), lufs);
+  else if (id in STORY_CUES) writeSound('sounds', id, renderCue(STORY_CUES[id]), lufs);
+  else writeSound('interface', id, renderCue(INTERFACE_CUES[id]), lufs);
 }

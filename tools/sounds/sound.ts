@@ -11,16 +11,14 @@ export interface Layer {
   pan?: number;
 }
 
-export interface Ambience {
+export interface Sound {
   lufs: number;
+  reverb: Reverb;
   createLayers: () => Layer[];
 }
 
-export interface Cue {
-  lufs: number;
+export interface Cue extends Sound {
   durationSec: number;
-  reverb: Reverb;
-  createLayers: () => Layer[] | Promise<Layer[]>;
 }
 
 export const REVERBS = {

@@ -7,6 +7,7 @@ import {
   createBandNoise,
   createDecay,
   createTone,
+  createWindow,
   type Curve,
   type Mode,
   renderSignal,
@@ -102,3 +103,32 @@ export function scatterGrains({
 }
 
 export const createCrackle = (centreHz: number) => createBurst(`${centreHz}`, centreHz, 0.025);
+
+/** A band of noise that swells and dies away. */
+export const createWhoosh = (
+  seed: string,
+  durationSec: number,
+  centreHz: number | Curve,
+  q = 0.7,
+) => applyEnvelope(createBandNoise(seed, durationSec, centreHz, q), createWindow(durationSec));
+
+/** Calls `createLayers` `count` times, and delays each result by a further `intervalSec`. */
+export function repeatLayers(
+  count: number,
+  intervalSec: number,
+  createLayers: (index: number) => Layer[],
+): Layer[] {
+  return Array.from({ length: count }, (_, index) =>
+    delayLayers(index * intervalSec, createLayers(index)),
+  ).flat();
+}
+
+export const delayLayers = (delaySec: number, layers: Layer[]): Layer[] =>
+  layers.map((layer) => ({ ...layer, startSec: (layer.startSec ?? 0) + delaySec }));
+
+/** Two uncorrelated signals panned apart, for a source that surrounds the listener. */
+export const createStereoPair = (
+  seed: string,
+  levelDb: number,
+  createSignal: (seed: string) => Signal,
+): Layer[] => [-0.8, 0.8].map((pan) => ({ signal: createSignal(`${seed}/${pan}`), levelDb, pan }));
