@@ -2,29 +2,53 @@
 import { cast, cel } from '../../kit/cel';
 import { ink, PEN } from '../../kit/ink';
 import { airbrush, place, type Art } from '../../kit/svg';
-import { piping } from '../sayo/materials';
+import { CYAN, piping } from '../sayo/materials';
 import { bottleArm, FAR_SLEEVE, hangingArm, NEAR_SLEEVE } from './arms';
 import { JERSEY, NEOPRENE, TANNED_SKIN, WHITE_JERSEY } from './materials';
 
 const NECKBAND =
   '396,516! 412,548 446,558 486,540 502,506! 518,514! 498,554 446,575 400,560 382,526!';
-const TIED_SLEEVES = [
-  {
-    shape: '304,1016! 370,1040 440,1052! 436,1096! 360,1090 294,1064! 294,1038',
-    seam: '298,1040 366,1064 436,1074',
-  },
-  {
-    shape: '604,1004! 530,1036 450,1052! 456,1096! 540,1086 618,1054! 616,1026',
-    seam: '612,1030 536,1060 456,1074',
-  },
-  {
-    shape: '424,1080! 452,1096! 428,1170 414,1262! 388,1264 366,1252! 384,1160',
-    seam: '436,1090 406,1166 390,1262',
-  },
-  {
-    shape: '446,1094! 472,1078! 510,1146 530,1226! 510,1240 484,1242! 470,1164',
-    seam: '460,1088 490,1156 508,1240',
-  },
+const SUIT_SLEEVE = { ...NEOPRENE, base: '#42527e', light: '#6c80b4' };
+const WAIST_WRAPS = [
+  '306,1010! 350,1034 384,1036! 440,1056! 436,1096! 390,1104 350,1122! 312,1112 282,1084! 292,1058! 288,1032',
+  '602,998! 560,1026 520,1032! 450,1056! 456,1096! 510,1098 560,1114! 602,1100 630,1068! 618,1046! 620,1020',
+];
+const FAR_SLEEVE_END =
+  '424,1080! 452,1096! 440,1150 424,1186! 420,1220 410,1262! 388,1264 368,1252! 372,1200 370,1170! 392,1120';
+const NEAR_SLEEVE_END =
+  '446,1094! 472,1078! 504,1108 522,1146! 524,1180 532,1222! 512,1236 490,1238! 478,1196 462,1166! 456,1130';
+
+const tiedSleeves: Art = [
+  WAIST_WRAPS.map((wrap) =>
+    cel(wrap, SUIT_SLEEVE, {
+      round: 14,
+      trim: piping('286,1074 346,1094 446,1080 560,1086 626,1058'),
+      folds: [
+        ['292,1058 350,1072 430,1070', -8],
+        ['618,1046 556,1066 466,1070', 8],
+      ],
+    }),
+  ),
+  cel(FAR_SLEEVE_END, SUIT_SLEEVE, {
+    round: 14,
+    trim: ink('364,1240 390,1251 416,1250', 16, CYAN, PEN.even),
+    folds: [
+      ['436,1096 414,1134 402,1190', 8],
+      ['370,1170 392,1186 424,1190', -5],
+    ],
+  }),
+  cel(NEAR_SLEEVE_END, SUIT_SLEEVE, {
+    round: 14,
+    trim: ink('484,1226 510,1222 534,1210', 16, CYAN, PEN.even),
+    folds: [
+      ['462,1094 486,1128 496,1180', -8],
+      ['522,1146 502,1166 470,1174', 5],
+    ],
+  }),
+  cel('418,1056! 446,1044 472,1052! 478,1076 470,1098! 446,1106 422,1096! 416,1076', SUIT_SLEEVE, {
+    round: 10,
+    folds: [['432,1046 448,1072 446,1104', 7]],
+  }),
 ];
 
 const legs = cel(
@@ -32,7 +56,7 @@ const legs = cel(
   NEOPRENE,
   {
     round: 30,
-    lights: ['320,1150! 356,1160! 346,1500! 308,1500!', '520,1260! 560,1180! 560,1500! 524,1500!'],
+    lights: ['344,1130! 358,1300 326,1540! 314,1320', '556,1150! 570,1340 544,1540! 520,1360'],
     trim: [
       piping('316,1080 300,1300 304,1560'),
       piping('586,1070 602,1300 592,1560'),
@@ -41,7 +65,7 @@ const legs = cel(
       ),
     ],
     shadows: [
-      ...TIED_SLEEVES.map(({ shape }) => cast(shape, 10, 20)),
+      ...[...WAIST_WRAPS, FAR_SLEEVE_END, NEAR_SLEEVE_END].map((shape) => cast(shape, 10, 20)),
       '454,1290! 412,1300 380,1560! 430,1560!',
     ],
     folds: [
@@ -67,12 +91,12 @@ const neck = cel(
 const NUMBER_STROKES = [
   '-66,-40 -42,-58 -16,-36 -46,-6',
   '-48,-6 -12,22 -40,56 -70,36',
-  '40,-66 40,64',
-  '14,-38 40,-58',
+  '40,-62 40,64',
+  '12,-34 42,-54',
 ];
 
 const shirtNumber = place(
-  'translate(500 830) rotate(-2) scale(0.92)',
+  'translate(474 896) rotate(-2) scale(0.8)',
   NUMBER_STROKES.map((stroke) => ink(stroke, 26, JERSEY.line, PEN.even)),
   NUMBER_STROKES.map((stroke) => ink(stroke, 20, WHITE_JERSEY.base, PEN.even)),
 );
@@ -82,7 +106,7 @@ const shirt = cel(
   JERSEY,
   {
     round: 28,
-    lights: ['380,590! 470,600 520,660! 400,680'],
+    lights: ['390,580! 440,606 520,600! 470,660 350,700!'],
     trim: shirtNumber,
     shadows: [
       cast(NECKBAND, 3, 8),
@@ -94,6 +118,8 @@ const shirt = cel(
     folds: [
       ['594,940 540,976 460,996', 9],
       ['314,950 350,984 410,1002', -8],
+      ['598,706 560,730 516,738', 7],
+      ['520,1046 540,1020 574,1000', -6],
       ['598,760 580,830 550,890', 6],
       ['380,1048 372,1026 350,1004', 5],
     ],
@@ -105,15 +131,8 @@ export const body: Art = [
   cel('384,526! 410,502 490,494 516,514! 450,560!', WHITE_JERSEY),
   neck,
   shirt,
-  TIED_SLEEVES.map(({ shape, seam }) =>
-    cel(shape, { ...NEOPRENE, base: '#42527e' }, { round: 14, trim: piping(seam) }),
-  ),
-  cel(
-    '420,1056 446,1044 472,1056 474,1088 448,1104 420,1090',
-    { ...NEOPRENE, base: '#42527e' },
-    { round: 10, folds: [['436,1046 444,1074 438,1104', 6]] },
-  ),
+  tiedSleeves,
   hangingArm,
-  bottleArm,
   cel(NECKBAND, WHITE_JERSEY, { round: 6, lineWidth: 1.8 }),
+  bottleArm,
 ];

@@ -11,7 +11,7 @@ export const TANNED_SKIN: Material = {
 export const JERSEY: Material = {
   base: vertical(520, 1080, '#62c47c', '#3ca070'),
   shade: '#9cb0c8',
-  light: '#a4e8a0',
+  light: '#7cd488',
   line: '#17483c',
 };
 export const WHITE_JERSEY: Material = {
@@ -23,7 +23,7 @@ export const WHITE_JERSEY: Material = {
 export const NEOPRENE: Material = {
   base: '#303a5c',
   shade: '#9496c0',
-  light: '#56689c',
+  light: '#44548a',
   line: '#10142a',
 };
 export const BOTTLE_GLASS: Material = {

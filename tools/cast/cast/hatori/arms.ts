@@ -48,7 +48,7 @@ export const arms: Art = [
     ],
   }),
   airbrush(290, 796, 100, 50, TWILL.line, 0.45),
-  place('translate(366 802) rotate(17) scale(0.98 1.22)', drawRestingHand(SALLOW_SKIN)),
+  place('translate(366 802) rotate(14) scale(0.95 1.14)', drawRestingHand(SALLOW_SKIN)),
   cel('382,774! 410,778! 390,850! 362,838! 368,804', POPLIN, { round: 8 }),
   cel(UPPER_FOREARM, TWILL, {
     round: 16,

@@ -15,7 +15,7 @@ const LENSES = [
 const glasses: Art = [
   clip(
     LENSES,
-    LENSES.map((lens) => fill(lens, '#dcf0ff', 0.14)),
+    LENSES.map((lens) => fill(lens, '#dcf0ff', 0.07)),
     ['62,40 98,-20', '-62,40 -28,-20'].map((glint) => ink(glint, 11, '#fff', PEN.even, 0.3)),
   ),
   LENSES.map((lens) => contour(lens, 2.4, FRAME)),
@@ -39,7 +39,7 @@ export const face: FaceDesign = {
       ink('18,-9 23,-2 21,5', 1.5, SALLOW_SKIN.line, PEN.taper, 0.7),
     ],
     details: [
-      blur(5, fill('-100,90! -60,104 -24,88 30,100 100,76! 100,170! -100,170!', '#7c8098', 0.2)),
+      blur(8, fill('-100,90! -60,104 -24,88 30,100 100,76! 100,170! -100,170!', '#8c7c98', 0.12)),
       airbrush(44, -6, 52, 26, '#b08080', 0.4),
       airbrush(-68, -6, 42, 26, '#b08080', 0.4),
       drawCreases(0.75, '6,74 22,92 29,118', '-45,74 -56,92 -59,114'),
@@ -61,11 +61,11 @@ export const face: FaceDesign = {
     upper: '-34,4 -20,-8 2,-11 24,-9 38,0',
     lower: '-30,8 -16,13 2,15 22,13 35,5',
     wing: [6, 3],
-    lashWidth: 6.5,
+    lashWidth: 8,
     lash: '#26222c',
     plainLids: true,
     scale: 0.76,
-    irisSize: [15, 17],
+    irisSize: [16.5, 19],
     iris: { dark: '#201a20', mid: '#5c4a44', bright: '#9c8468', glint: '#dcc8a4' },
   },
   brow: {
@@ -78,7 +78,7 @@ export const face: FaceDesign = {
   nose: [-24, 68],
   mouth: [-17, 110],
   acting: {
-    neutral: { slant: 2, brow: [3, 0, -2], mouth: { top: '-27,3 -2,0 30,4' } },
+    neutral: { open: 0.92, slant: 2, brow: [3, 0, -2], mouth: { top: '-27,3 -2,0 30,4' } },
     angry: {
       open: 1.05,
       slant: 7,

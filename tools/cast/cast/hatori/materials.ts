@@ -11,7 +11,7 @@ export const SALLOW_SKIN: Material = {
 export const TWILL: Material = {
   base: vertical(500, 1100, '#93aaa6', '#6f8a90'),
   shade: '#a8aecc',
-  light: '#bcd0c4',
+  light: '#aec4ba',
   line: '#26383f',
 };
 export const POPLIN: Material = {
@@ -29,6 +29,6 @@ export const TIE_SILK: Material = {
 export const WORSTED: Material = {
   base: vertical(1000, 1500, '#474b60', '#34374e'),
   shade: '#9c9cc0',
-  light: '#60667e',
+  light: '#555a72',
   line: '#161728',
 };

@@ -62,7 +62,7 @@ export const face: FaceDesign = {
   nose: [-22, 48],
   mouth: [-16, 88],
   acting: {
-    neutral: { slant: 2, brow: [3, -2, 0], mouth: { top: '-24,2 -10,0 8,0 27,3' } },
+    neutral: { open: 0.92, slant: 2, brow: [3, -2, 0], mouth: { top: '-24,0 -10,1 8,1 27,-1' } },
     smile: {
       closed: 'happy',
       brow: [-6, -4, 2],

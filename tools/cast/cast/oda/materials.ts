@@ -13,7 +13,7 @@ export const WEATHERED_SKIN: Material = {
 export const KIMONO: Material = {
   base: vertical(580, 1500, '#a8b06c', '#7c8c58'),
   shade: '#acacbc',
-  light: '#d0d494',
+  light: '#bcc480',
   line: '#363e24',
 };
 export const KIMONO_PRINT: TextilePrint = {
