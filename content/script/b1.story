@@ -1,4 +1,4 @@
-@ids 497
+@ids 499
 @title Significant Figures #1
 @recap Sayo turned Itsuki's four metres into forty, and his price for keeping quiet is one true answer a day. On their first dive he found the false figure melting a hole in her floor. #2
 
@@ -19,6 +19,8 @@ Itsuki: And then you fix it? #11
 Sayo (surprised): Certainly not. Then one knows it. #12
 By ten o'clock she knew that I guess a minute at fifty-two seconds, that I veer left with my eyes shut, and that I can't tell warm from wet. #13
 She struck a tuning fork and stood it on my knee. She had me smell five jars, of which the fourth was empty, and wrote down what I said it smelled of. #14
+Itsuki: What happens if I'm out by too much? #498
+Sayo (neutral): There is no such thing. The harbour clock is nine minutes fast, and has been since the war. I would trust it with my life. #499
 Daigo (neutral): Morning, all. Manabe's just here for the stapler. He wasn't given any jars, himself. He was given a locker. #15
 Sayo (neutral): You did not require jars, Manabe. I understood you at once. #16
 Daigo (laugh): And he'll take that as a compliment, because he has to take it somewhere! #17
@@ -608,16 +610,14 @@ Sayo (neutral): And I shall be in bed at midnight, with the telephone in a drawe
   There was a bottle of coffee milk standing on my towel, with a luggage label round its neck. The label said, "2 cm, returned with interest." #486
 @elif b1_fruit
   There was a bottle of fruit milk standing on my towel, with a luggage label round its neck. The label said, "Replacement. Possibly pear." #487
-@else
-  There was a biscuit on my towel, on a square of filter paper, with its diameter pencilled underneath. #488
 @end
+Next to it was my biscuit, on a square of filter paper, with its diameter pencilled underneath. #488
 @if b1_asked_cold
   I put one of my two jumpers on the bench beside her, without comment. She said that it was July. She had it on by the time I'd found my shoes. #489
 @elif b1_asked_wish
   Her wish had fallen out of her pocket and was floating in the pool. I fished it out. It had an hour to go, and I felt oddly anxious for it. #490
-@else
-  She finished the sandwich in equal bites, and folded the paper into eighths. #491
 @end
+She finished the sandwich in equal bites, and folded the paper into eighths. #491
 @bg itsuki-room night
 @hide all
 @ambience crickets

@@ -1,4 +1,4 @@
-@ids 537
+@ids 543
 @title Unscheduled Load #1
 @recap Sayo dived alone, put out every light in town, and let Koharu take the blame. She is looking for someone under her floor, and Itsuki has not told her that his memories are going missing. #2
 
@@ -392,6 +392,9 @@ Sayo (neutral): You have had today's. You asked whether I had ever been sick on 
 Itsuki: We'll get the long tether. We'll talk to the Director. If there's somebody in there he'll have to— #193
 Sayo (smile): Yes. That would be the sensible course. It might take only a few months. #194
 It was a lovely smile. I'd never had one so large from her, and I went home quite set up by it, like an idiot. #195
+At the door she called me back, and asked whether I knew where the spare key to the chart room was kept, and how often the barometer liked to be tapped. #538
+I said that I didn't see why I'd ever need to. She said no, very likely not, and showed me anyway, low down on the left. #539
+Then she asked for the towel, so that she could get the blood out before Friday. #540
 
 == evening-off
 @date 17 July
@@ -471,7 +474,8 @@ Ten, if you want the number. She'd been wrong about the corridor. #244
 I can't swim, but nobody has ever faulted my sinking. I went straight to her like a dropped spanner. #245
 It closed over my ears. My hands started to go up, flat, to push at the thing that's never there, and I needed them for something else. #246
 It was like arguing with two dogs. I got one of them into her collar, and the other one followed it. #247
-The bottom was there. I put both feet on it and stood up, and the water came to my bottom lip. If I had been one hundred and sixty-nine, that would have been that. #248
+The bottom was there. I put both feet on it and stood up, and the water came to my bottom lip. #248
+If I had been one hundred and sixty-nine, that would have been that. #541
 @sfx splash
 @bg sounder-hall dark
 @ambience off
@@ -519,7 +523,8 @@ She had measured me herself. I watched her do the subtraction. #277
 @bg wall-walk starlight
 @ambience sea
 There's a stair behind the hall that comes out on top of the Ring. She wanted to see how far the fault had spread, and I wanted to be above some water. #278
-It had spread as far as there was. Not a window, not a street lamp. The island had been rubbed out, and someone had spilled the rest of the universe over the place. #279
+It had spread as far as there was. Not a window, not a street lamp. #279
+The island had been rubbed out, and someone had spilled the rest of the universe over the place. #542
 @show sayo surprised
 I'd heard of the Milky Way, of course. I had thought it was more of a technical term. #280
 Sayo (sad): That is three thousand people's refrigerators. #281
@@ -560,7 +565,8 @@ Itsuki: I've had today's. I spent it on Deputy. #314
 Sayo (neutral): Yes. #315
 Itsuki: So I'm not asking. #316
 Sayo (neutral): No. #317
-She wound the watch. I'd seen her do it before: she takes hold of the crown and it doesn't turn, and she keeps her fingers there for about as long as it would take. #318
+She wound the watch. #318
+I'd seen her do it before: she takes hold of the crown and it doesn't turn, and she keeps her fingers there for about as long as it would take. #543
 Sayo (sad): I am looking for someone. #319
 Sayo (sad): She went down seven years ago, and it is the opinion of the Board, two professors and a bishop that there is nobody there to look for. #320
 Sayo (neutral): But the Sounder is too good. I have been through the drawings. It ought to be wrong by six centimetres, on average, and it is wrong by two. #321
@@ -627,7 +633,7 @@ It's the only time I ever heard her say it. She picked up the bucket. #368
 @music low-quarter
 @ambience off
 @reveal blackout
-The envelope went back into the pocket. Sayo had put out the whole town with a dive she was forbidden to make, and she stood there and let Koharu carry the bucket. #369
+The envelope went back into the pocket. Sayo had put out the whole town with a forbidden dive, and she stood there and let Koharu carry the bucket. #369
 The room emptied. Through the wall came the sound of a brush, going at the tiles as if they'd said something. #370
 Sayo (sad): I had always supposed that I was a person who would own up. I had no data. It had never been expensive. #371
 Sayo (neutral): You may say what you think. I would prefer it to your face. #372
@@ -655,9 +661,8 @@ Sayo (neutral): When I have finished. I intend to settle everything when I have 
   Sayo (sad): You will have to think of me as Deneb for the present. Further off than I look. #392
 @elif b2_tables
   Sayo (sad): It will come out even. I have to believe that it is that sort of table. #393
-@else
-  She blew on the ink, and shut the book on her finger. #394
 @end
+She blew on the ink, and shut the book on her finger. #394
 @sfx door
 Hatori (neutral): Miss Tokiwa. I omitted an item. Your hair is damp, and has been since last night, I think. #395
 Sayo (neutral): I have been teaching Amagai to swim. #396

@@ -1,4 +1,4 @@
-@ids 477
+@ids 501
 @title Errata #1
 @recap The Board trims every forecast, so Sayo broadcasts the true ones from a transmitter that Itsuki carried up the shrine hill. She has been seen to laugh, and her charts now show a third signal. #2
 
@@ -8,7 +8,8 @@
 @music three-burglars
 @ambience hum
 It was in the cupboard marked OBSOLETE ISOBARS, under a tablecloth. #3
-It was about the size of a washing machine, and parts of it had been one. There were valves. There was a coat hanger. A cable ran out through the skirting board. #4
+It was about the size of a washing machine, and parts of it had been one. #4
+There were valves. There was a coat hanger. A cable ran out through the skirting board. #495
 Sayo (neutral): It weighs forty-four kilos. I built it from a book. #5
 Itsuki: You said you couldn't change a light bulb. #6
 Sayo (neutral): It is supposed to weigh three. #7
@@ -33,6 +34,9 @@ I thought about the cone, and the stepladder, and my nose. I thought about her l
 Itsuki: So I go in there and fetch it, correct to two centimetres, and then a man takes off fifteen. #26
 Sayo (sad): He does it very accurately. #27
 Sayo (neutral): They adjust the times, too, if a peak falls at an awkward hour. Night work is paid double. You will notice that nothing ever happens here on a Sunday. #28
+Itsuki: Doesn't the Director mind? #496
+Sayo (neutral): He minds in writing, on the first of every month. Then he goes round the gates and has them all shut fifteen centimetres early, and calls it a drill. #497
+Sayo (sad): But he cannot follow every old man down every flight of steps. #498
 Itsuki: Does it matter much? It's only this far. #29
 I showed her with my hands. She took hold of one of them and moved it a centimetre in. #30
 Sayo (sad): On the ninth of May Mr Hirano was mending nets on the outer steps, on the step that the forecast said would be dry. He is eighty-four. #31
@@ -87,7 +91,8 @@ Sayo (neutral): I cannot imagine what kind of person would. #66
   It had begun two winters ago as a correction. Urabe had said that the moon was the size of a tea tray, and somebody had to. #71
   There had been a space left at the bottom. She disliked waste. She had put, "It is very quiet in my kitchen," and Urabe had read it out. #72
   Urabe had said, "Mine too, Decimal Point," and played a record. Sayo had stood by the refrigerator until it was over. #73
-  She never made jokes in them. She only put down what had happened, and forty people laughed until they rang the tower, and for once it did not feel like a mistake. #74
+  She never made jokes in them. #74
+  She only put down what had happened, and forty people laughed until they rang the tower, and for once it did not feel like a mistake. #499
   One a day. With a sheet of stamps in the house, she would have told them everything by Tuesday. #75
   @show sayo neutral
   She crossed out the tape measure. It was identifying. Then she got a fresh card, and copied it all out again, and put "a piece of string". #76
@@ -130,7 +135,7 @@ I went down with Mrs Oda's pole. There was a light in the men's bath, and a smal
 She was on her knees in the empty tub, in a shower cap, with a toothbrush. #405
 Sayo (neutral): I am early for your lesson. #406
 Itsuki: By two hours. #407
-Sayo (neutral): Isobe comes at five. If the baths are already clean she will have nothing to do, and can sit down. I have done eleven hundred tiles. #408
+Sayo (neutral): Isobe comes at five. If the baths are already clean she will have nothing to do, and can sit down. I have done nine hundred tiles. #408
 Itsuki: How did you get in? #409
 Sayo (sad): Mrs Oda left the key under a pot, with a note saying that it was not there. #410
 I got a cloth. We did the deep end together, without talking, and at five to five we heard boots in the yard and climbed into the towel cupboard. #411
@@ -144,7 +149,8 @@ Koharu (angry): She's done them first. The old bat's done them first, so I'll se
 Koharu (angry): Right. You want clean? I'll give you clean. #416
 She went out, and came back with a ladder, and started on the ceiling. #417
 I felt Sayo make a very small sound against my collarbone. #418
-We were in there for the ceiling, the skylight and the whole of Mount Fuji. Then Koharu took the taps apart and did the insides, and went through to the women's. #419
+We were in there for the ceiling, the skylight and the whole of Mount Fuji. #419
+Then Koharu took the taps apart and did the insides, and went through to the women's. #500
 @hide koharu
 @bg bathhouse day
 @music significant-figures
@@ -168,7 +174,7 @@ She had taken off the shower cap, and it had left a red line round her forehead 
   Itsuki: I could have a bath. #437
   Sayo (neutral): You are about to. I had not thought of it as a contribution. #438
   She looked me over, and seemed to feel that I might be worth ten minutes. #439
-* [-2] "Eleven hundred tiles. I'd say you're about square." #440
+* [-2] "Nine hundred tiles. I'd say you're about square." #440
   Sayo (angry): With whom? She has not received them. #441
   Itsuki: It's the thought that counts. #442
   Sayo (angry): The thought does not count. I count. The thought just stands there, looking pleased with itself. #443
@@ -489,7 +495,7 @@ Sayo (neutral): That is three, as you do it. Yes. #318
 Itsuki: You've never said it? #319
 Sayo (sad): She said that it was where thinking went to lie down. I have not had occasion. #320
 I went back through three weeks. "It has not been determined." "I cannot tell." "Ask another." She'd been stepping round it like a puddle. #321
-Itsuki: How many fish are looking at the Ring? #322
+Itsuki: Go on, then. How many fish? #322
 Sayo (tearful): Between nine and fourteen thousand. #323
 She straightened the dome, which was straight. #324
 Sayo (sad): You did it too kindly. She used to bark it. But thank you. #325
@@ -532,6 +538,29 @@ Voice: One point two metres, falling. ...Iodine. #354
 @sfx paper
 Two slips of paper went up that time, one from each cuff. I watched them go. I was getting quite good at not grabbing. #355
 
+== the-bollard
+@bg pier noon
+@music ferry-weather
+@ambience sea
+We saw the Inspector off at two. #478
+The Official Forecast was pinned up on the ticket hut, promising a dry pier, with the sea just beginning to lap at the drawing pins. #501
+Eight passengers were standing in it with their shoes in their hands. The three who were Pisces had brought boots. #479
+He was up on the second bollard, holding his case over his head, perfectly dry, like a small statue of someone who had invented something. #480
+Inspector: It's remarkable. It's come exactly to the rust mark. I've been reading about tides for twenty-six years, and I'd no idea that they were so prompt. #481
+Sayo (neutral): It will turn in four minutes. You may then step across to the plank. #482
+Inspector: There's a desk going in our office, you know. You'd be wasted on it, but it's on the ninth floor. You could get at the man who does the fifteen. #483
+Sayo (surprised): In person? #484
+Inspector: He's by the radiator. He's quite easily upset. #485
+I saw her see it. A mainland, a lift, a man by a radiator to be gone at daily for as long as it took. She'd have had the Ring raised by Easter. #486
+Sayo (sad): It is the nicest offer that I have ever had. But I cannot be away from the island at four o'clock. #487
+Inspector: Which day? #488
+Sayo (neutral): Any. #489
+He nodded as if that were a thing people often said, and stepped across, and was taken away backwards, waving the wand. #490
+Itsuki: Have you ever been? To the mainland? #491
+Sayo (neutral): The conference was here. I have been as far as the lighthouse. #492
+Sayo (neutral): You need not make that face. I have the whole Pacific twice a week. Very few people of my age have travelled so much. #493
+She watched the ferry all the way out, though, and told me its speed. #494
+
 == fog
 @date 24 July
 @bg shrine-hill night
@@ -545,9 +574,8 @@ We were an hour early. Neither of us had remarked on it when she set the time. #
   She had brought the duck. She stood it on the step between us, and said that it was twenty-four degrees, and therefore twenty-two. #359
 @elif b3_rosette
   When she sat down her coat fell open, and I saw that GOOD EFFORT had been moved to the clean one. #360
-@else
-  She dusted the top step with a sheet of graph paper, and then, after consideration, dusted a second place. #361
 @end
+She dusted the step below hers with a sheet of graph paper, and pointed to it. #361
 Sayo (neutral): Take off your shirt. #362
 Itsuki: Sorry? #363
 Sayo (blush): Lower it. To the extent of the injury. I have been told to put iodine on you, and it is the first instruction that I have had in seven years. #364

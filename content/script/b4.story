@@ -1,4 +1,4 @@
-@ids 406
+@ids 483
 @title The Third Signal #1
 @recap Sayo's mother is awake inside the Sounder, and spent a year of her strength to stop Gate Nine. She has about thirty days left, and the only record of how she went down is behind a steel door. #2
 
@@ -192,6 +192,67 @@ Hatori (neutral): It is a private observance. #155
 @hide hatori
 He went away to his office by the corridor that goes past the steel door. I listened, and she was right. The footsteps speed up. #156
 
+== the-afternoon
+@date 30 July
+@bg bathhouse day
+@music bathhouse-rules
+@ambience cicadas
+With the application in the out tray, she had nothing to do. It had never happened before, and she came round to the bathhouse to report it. #407
+Sayo (neutral): I have been to the office, and it is all done. I have been home, and it is all still there. It is ten past one. What do people do? #408
+Itsuki: In this? Lie on the floor. #409
+Sayo (neutral): To what end? #410
+Oda (neutral): There's no end. That's the beauty of it. Mind my feet, I'm pinning. #411
+I was standing on the low table in the late Mr Oda's wedding shirt. #412
+He had been a short man with a neck like a bollard, and I could turn round inside the collar. #476
+Sayo lay down on the matting, parallel to the wall, with her arms by her sides. #413
+Sayo (neutral): Is this right? #414
+Oda (neutral): You look as if you're waiting to be identified. Bend something. #415
+She bent a knee. The fan went to and fro. A wind chime that hadn't moved since Saturday hung in the doorway with its tongue out. #416
+Sayo (neutral): There is a stain on your ceiling in the shape of Hokkaido. #417
+Oda (smile): That's it. Now you're getting it. #418
+Sayo (surprised): I have seen it before. I have seen it from exactly here. There was somebody's foot in my ribs, and I had been eating watermelon. #419
+Mrs Oda put a pin into me. #420
+Oda (neutral): All the children came here. It's a bathhouse. #421
+Sayo (neutral): I do not remember coming. I remember only the ceiling, and the foot. It is like finding the handle of a cup. #422
+Sayo (sad): I have a great many of those. I used to think that I must have been a very dull child, to have kept so little. Other people seem to have been doing things. #423
+Oda (angry): Dull! You were a holy terror. You ran a book on the tub race when you were eight. You had my husband's pension off him. #424
+Sayo (surprised): Did I? By myself? #425
+Oda (sad): I'll see if there's a watermelon. #426
+@hide oda
+She was a long time seeing. I got down off the table, carefully, like a cactus, and lay on the next mat. #427
+Itsuki: How many have you got? From before twelve? #428
+Sayo (neutral): Whole ones? Those with only my mother in them are perfect. Of the rest I have never made an inventory. I was afraid of its coming to less than yours. #429
+Itsuki: We're a fine pair. I've got all boy and no scenery, and you've got all ceiling. #430
+I'd only said it for something to say. #431
+She turned her head on the mat and looked at me, and I saw an idea go by behind her eyes, a long way back, like a ship at night. #477
+She let it go. It was too hot, and she had thirteen months. #432
+Oda (neutral): Outside with it. I'll not have pips on my matting. #433
+@hide oda
+@bg high-street noon
+@music okinose-morning
+We ate it on the front step, with our feet in a bucket. She had asked for a knife and fork, and been given a look. #434
+She began by removing the pips with a hairpin and lining them up on the step. I spat one of mine across the tram rails. #435
+Sayo (angry): That is disgusting. #436
+Sayo (neutral): It was also much too steep. You want about thirty-eight degrees, for a pip. #437
+Itsuki: Go on, then. #438
+Sayo (neutral): I was speaking theoretically. #439
+She looked up the street, and down it. Everything was shut. Even the cat had gone in. #440
+There was a small, dry, expert sound, like a stapler. On the far side of the road, a good nine metres off, the postbox rang. #441
+Itsuki: Where did you learn that? #442
+Sayo (surprised): I have no record of it. My tongue rolled itself up. #443
+She did it again, and got it through the slot. #444
+Sayo (surprised): That is interfering with the mails. Amagai, I am extremely good at this. What else do you suppose that I can do? #445
+Itsuki: You'll have to try everything, and see what rings. #446
+Sayo (smile): It would take years. #447
+She said it as though she had been left a house. Juice was running down to her new elbows. #448
+Sayo (neutral): What time is it? No, do not tell me. I am going to guess, and I am going to be wrong. #449
+Sayo (sad): It is eight minutes past three. #450
+It was. #451
+Sayo (neutral): Well, it is only my first afternoon. #452
+Behind us the curtain moved. Mrs Oda had been standing there with the rest of the melon, I don't know since when. #453
+Oda (sad): Left a bit, you used to aim. For the wind. #454
+Oda (angry): And you can go and get those out of that postbox, the pair of you. Rule twelve. #455
+
 == night-swim
 @date 31 July
 @bg wall-walk moon
@@ -260,6 +321,34 @@ Sayo (neutral): Tomorrow, after the drill. I have got used to the idea. #210
 Itsuki: Mrs Oda's found me a collar. It's got a shirt attached, but it's mainly collar. #211
 Sayo (neutral): You need not bring anything. She has no use for grapes. #212
 Sayo (smile): It has been a good week. I do not think that I have had one before, not all in a row. #213
+
+== the-checklist
+@date 1 August
+@bg high-street noon
+@music okinose-morning
+@ambience cicadas
+There's one more thing to put in before the drill. It didn't seem like anything, and she has asked me not to leave it out. #456
+At noon on Saturday we were coming back from the postbox, and Koharu Isobe was asleep at the tram stop. #457
+She was sitting on the kerb in the full sun, with her cheek against the pole and a rice ball halfway to her mouth. There was a clipboard sliding off her knee. #458
+Sayo said "Bell" very quietly, and I stopped. #459
+@show sayo sad
+She got down and caught the clipboard just as it went. It was the list for Gate Nine, thirty lines long, with a tick on every line but the last. #460
+Sayo (neutral): "Brake shoe, inspect pin." She said on Tuesday that she had only that to do. #461
+Itsuki: Should we wake her? #462
+Sayo (neutral): There are two hours. It is a ten-minute job, and she has never missed a check in her life. #463
+Sayo (sad): It is the first time that I have seen her with her eyes shut since the seventeenth. Look, she has scouring powder in her ear. #464
+A fly landed on the rice ball. Sayo moved it on. #465
+Sayo (sad): If I wake her, she will say, "What, Tokiwa?" and I shall have to be the person who has taken away her sleep and then come back for the rest. #466
+Itsuki: It's up to you. #467
+Sayo (neutral): A week ago I should not have hesitated. I should have read it out to her, with the line number. #468
+Sayo (smile): But I have been having such good results from leaving things alone. #469
+She put the clipboard back, and tucked it under the glove so that it wouldn't slip. Then she got her umbrella off the handlebars and opened it. #470
+It took her some time to lash it to the pole at the proper angle, allowing for the movement of the sun. #471
+The shade came down over Koharu like a lid on a butter dish. #478
+Koharu sighed, and slid a bit lower. She slept there, beautifully cool, until the foreman came and shouted at eight minutes to two. #472
+Sayo (smile): There. I believe that that was kind. Was it? I have not much to compare it with. #473
+Itsuki: It was very kind. #474
+It was, too. I've been over it as often as she has, and I still can't make it come out as anything else. #475
 
 == the-drill
 @date 1 August
@@ -436,7 +525,8 @@ The pump went tick, and sigh. #349
 Sayo: That concludes the report. #350
 @cg off
 @show sayo sad
-There were still forty-five minutes of the hour. She spent them doing her mother's nails, and then bending each of the long fingers ten times, and then the knees. #351
+There were still forty-five minutes of the hour. #351
+She spent them doing her mother's nails, and then bending each of the long fingers ten times, and then the knees. #479
 She showed me how to do an ankle. It was as light as a coat hanger, and warm, which I hadn't been ready for. #352
 Sayo (neutral): They have to be kept in working order. She will want to go straight to the office. #353
 Itsuki: Every day? #354
@@ -458,6 +548,9 @@ She didn't go home, and she didn't say not to come, so at ten that night we were
 They'd hung lamps round the gate. It stood two-thirds of the way across its track with a long bright scar behind it, and people had been leaving it oranges. #365
 Tuesday's chalk cross was still there. She scuffed it out with her shoe, paced back toward where the paper had been, and crouched, and made another. #366
 It was about a foot's length from the last pebble. #367
+Somebody had been along since Tuesday and drawn a hopscotch in the part that she'd just rubbed out. It went from about November to the following June. #480
+She walked round it on her way back, and then stopped, and returned, and put a missing tail on the nine. #481
+Itsuki: What does it come to? #482
 Sayo (neutral): The thirty-first of August. This one. #368
 Itsuki: Give or take a week? #369
 Sayo (sad): Give or take an evening. It is easier to be accurate, close to. #370
@@ -465,6 +558,7 @@ Sayo (neutral): It is also the highest tide of the year, and the anniversary. Sh
 Itsuki: The Director believes you now. He'll open the case. #372
 Sayo (neutral): I asked him at six, through the door of the stationery cupboard. He said that he had lost one person in that pool and would not go in after her with another. #373
 Sayo (sad): He said it with no items. I have never heard him do that. He will not change his mind. #374
+Sayo (sad): Then he pushed a biscuit out underneath, and I was so taken aback that I ate it. #483
 The moon was so bright that the oranges had shadows. She had put the coat back on, and done it up to the neck. She still hadn't touched her hair. #375
 @if b4_mountain
   Sayo (neutral): I have cancelled the mountain. It was only an enquiry. #376
@@ -472,9 +566,8 @@ The moon was so bright that the oranges had shadows. She had put the coat back o
   Sayo (neutral): It was about here that I did the cartwheel. I had been thinking of looking into whether it was still there. That will not be necessary now. #377
 @elif b4_breakfast
   Sayo (neutral): The marmalade is good until March. Somebody will have to show her which cupboard. I have moved things. #378
-@else
-  Sayo (neutral): The symptom has cleared up, by the way. I have stopped thinking of things that are after it. #379
 @end
+Sayo (neutral): The symptom has cleared up, by the way. I have stopped thinking of things that are after it. #379
 Itsuki: There's still an after. It's just sooner. #380
 Sayo (neutral): That is a nice way to look at it. #381
 I should have noticed that. She'd never in her life called anything a nice way to look at it. #382

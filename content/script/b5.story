@@ -1,4 +1,4 @@
-@ids 471
+@ids 502
 @title Borrowed Time #1
 @recap The perfect burglary went wrong at every step, but Sayo and Itsuki got away with a dive log that they cannot read. She lost her mother's stopped watch in the archive, and next morning it was on her desk, going. #2
 
@@ -105,6 +105,40 @@ Sayo (neutral): Why did you walk round the hatch? #86
 Itsuki: Did I? #87
 Sayo (neutral): You gave it a metre and a half. You give the goose only one. #88
 
+== shoe-lockers
+@date 4 August
+@bg bathhouse night
+@music spoon-thief
+@ambience crickets
+The book came on Tuesday. It was called Locks for Pleasure, and she got through it on the walk from the post office. #472
+The only locks on the island that nobody would miss were the bathhouse shoe lockers. We started at closing time, with the lamp turned down. #473
+Sayo (neutral): There are five pins. Real ones. One leans on the barrel very slightly, and asks each in turn whether it is the one that is holding things up. #474
+Itsuki: And it tells you? #475
+Sayo (neutral): It goes stiff and says that nothing is the matter. That is how one knows. #476
+Number one took her fifty minutes, and contained a clog. By number twelve she was down to six minutes and had bitten through a hairpin. #477
+Number twenty-three wouldn't go. She went at it until her fingers slipped, and wiped them, and went at it again. It got to be two in the morning. #478
+Sayo (angry): It is the same as the others. It is mass-produced. There is no reason for it. #479
+Sayo (tearful): Twenty-seven days, and I am being defied by a box for a sandal. #480
+There was blood on the hairpin. She had been leaning harder and harder for about an hour. #481
+@choice #482
+* [+5] "What does the book say about leaning?" #483
+  Sayo (angry): That beginners use too much, and bind the very pin that they are trying to... #484
+  She took her hands away, and looked at them. She shook them out from the wrists, and went back in with about the weight of a moth. #485
+  Sayo (surprised): Oh. #486
+  Sayo (neutral): You are not to draw any general conclusion from that. #487
+* [-2] "Give it here. Let me have a go, you're worn out." #488
+  I had it open in ten seconds, by pure accident. I've seldom been so sorry about anything. #489
+  Sayo (sad): Thank you. Now I know that it can be done by somebody who is not going to be doing it. #490
+  She locked it again, and started from the beginning. #491
+* [0] "Skip it. There's another seventeen to practise on." #492
+  Sayo (neutral): I should know that it was there. #493
+  She did go on to twenty-four. But she kept glancing back, and at about three she crept up on it from the side, and it gave. #494
+@end
+There was a pair of plimsolls in it, a child's, grey with dust. The laces had been tied left-handed, and never undone, just trodden out of. #495
+Oda (sad): That one's taken. #496
+She was on the stairs in her hairnet. She came down and shut it, and stood with her hand flat on the little door. #497
+Oda (angry): And if you're going to burgle me, do number thirty. I lost the key in the spring and it's got my good slippers in. #498
+
 == establishing
 @date 5 August
 @bg high-street noon
@@ -151,7 +185,8 @@ Sayo (neutral): Loudly, please. Mrs Nagi is at the limit of her range. #109
 Then we were at the fish shop, and there was nothing for it. #125
 Sayo (neutral): I shall count you in. Three. Two. One. #126
 I'd had her hand under my head three mornings a week since July. I thought I knew it. It turns out that the front is completely different. #127
-Neither of us pointed at anything. I remember a cat, and a sign about rabies. I remember that the watch was loose on her, and kept sliding down and knocking on my wrist. #128
+Neither of us pointed at anything. I remember a cat, and a sign about rabies. #128
+I remember that the watch was loose on her, and kept sliding down and knocking on my wrist. #499
 Sayo (neutral): Your pulse is a hundred and four. #129
 Itsuki: I think that one's yours. #130
 Sayo (blush): It is difficult to separate the signals. #131
@@ -393,7 +428,8 @@ There were fresh footprints in the dust, and two clean oblongs on a shelf where 
 Sayo (angry): We have been burgled. #308
 Itsuki: Tokiwa, why are there four of those? #309
 Sayo (neutral): We are nine minutes behind. We cannot afford to notice things. Ladder. #310
-I got it out. That is, I undid my belt and it fell on my foot. It had been folded for so long against my spine that it wouldn't open, and then it did, in two pieces. #311
+I got it out. That is, I undid my belt and it fell on my foot. #311
+It had been folded for so long against my spine that it wouldn't open, and then it did, in two pieces. #500
 Box 114 was three metres up. #312
 Sayo (neutral): This is the contingency. I am declaring it now. Bend your knees. #313
 @if b5_goldfish
@@ -500,7 +536,8 @@ Sayo (sad): So that is what does it to the barometer. #386
 @bg itsuki-room night
 @music the-quiet
 @ambience crickets
-She wouldn't go home, in case they were waiting, and she wouldn't go to the Institute, in case they weren't. Mrs Oda found that her clock had stopped altogether. #387
+She wouldn't go home, in case they were waiting, and she wouldn't go to the Institute, in case they weren't. #387
+Mrs Oda found that her clock had stopped altogether. #501
 So it was on my futon, at one in the morning, that she plugged the cartridge into a reader the size of a lunchbox, and we saw what we had stolen. #388
 @show sayo neutral
 It was like a page of print that had been through the wash. It went on like that for nine thousand screens. #389
@@ -553,7 +590,8 @@ Sayo (surprised): It is right. Amagai, it is right to the second. #422
   She was still on the drainpipe. They had come in ten minutes early, who does that, and she'd only just got the window down behind her. #424
   It had been lying in the wreckage at half past eight with its face up, and Abe's feet already on the stairs. She hadn't thought. You see a thing, you pocket it. #425
   @show koharu sad
-  A hundred and twelve parts. Seven years of salt. The crown had been pulled, she'd seen that straight off, and there was a little dent behind it, from a thumbnail. #426
+  A hundred and twelve parts. Seven years of salt. #426
+  The crown had been pulled, she'd seen that straight off, and there was a little dent behind it, from a thumbnail. #502
   She knew what it was to keep a thing broken on purpose. She had sat there till two before she could make herself push it in. #427
   There was a bent tooth on the escape wheel, too, that gave it a hop. She'd had the tweezers on it. It would have taken a second. #428
   But that was older than the rust. That was how it had sounded when somebody was wearing it. It was the first fault she had ever left in. #429

@@ -1,4 +1,4 @@
-@ids 387
+@ids 490
 @title Residuals #1
 @recap Sayo found out that the dives are taking Itsuki's memories, and stopped them. She told him that she pulled her mother's tether; what she told Koharu on the quay, to be slapped for it, she will not say. #2
 
@@ -61,7 +61,8 @@ Sayo (neutral): They say that there are roofs coming up in the Low Quarter. That
 @bg low-quarter roofs
 @music low-quarter
 @ambience pump
-It had all come out on Sunday. It wasn't the dry summer. Koharu Isobe had been pumping out the Low Quarter at night, by herself, with a thing she'd found in a shed. #48
+It had all come out on Sunday. It wasn't the dry summer. #48
+Koharu Isobe had been pumping out the Low Quarter at night, by herself, with a thing she'd found in a shed. #461
 The Director had gone down to forbid it, and had come back having lent her four more. #49
 So now there were roofs. They stood about in the brown water in rows, furred with weed, with crabs leaving by the gutters. #50
 Half the town was along the embankment, not saying much. Now and then somebody would point, and somebody else would say no, that's the Satos', we're the next. #51
@@ -104,6 +105,41 @@ I'd have enjoyed it more if it hadn't been so much like watching someone fill sa
   Sayo (blush): I had tested a second peach. You were supposed to be attending to your own. #87
 @end
 
+== inquiry
+@date 12 August
+@bg sounder-hall lit
+@music three-burglars
+@ambience hum
+On Wednesday afternoon the Director held his inquiry into the burglary. It took place at a card table by the pool, and we were called in together, to save time. #388
+Exhibit A was on a saucer. #389
+Hatori (neutral): This is a bar of soap. It has been shaved down to ninety grams exactly, and the corners have been chamfered. Does either of you wish to say anything? #390
+Sayo (neutral): It is very neatly done. #391
+Hatori (neutral): I thought so. There are also three sets of footprints, or possibly five, and a fish fork. Four items are missing, from three different shelves. #392
+Sayo (surprised): Four? #393
+Hatori (sad): I kept that door shut for seven years, and it appears to have been opened by everyone I know in the course of one hour. #394
+Hatori (neutral): I find that the shelves fell by themselves, owing to a firework. I have some experience of findings. That concludes the inquiry. #395
+@music the-quiet
+He didn't get up, though. He turned the saucer round by the rim. #396
+Hatori (neutral): If a person had taken a certain cartridge, she would find it enciphered. She might get it open in time. I would ask her not to read it alone. #397
+Sayo (sad): Is it as bad as that? #398
+Hatori (sad): It is the finest thing that I ever saw anyone do. I have not been able to look at a wheelbarrow since. #399
+Hatori (neutral): A separate matter. You did not dive on Monday. I have had a memorandum about the water. #400
+Sayo (neutral): Yes. #401
+Hatori (neutral): I have been trying to stop those dives since the first of July, with all the powers of my office. I should be interested to know what I left out. #402
+Sayo (sad): So should I, Director. #403
+He looked at her for a while, and then at me, and something dawned on him that he evidently had no form for. The tips of his ears went red. #404
+Hatori (surprised): Ah. #405
+Sayo (angry): What? If you have a hypothesis, I wish that you would share it. #406
+Hatori (neutral): It is not a guardian's place. There was a pamphlet, but I never found the moment. Amagai, it is Wednesday. #407
+I'd said it five times by then, and it had got quite smooth. But I had never had to say it with her standing next to me, not breathing. #408
+Itsuki: No. #409
+Hatori (sad): No. Mind the step. #410
+@hide hatori
+In the corridor she walked along beside me with her hands behind her back. #411
+Sayo (neutral): That is a curious observance. He says that it is Wednesday, and you deny it. #412
+Itsuki: It's a sort of joke we have. #413
+Sayo (sad): You say it in just the way that you say "Present". #414
+
 == residuals
 @date 13 August
 @bg chart-room night
@@ -122,9 +158,10 @@ She laid a sheet of graph paper on my knee. #95
 Sayo (neutral): This is number two, the radish. Six Fridays. A metre and a half, two metres, a metre, "about from here to the sink". You wander like a cow. It is lovely. #96
 Sayo (neutral): This is number six. #97
 It was six dots in a dead straight line. #98
-Sayo (neutral): "I'm measuring a hole. One metre, level, from the right." Not a word different, since the tenth of July. You even breathe in the same place. #99
+Sayo (neutral): "One metre, level, from the right." Not a word different, since the tenth of July. You even breathe in the same place. #99
 Sayo (sad): I told you myself that a real memory is never the same twice. I said it that very morning. I then listened to you prove it, and gave you a caramel. #100
-She put down another sheet, and another. She had done them all. Each line wobbled along for a week or two, or four, and then went flat, like something in a hospital. #101
+She put down another sheet, and another. She had done them all. #101
+Each line wobbled along for a week or two, or four, and then went flat, like something in a hospital. #462
 Sayo (neutral): Fourteen. #102
 Itsuki: Fifteen. There's one I never could do the same way twice, even off the card. #103
 Sayo (sad): Fifteen. #104
@@ -134,7 +171,7 @@ She took the tin out of the drawer after all, and put it down with the label tow
 Sayo (neutral): Number thirty-one. You are under a table, writing, and you cannot see what, because your hand is in the way. #108
 Sayo (sad): On Sunday I saw you move your hand. #109
 I looked at the four letters. Each one smeared by the hand that wrote the next. I've had ink on the side of that hand all my life. #110
-Sayo (sad): It is our kitchen table. You say, "She'll never look in there, she can't even do buttons." You have a tooth out. #111
+Sayo (sad): It is our kitchen table. You say that she will never look in there, as she cannot even do buttons. You have a tooth out. #111
 Sayo (sad): I have all fifteen. I thought that I had simply been over the cards too often. I was so pleased with my imagination. I had not known that I had one. #112
 Itsuki: I grew up inland. #113
 Sayo (neutral): I do not think that you can have. #114
@@ -216,8 +253,64 @@ Itsuki: They're my memories. #178
 Sayo (neutral): I have been wondering about that. They seem so very much at home. #179
 She ate a corner of the sandwich. #180
 Sayo (sad): I had number fourteen last night. You are asleep on the protractor, and I have finished the test, and I have twenty minutes with nothing to do. #181
-Sayo (tearful): And I spend them all on that. I do not even check my answers. I had no idea that I had ever been so idle, or so well. #182
+Sayo (tearful): And I spend them all on that. I do not even check my answers. Nobody told me that I had ever been so idle, or so well. #182
 Sayo (tearful): That is what is so disgusting. You lose them, and I enjoy them. #183
+
+== the-lesson
+@date 15 August
+@bg wall-walk noon
+@music ferry-weather
+@ambience sea
+Saturday was a swimming day. I didn't suppose that it still was, with her at nine and the dives stopped, but I went down the outer steps at six in case. #415
+She was there with the washing line. She had brought a second person's worth of distance, and stood behind it. #416
+@show sayo neutral
+Sayo (neutral): I am not speaking to you, except in metres. #417
+Itsuki: All right. #418
+Sayo (neutral): Twenty-one, last time. #419
+@sfx splash
+I did twenty-three, and swallowed a good part of the last one. #420
+When I had waded back she was sitting on the bottom step, with the red wool in her lap, not tying it on. #463
+Itsuki: Why are we still doing this? If I'm not diving, it doesn't matter what the card says. #421
+Sayo (neutral): Twenty-three. #422
+Itsuki: That's not an answer. #423
+Sayo (angry): It is extremely difficult to convey anything in metres. I am suspending it. #424
+Sayo (sad): I have been through everything that I have done to you, looking for one item that was not for my own purposes. I thought that this might be it. #425
+Sayo (sad): But it was so that I could sleep. It was for the nought. Even the peach was so that I should feel less like a tapeworm. #426
+Sayo (neutral): So I have come to see whether I would still turn up when there was nothing in it for me at all. #427
+Itsuki: And you have. #428
+Sayo (angry): Yes, and it is ruined, because I wanted to. I was awake at four, looking forward to it. I cannot get a clean sample. #429
+A small crab, a real one, came up the step and had a look at the wool. #430
+Sayo (sad): I have him in my head now, you know. Fifteen afternoons of him. He swims like an otter. He goes off the top of Gate Two, with his arms out, shouting. #431
+Itsuki: He sounds all right. #432
+Sayo (sad): He is marvellous. And then I come here, and there is you, going along like a deckchair in a flood, with your eyes shut. #433
+Sayo (neutral): And I think, that is what has been done to him, and I am helping myself to what is left. #434
+It's odd to be jealous of someone for being you. I sat down in the shallows, where it was warmer. #435
+@choice #436
+* [+5] "How far could he swim?" #437
+  Sayo (neutral): I do not think that anybody measured. It was no trouble to him, so there was nothing to find out. #438
+  Itsuki: So he hasn't got a bit of wool. #439
+  Sayo (surprised): No. #440
+  She looked along the line. There were nine bits on it by then, getting further apart, each with the date on a tag. #441
+  Sayo (sad): No, he has not. I would not cross the road to watch him do twenty-three metres. #442
+  She tied it on, and pulled it tight with her teeth. #443
+* [0] "I could try going off Gate Two, if it would help." #444
+  Sayo (angry): It is fourteen metres. You would arrive like a bag of shopping. #445
+  Itsuki: I could do the shouting. #446
+  Sayo (neutral): You already do the shouting. It is only that it is under water. #447
+  She tied on the wool, with a granny knot, which wasn't like her. #448
+* [-2] "Maybe I'll turn back into him, if we keep at it." #449
+  Sayo (surprised): Is that what you think that I am doing? #450
+  Itsuki: You said he was marvellous. #451
+  Sayo (sad): So is Saturn. I had not asked for you to be replaced by it. #452
+  She put the wool back in her pocket. That's why there's no tag for the fifteenth. #453
+@end
+Itsuki: What are you down to? #454
+Sayo (neutral): Eight and a half. It would have been eight, but you have just been nice, and I resent it. #455
+She coiled up the line, over the hand and under the elbow, and stood looking at the coil. #456
+Sayo (sad): You think that you have been keeping something dreadful from a person who has been straight with you. I can see you thinking so. It is very hard to watch. #457
+Itsuki: Haven't I? #458
+Sayo (sad): You have hidden a sandpit, Amagai. You are an amateur. #459
+Sayo (neutral): I must go and do the eggs. Tomorrow at six. I shall expect twenty-five, and I shall not be speaking to you. #460
 
 == ten-past-twelve
 @date 15 August
@@ -225,7 +318,8 @@ Sayo (tearful): That is what is so disgusting. You lose them, and I enjoy them. 
 @music off
 @ambience crickets
 @sfx telephone
-The telephone went at half past eleven on Saturday night. It was Dr Kuroda, to say that she had a visitor who wouldn't leave, and did I want it or should she get the goose. #184
+The telephone went at half past eleven on Saturday night. #184
+It was Dr Kuroda, to say that she had a visitor who wouldn't leave, and did I want it or should she get the goose. #464
 The end room was dark except for the little green light on the pump. #185
 @show sayo sad
 She was in the chair, with the report book shut on her knee. #186
@@ -247,13 +341,15 @@ Sayo (sad): I walked down the steps into the pool. I moved her hair. I remember 
 Sayo (sad): I knew what it was for. I had helped her to solder it. I knew exactly what would happen, and I looked at the time, and I took it off. #201
 Itsuki: Why? #202
 Sayo (tearful): There is no why. #203
-Sayo (tearful): I have the steps, and the hair, and the catch. I have it in such detail that I could give you the temperature. And where the reason goes there is nothing at all. #204
+Sayo (tearful): I have the steps, and the hair, and the catch. I have it in such detail that I could give you the temperature. #204
+Sayo (tearful): And where the reason goes there is nothing at all. #465
 Sayo (sad): It is not like forgetting. When one forgets, there is a place where it was. This is perfectly smooth. #205
 Sayo (neutral): I have tried supplying one. That I was angry with her. That I wanted her to come home and finish her toast. That I wished to see what would happen. #206
 Sayo (sad): That is the likeliest. I have always liked to see what would happen. #207
 Sayo (sad): So I am a thing that did that once, with no warning, for nothing. And I have been watching it ever since, and writing down what it costs people. #208
 Itsuki: That's what the book's for. #209
-She opened it at the first page, and turned it to the green light. There was no name at the top. There was just one figure, rubbed out and rewritten so often that the paper was like cloth. #210
+She opened it at the first page, and turned it to the green light. There was no name at the top. #210
+There was just one figure, rubbed out and rewritten so often that the paper was like cloth. #466
 Sayo (neutral): Three million, six hundred and fifty-nine thousand minutes. I bring it up to date on Saturdays. #211
 Itsuki: Does the Director know? #212
 Sayo (sad): He was there. He took it out of my hand. He believes that I have forgotten, and he has been so careful, for so long, that I have not liked to say. #213
@@ -341,6 +437,34 @@ Sayo (neutral): When we get to the quay I shall ask you to go and buy two bottle
 Itsuki: Is this an evening off? #279
 Sayo (smile): It is about six minutes off. I shall not shake your hand. #280
 
+== six-lanterns
+@bg high-street sunset
+@music low-quarter
+@ambience cicadas
+The priest caught us at the tram stop. He's a shy man, and he'd been lying in wait behind the timetable with it held behind his back. #467
+Priest: Miss Tokiwa. I went to the house. I know what you're going to say, and I only bring it because it's on my list. #468
+It was a nice one, with a cedar base. Her mother's name went down the side in wet-looking black. #469
+@show sayo neutral
+Sayo (neutral): She is not dead, thank you. #470
+Priest: No. I did ask the bishop again, and he says it's a grey area. Shall I leave it on the step, as usual? #471
+Sayo (neutral): I have always meant to ask. Who pays for them? #472
+Priest: Oh, nobody. It's just that the first year, you came to the door by yourself, in an apron, and told me at such length why you didn't need one. #473
+Priest: And I thought, that child wants someone to tell. So I've kept it up. #474
+She stood there with her mouth a little open. She had been through it with him six times, with diagrams. #475
+Sayo (surprised): I thought that you were being obtuse. #476
+Priest: It's a large part of the work. How is she? #477
+Sayo (sad): She is very tired. She has about a fortnight. She did my hair, on the first. #478
+Priest: Did she? That's nice. That's more than most of mine do. #479
+Sayo (sad): May I take it this year? I shall not float it. I only think that I ought to have one ready, and the others have got string in. #480
+He gave it to her. She carried it as far as the postbox, at arm's length, like a full basin. #481
+Sayo (sad): That is the first time that I have made provision for failing. I thought that it would feel more prudent. #482
+Itsuki: I can carry it. #483
+Sayo (neutral): You will need both hands for the lemonade. #484
+In the end we left it with the Postmistress, who put it under the counter with the parcels that are waiting for people to come home. #485
+Sayo (neutral): That is seven visits, of about a quarter of an hour. I have had him down all this time as owing me. #486
+Sayo (sad): I am beginning to think that I have been keeping the entire book with the wrong sign. #487
+
+
 == the-slap
 @bg quay lanterns
 @music lanterns
@@ -360,7 +484,7 @@ I saw it a quarter of a second before I heard it. It was twenty to eight. Sayo's
 @farside invitation sayo
   @show sayo sad
   She had expected it to be like the bathhouse, and to stick. It had come out as smoothly as a drawer. #290
-  "I wrote his invitation. I took the Director's stamp while he was at the dentist. I had read in April what diving might do to him, and I posted it in May." #291
+  "I wrote his invitation. I took the Director's stamp while he was at Gate Six. I had read in April what diving might do to him, and I posted it in May." #291
   "You'd read it," Isobe said. "Twice," said Sayo. #292
   She had not mentioned the drafts. There had been nine. The first eight had offered him money, or science, and she had felt that he would not come. #293
   In the ninth she had put, "You have been particularly asked for." She had never met him. She had simply thought of what would have fetched her. #294
@@ -385,7 +509,8 @@ Itsuki: Was it the blackout? #308
 Sayo (surprised): Oh. No. I did not get as far as the blackout. I shall have to go back another day. #309
 Itsuki: There's something worse than the blackout? #310
 She held the lemonade against her face. The marble rattled in the neck of it, and that was how I knew about her hand. #311
-I hadn't had Sunday's. She knew that I hadn't. She stood there with her eyes on my collarbone, and I've never been so sure that if I asked, she wouldn't say the two words. #312
+I hadn't had Sunday's. She knew that I hadn't. #312
+She stood there with her eyes on my collarbone, and I've never been so sure that if I asked, she wouldn't say the two words. #488
 She hadn't the strength left to. It would just fall out of her, here, in front of the fish shop and everybody. #313
 @choice #314
 * [+5] "This is the question. Does it hurt?" #315
@@ -411,7 +536,8 @@ She hadn't the strength left to. It would just fall out of her, here, in front o
   Itsuki: No. You can hang on to it until I am. #335
 @end
 At eight the priest rang a little bell, and everybody crouched down. #336
-They went out from the wall in one sheet, hundreds of them, and the ebb took them toward the harbour mouth. Mr Oda went round in a circle twice and then got the idea. #337
+They went out from the wall in one sheet, hundreds of them, and the ebb took them toward the harbour mouth. #337
+Mr Oda went round in a circle twice and then got the idea. #489
 Down by the steps, one had stayed behind. It kept nosing back against the stones. There was a figure in a big raincoat squatting over it, not pushing. #338
 Sayo (sad): There is an eddy there. I could tell her where to stand. #339
 Itsuki: Will you? #340
@@ -441,7 +567,8 @@ Sayo (sad): Yes. #354
   Sayo (sad): You will have the peach. I did try to put some back. #356
 @end
 I'd been doing some accounts of my own, that week, lying awake with fewer and fewer things to count. #357
-I had been a boy under her kitchen table. I had lived next door to Mrs Oda. Somebody had taken all that and folded it out of sight, and I was the only one not in on it. #358
+I had been a boy under her kitchen table. I had lived next door to Mrs Oda. #358
+Somebody had taken all that and folded it out of sight, and I was the only one not in on it. #490
 And the one person who knew why was at the bottom of a hole, with a postcard's worth of words left. #359
 Itsuki: You said that asking me isn't really asking. Because I'd say yes before I'd thought. #360
 Sayo (neutral): You are known for it. #361

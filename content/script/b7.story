@@ -1,4 +1,4 @@
-@ids 421
+@ids 481
 @title Ninety-Seven Point Three #1
 @recap The log says that Itsuki drowned, and was rebuilt in thirds from three friends' memories, with a small gap that he filled himself. He has chosen to go on, and Sayo says that she has found a dive that will cost him nothing. #2
 
@@ -60,6 +60,55 @@ Sayo (neutral): We shall have to rely on speed. In, drop the line, read it, out.
 Itsuki: What have you told her? #50
 Sayo (sad): That you might be taken ill at about ten past ten on Thursday. She asked whether I was planning to do it myself. #51
 
+== next-of-kin
+@date 18 August
+@bg clinic day
+@music the-quiet
+@ambience cicadas
+Dr Kuroda said that if she was going to be booked in advance, like a band, she would have a look at the venue. #422
+So on Tuesday I sat on her couch with my shirt off, while Sayo waited on the other side of a screen, correcting the eye chart. #423
+Kuroda: Breathe in. Who did these shoulders? It looks like a ploughed field. #424
+Sayo: They were done on medical advice. #425
+Kuroda: Breathe out. Does it ever ache here, in wet weather? #426
+She had put two fingers on my breastbone, without looking, on a spot about the size of a coin. #427
+Itsuki: How did you know? I fell off something, when I had the fever. #428
+Kuroda: Third and fourth ribs. It's a common injury in people who've had someone kneeling on them for a quarter of an hour. Fevers do that. #429
+Kuroda: It's knitted very nicely. I've often wondered. #430
+She wrote something down, and then sat tapping the pen on her teeth. #431
+Kuroda: I signed a thing once, so I can't tell you why I think you're an idiot. You'll have to take it as a general finding. #432
+Kuroda: But I've a form here for anyone having a procedure, and it's got a box for who to ring. I'm not putting a ship. #433
+Itsuki: There isn't anybody else. #434
+Kuroda: Then ring the ship. Now, on that telephone, and tell him where you are. He's had one call from me in his life, and I'm not making him a second out of the blue. #435
+It took twenty minutes to get the satellite. I had it all worked out. I'd start with the library, and work round by degrees to its being under the sea. #436
+@sfx telephone
+Father: Itsuki? What's wrong? It's not our day. #437
+Itsuki: Nothing. I just thought I'd ring. Dad, when I had the fever. Afterwards. Was I different? #438
+The line hissed for so long that I thought we had gone behind the world. #439
+Father: You were very polite. #440
+Father: You used to knock, before you came into the kitchen. You'd never knocked on anything in your life. I'd stand there with the pan. #441
+Itsuki: Did you mind? #442
+Father: I used to go and sit in the car. And then one day, you'd have been thirteen, you came out and got in the other side. #443
+Father: You didn't say anything. You'd brought a list of things I liked. #462
+Father: And I thought, well, I don't know who this is, but he's a lovely boy. #444
+Father: I don't know why I said that. It's this satellite, it makes you say things. What did you want to tell me? #445
+Itsuki: Only that I might be hard to get hold of on Thursday. We're stocktaking. #446
+I put it down. Dr Kuroda looked at me over her glasses. #447
+Kuroda: That was pitiful. #448
+Itsuki: I know. #449
+@show sayo sad
+The screen had moved. Sayo was standing at the end of it, with the eye chart rolled up in her hands. #450
+Sayo (sad): You may put me. In the box. I shall be there in any case, and it will save the call. #451
+Kuroda: It says "Relationship". #452
+Sayo (neutral): How much room is there? #453
+Kuroda: About two centimetres. #454
+Sayo (blush): Then put "Keel". #455
+We went home by the narrow path. She had started walking on the edge of it, so that there was very nearly room for two. #456
+Sayo (neutral): What was on the list? Of things that he liked? #457
+Itsuki: Pickled onions. Knots. Being asked the way. I'd been following him round for a month. #458
+Sayo (sad): You calibrated him. #459
+Itsuki: I suppose I did. #460
+Sayo (angry): That is another two degrees. I wish that you would think before you tell me things. #461
+
 == three-heaps
 @date 19 August
 @bg wall-walk sunset
@@ -69,7 +118,8 @@ On Wednesday the Director asked me his question, and I said no, with Sayo standi
 Afterwards she told me to bring the bicycle up on to the wall. She had the card index with her, and a broom handle, and some chalk. #53
 Sayo (neutral): I have been going over the distances. You gave me a height for each of the fifty-seven. I took it for scatter. #54
 Sayo (neutral): Stand there, with your back to me. Be nine. Now, number nine, running along the top of something. Tell me when the view is right. #55
-She held the broom upright with a shaving mirror tied to it, and slid the mirror up and down. I had another to see it in. I've tried it before, at home, but never with an assistant. #56
+She held the broom upright with a shaving mirror tied to it, and slid the mirror up and down. #56
+I had another to see it in. I've tried it before, at home, but never with an assistant. #463
 And there it was. The cowlick, from behind and a little below, with all the blue beyond it. #57
 Itsuki: Stop. That's it. That's exactly it. #58
 Sayo (neutral): One hundred and fourteen centimetres, and dropping behind. Now twenty-two, on the bicycle. #59
@@ -142,7 +192,8 @@ Sayo (neutral): That is not my department. #110
 Itsuki: It's just there. I can see it. #111
 Sayo (neutral): Then I do not see why you have come to the counter. There is a queue, you know. #112
 There wasn't, but she looked past me at it so convincingly that I moved up. #113
-Behind her the barricade creaked. It wasn't being pushed from my side. Something was leaning on it from the stairs, steadily, like a big dog that has heard the car. #114
+Behind her the barricade creaked. It wasn't being pushed from my side. #114
+Something was leaning on it from the stairs, steadily, like a big dog that has heard the car. #464
 Itsuki: What's that? #115
 Sayo (blush): The rest of me. Take no notice. #116
 A drawer slid out of the heap and fell on the floor. She put her back against the desk and dug in her heels. #117
@@ -165,7 +216,8 @@ Itsuki: It's got sound. It never had sound. #130
 Sayo (neutral): You had only the picture. The rest had stayed here, it seems, with nothing to be attached to. I had been taking it for indigestion. #131
 Itsuki: What's the rest? #132
 She unscrewed the lid a quarter of a turn, and I put my nose to the gap. #133
-It was hot sand, and a dress that scratched. It was the knowledge that this boy was doing it all wrong, and would go on doing it wrong all afternoon, and nobody would call us in. #134
+It was hot sand, and a dress that scratched. #134
+It was the knowledge that this boy was doing it all wrong, and would go on doing it wrong all afternoon, and nobody would call us in. #465
 It was the safest I have ever felt. #135
 Itsuki: Oh. #136
 Sayo (sad): Yes. They are all like that. #137
@@ -203,7 +255,8 @@ Sayo (tearful): There. It has gone up again. #162
 @hide all
 The hole had eaten the whole of July by then. I lay down at the edge and let the weight go. #163
 The line ran out past the mark for my tether. It ran past the red mark that she'd made for the deep one. Then it slackened, and rolled, and went off sideways. #164
-There was a bend down there, and a level stretch. I counted the knots through my fingers until it clicked against something, and somebody gave it two small tugs. #165
+There was a bend down there, and a level stretch. #165
+I counted the knots through my fingers until it clicked against something, and somebody gave it two small tugs. #466
 I knew what it would be before I'd finished. It was her library, after all, and there was only one figure in it that didn't have anything underneath. #166
 From the end of the deep tether to the bottom was forty metres exactly. #167
 @sfx paper
@@ -224,7 +277,8 @@ I'm told that it was twenty to eleven. #174
 @bg clinic night
 @music low-quarter
 @ambience rain
-I wasn't there for the next three days, so I've had to get them out of the report book. She gave me one every afternoon, after her mother's. We were in adjacent beds. #175
+I wasn't there for the next three days, so I've had to get them out of the report book. #175
+She gave me one every afternoon, after her mother's. We were in adjacent beds. #467
 @show sayo sad
 Sayo (sad): Thursday. High water was at eight fifty, one point six. It is raining. You stopped breathing for twenty-five seconds, and Dr Kuroda hit you. #176
 Sayo (sad): She says that it is the second time, and that she is not going to make a habit of it. I have asked what she means, and she has asked what I am doing here. #177
@@ -270,16 +324,17 @@ Sayo (neutral): At six minutes past midnight, three girls brought a boy into the
 Sayo (neutral): The doctor had started his heart. But it had been too long, and when the Sounder looked at him it found that he had been, the word that it uses is "cleared". #207
 Sayo (sad): There is a record of everything said through the loudspeaker. At nine minutes past, my mother says my name. She tells me to move her tether to the boy. #208
 Itsuki: She told you to. #209
-Sayo (tearful): It was an instruction. I was doing as I was told, and it was for you. That is all that was in the smooth place. It is nine words long. #210
+Sayo (tearful): It was an instruction. I was doing as I was told, and it was for you. That is all that was in the smooth place. It is eleven words long. #210
 Itsuki: Tokiwa, that's wonderful. #211
 Sayo (sad): Please do not be pleased yet. I have put that part first so that you should have had something. #212
-Sayo (neutral): She could reach you then, but there was nothing to reach. One cannot restore a thing without a copy. So she looked round for anywhere that you had been written down. #213
+Sayo (neutral): She could reach you then, but there was nothing to reach. One cannot restore a thing without a copy. #213
+Sayo (neutral): So she looked round for anywhere that you had been written down. #468
 Sayo (sad): And there were three people in the room who had been looking at you, more or less continuously, since they were two. #214
 She turned the reader to face me, and pressed a key. #215
 @cg number-split #216
 There was my number, the one that had hung over the pool. As I watched, two lines went through it, and it came apart like an orange. #217
 Thirty-three point three. Thirty-three point three. Thirty point seven. #218
-Sayo: Isobe. Myself. Urabe. She asked us, and we said yes. It cannot be copied, only moved. That is why we do not know you, or each other. You were in all of it. #219
+Sayo: Isobe. Myself. Urabe. She asked us, and we said yes. It cannot be copied, only moved. That is why we lost you, and each other. You were in all of it. #219
 Sayo: The fifty-seven are only the ones that stick out. Underneath there are some two hundred thousand. How you ran. What you would say if somebody dropped a tray. #220
 Sayo: She rebuilt you out of them, in thirds, in twenty minutes. It is the most remarkable piece of work that I have ever seen. #221
 Itsuki: And the sync rate. #222
@@ -296,7 +351,7 @@ Sayo (surprised): He is you. #230
 Itsuki: That's accurate. I've got three questions saved up, I heard you. This is one. #231
 She looked at the rain for a bit. #232
 Sayo (tearful): Whatever he thought when he was by himself, and did not tell us, is gone. Nobody had it. I think that in the ordinary sense he died. #233
-Sayo (tearful): I am sorry. It is the one that I thought of first. #234
+Sayo (tearful): I am sorry. You did ask for the first one. #234
 She was waiting for me to say something, with her whole skin. #235
 @choice #236
 * [-2] "It's fine. Honestly. It doesn't bother me a bit." #237
@@ -372,6 +427,21 @@ Hatori (surprised): That is not "No". #296
 Itsuki: No. #297
 Hatori (sad): I have waited eight weeks for this, and I had thought that it would feel more like success. #298
 He looked at the curtain, where the pump was. He didn't go behind it. He put a bag of grapes on my feet and went away. #299
+@hide hatori
+Mrs Oda was next, with a can. She took the lid off, and I saw that she had been through it for shiitake. #469
+Itsuki: Did he hate them? Or did one of them just think that he did? #470
+Oda (neutral): So you've been told. #471
+Oda (sad): He hated them. He used to post them down the back of my massage chair. I had it up in the spring after you'd gone, and there they all were. #472
+Itsuki: Have you got one? #473
+She looked at me. Then she went into her apron, and brought out a twist of paper. She can't throw food away. #474
+I ate it. It was like chewing an ear. I had really hoped, for a moment, and I had to lie back and look at the ceiling. #475
+Itsuki: I can't even like a mushroom by myself. #476
+Oda (angry): And where d'you think other people get theirs? I've my mother's temper and my aunt's feet. I say "Well, well" because a lodger did, in the year of the big snow. #477
+Oda (angry): Everybody's made out of who was looking. You've only had it done quicker. #478
+Itsuki: It's not the same. #479
+Oda (sad): No. It's not. I knew as I was saying it. Eat your carrots, he never would. #480
+@hide oda
+I'd finished them before it occurred to me to wonder about that, and by then I was nearly asleep. #481
 
 == the-remainder
 @bg clinic rain
@@ -438,7 +508,7 @@ Noemi (tearful): You can have it back. That's what I came to say. I'll get in th
 @end
 I explained it to her, badly, with the grapes. Three big bunches, and a gap on the stalk. #355
 @reveal whistle
-She had kept back one afternoon and a tune, and thought that she'd maimed me. And that two point seven was the only room I'd been left to grow into somebody of my own. #356
+She had kept back one afternoon and a tune, and thought she'd maimed me. And that two point seven was the only room I'd had to grow into somebody of my own. #356
 Noemi (tearful): That's the most outrageous lie I ever heard. #357
 Itsuki: It isn't, though. #358
 Noemi (tearful): I know. I can always tell. They've no finish on them. #359

@@ -1,4 +1,4 @@
-@ids 407
+@ids 487
 @title One True Answer #1
 @recap Itsuki worked out that Sayo has always meant to take her mother's place, and she admitted that she does not want to. Locked out of the hall with a typhoon coming, they have one night, a bathhouse keeper, Daigo and a crab. #2
 
@@ -23,7 +23,8 @@ Nagi: Ninety minutes? What for? I've never done a thing for you! #15
 Sayo (neutral): You have been giving me the middle of the fish since I was twelve, and charging for the tail. #16
 Nagi: That's a lie! Who told you? I'll have his gills! #17
 She gutted mackerel for an hour and a half, correctly. She weeded the tram stop. She listened to the whole of the conductor's operation. #18
-Mr Goto got a fountain pen and a sealed envelope, not to be opened until September. We carried a tin of paint up a hundred and twenty steps and did the fox's paw. #19
+Mr Goto got a fountain pen and a sealed envelope, not to be opened until September. #19
+We carried a tin of paint up a hundred and twenty steps and did the fox's paw. #456
 @echo stamps sayo
   @show sayo smile
   At the post office she asked for a sheet. The Postmistress had to sit down. #20
@@ -178,20 +179,26 @@ I wasn't trying then. I only noticed that Peru was a Monday, and so was the suga
 So was the cartwheel. So was whether she'd ever seen a badger. #140
 She had said that she would have to refuse some trivial ones, at random. But she's Sayo. She had put it in the diary. #141
 I crossed out all the Mondays. I felt like a burglar, and this time it was going well. #142
-The colour was still there, to my surprise. So was the first line of my page. The floor, the valley, the lunch, the creditor and the two heaps I had since been told. #143
-That left two. #144
+The colour was still there, to my surprise. So was the first line of my page. #143
+The floor, the valley, the lunch, the creditor and the two heaps I had since been told. #457
+That left two more. #144
 "31 July. Why wasn't there anything after it?" #145
 "27 August. What do you want to do on 1 September?" #146
 @sfx pinch
 Pinch (neutral): Click. #147
 Itsuki: Hang on. I'm carrying something. #148
+@quote
 The keel comes up because the diver does. One diver, one keel. The Director had said it to my face: it brought up one each time. #149
 And there'd be two keels at the bottom. #150
 The slips of paper always went up. I'd never asked where to. They went up through the ice, to a head lying in a cradle, to be there when she got back. #151
 So how would you arrange a dive so that they stayed where they were? #152
+@quote
 It is mostly a matter of the keel's attitude. #153
+@quote
 "You lose no memory, and she comes up." I had asked if I'd lose nothing, and she had corrected it, right in front of me, and I'd danced. #154
+@quote
 The box room. The morning sun. "I will not go down without a diver." #155
+@quote
 It went back further than the appendices, too. "I intend to settle everything when I have finished. It is all written down, so that it can be done quickly." #156
 I'd thought that the grey book was a sort of conscience. It was a will. She had been making it since she was twelve. #157
 Pinch (surprised): Click? #158
@@ -280,6 +287,64 @@ Itsuki: That's all I'm asking. #229
 Sayo (tearful): It isn't, though. #230
 She seemed to be keeping them for special occasions. #231
 
+== other-ways
+@bg chart-room day
+@music spoon-thief
+@ambience cicadas
+I had four days to out-think the best mind on the island on her own subject. I started a list. #408
+By Friday afternoon it had fourteen things on it, and she had agreed to hear them, with her eyes swollen nearly shut and a cold spoon held to each. #409
+@show sayo neutral
+Itsuki: One. We tie the two ordinary tethers together. #410
+Sayo (neutral): It is not string. It would be like tying two telephone calls together. #411
+Itsuki: Two. I bring your mother up, and go straight back down for you. #412
+Sayo (neutral): Whoever is on the floor is holding the sea. She cannot let go until somebody takes it, or something pulls a great deal harder than that cord. #413
+Itsuki: Three. You hold your breath and pretend to be luggage. #414
+Sayo (neutral): Is it all like this? #415
+Itsuki: It falls off a bit after six. #416
+She heard the lot, though. She gave each one a proper hearing and a proper burial. #417
+Number nine, which involved Pinch, she said was the best bad idea that she had ever met. #458
+@music low-quarter
+When I had got to the end she took the spoons off. #418
+Sayo (sad): I had all of those by the time that I was fourteen. Except the luggage. #419
+Sayo (sad): I do not say it to be crushing. It was rather nice to hear them again. It is like someone finding one's old toys. #420
+The room looked wrong without the barometer. She had taken down the phases of the moon, too, and the fire drill. #421
+There was only one thing left on the wall, with four pins in it. #459
+Itsuki: You haven't given away the pink copy. #422
+Sayo (blush): It is not transferable. #423
+Sayo (neutral): Amagai, there is a practical difficulty. I had arranged to be serene until Monday. It was all booked. Now I have cried, and I cannot get it to start again. #424
+Sayo (sad): I woke up this morning and wanted an egg. I wanted it so much that I was frightened. I keep seeing things and thinking, that is the fourth from last of those. #425
+Sayo (tearful): You did this, and I think that you ought to tell me what I am meant to do with three days of it. #426
+@choice #427
+* [+5] "Want things. I'll take them down." #428
+  Sayo (surprised): What for? They cannot be supplied. #429
+  Itsuki: It's an inventory. You like to know what there is. #430
+  I turned to a clean page. She looked at it with deep suspicion. #431
+  Sayo (sad): An egg. A dog, eventually. To be rude to the man by the radiator. To see whether I go grey in the same place as she has. #432
+  It ran to a hundred and twelve. Somewhere in the sixties she started putting them in order, and had got her colour back. #433
+* [-2] "Try not to think about it. Let's just enjoy ourselves." #434
+  Sayo (angry): I was not thinking about it. I was not thinking about it superbly. You came up a hill in the night and made me. #435
+  Itsuki: I only want you to be happy. #436
+  Sayo (sad): You had that on Thursday, and you did not care for it. You must make up your mind. #437
+* [0] "You could start by having the egg, at least." #438
+  Sayo (neutral): I have given away the saucepan. #439
+  We borrowed one from Mrs Aoki, and did it over the Bunsen burner. She ate it very slowly. #440
+  Sayo (sad): Now I owe for a saucepan, and I want another egg. I do not see that we are further on. #441
+@end
+I got the tin out of my bag and put it back on her desk, on the clean square where it had always been. #442
+Sayo (neutral): That is yours. It has been ruled off. #443
+Itsuki: I know. I'm keeping it here. I haven't got room. #444
+Sayo (sad): You have not rummaged? #445
+Itsuki: No. #446
+Sayo (sad): You might think differently about fetching me, if you did. I have sometimes thought that I ought to make you, so that you would have an easier autumn. #447
+Itsuki: Is it worse than the ceilings? #448
+Sayo (sad): Yes. #449
+Itsuki: Then I'll want you there to be angry at. It's no good by post. #450
+She thought about that, and I saw her fail to find the hole in it, and put it by for later. #451
+Sayo (neutral): Read me number two again. Not the idea, the idea is hopeless. What did I say? #452
+Itsuki: Something that pulls a great deal harder. #453
+Sayo (neutral): Yes. I cannot think why I put it like that. There is no such thing. #454
+She had gone a bit quick. I put a small pencil dot beside it, as I'd been taught. #455
+
 == lockout
 @date 29 August
 @bg sounder-hall lit
@@ -313,14 +378,16 @@ Hatori (neutral): It is sealed. It goes by tomorrow's boat, and the Board will o
   @show hatori sad
   She thought that it was her. He saw it go in, and he had only to say four words. #254
   But if she knew, she would contest it. She would write to the Board with appendices, and prove that it was she, and she would win. She always did. #255
-  It was one page. "The gate was opened, the siren sounded and the tether removed on my responsibility, as duty engineer. No other person was of an age to have any." #256
+  It was one page. #256
+  The gate, the siren and the tether, all three, and against them one name, which was G. Hatori. Nobody else had been of an age to be responsible. #460
   He had been on the far side of the Ring that night, looking at a gauge. He had left four children and a storm in the charge of a door marked KEEP OUT. #257
-  He had tried it over on Reiko at dawn, after the tide tables. He always did the tables first, at ten to five, and was gone before the goose was up. #258
+  He had tried it over on Reiko at dawn, after the tide tables. He always did the tables first, at five, and was gone before the goose was up. #258
   Two thousand, five hundred and fifty-four mornings. He had thought that he was reading to an empty room, and had been able to put some expression into it. #259
   Since the drill he had been too shy to do more than the figures. #260
   And the child had remembered. She had sat across from him, passing the soy sauce, with that inside her, and he had bought her a book of riddles. #261
   @show hatori neutral
-  Let her hate him until Thursday. It would keep her on this side of the door. He had never been able to give her anything that she wanted, but he could be in the way. #262
+  Let her hate him until Thursday. It would keep her on this side of the door. #262
+  He had never been able to give her anything that she wanted, but he could be in the way. #461
 @end
 Sayo (neutral): I see. That is quite proper. I should have done the same. #263
 Hatori (sad): Yes. I am afraid that you would. #264
@@ -351,6 +418,32 @@ He had begun to close the door. My foot was on the mat, and the mat was technica
 We heard three bolts, and a chair. #286
 Sayo (sad): So I am to be prosecuted. It is curious. A week ago I should not have been here for it. #287
 Sayo (surprised): I find that I am looking forward to it. It would be in the autumn. #288
+
+== the-shutters
+@bg high-street sunset
+@music low-quarter
+@ambience cicadas
+All down the high street people were putting up their storm shutters. #462
+We walked through the hammering with nowhere to be. She had never been outside at that hour on a working day. #463
+@show sayo sad
+Sayo (sad): You might say that you are pleased. #464
+Itsuki: About what? #465
+Sayo (neutral): I cannot get in. If I cannot get in, I cannot stay there. #466
+Sayo (neutral): You need only take your ferry, and on Tuesday I shall be alive, and it will have been the Director's fault. #467
+I had been hoping that she wouldn't spot that. It had come to me on the mat, like a warm bath, and I'd been walking along in it ever since. #468
+Itsuki: I was pleased for about two hundred metres. #469
+Sayo (sad): I lasted as far as the chemist's. #470
+She stopped outside the shop by the school, and looked at the caramels going dark behind a sheet of plywood. #471
+Sayo (tearful): I was relieved. She is going to go out by herself, in the middle of a number, and I thought, oh good, I shall be able to have the dog. #472
+Itsuki: That's not wicked. It's only the other side of the scales. You've never had anything in it before. #473
+Sayo (sad): If I let him stop me, I shall always wonder whether I tried the door as hard as I might have. #474
+Sayo (sad): I shall be a very nasty old woman. You would not like the knee at all. #475
+Itsuki: I know. And I'd be the one who got you by keeping quiet. #476
+Sayo (surprised): Then you will help me to get in? Knowing what I mean to do there? #477
+Itsuki: I'll help you get to the bottom. I'm going to be a nuisance when we arrive. #478
+Sayo (neutral): That is not a coherent position. #479
+Itsuki: It's both. #480
+She took my arm. There was nobody to establish it for. They all had their backs to us, and their mouths full of nails. #481
 
 == the-gang
 @bg bathhouse night
@@ -410,18 +503,22 @@ It took us all a moment. "Punctual" was no help. #323
 @bg pier overcast
 @music ferry-weather
 @ambience sea
-Sunday was the colour of a saucepan. There wasn't a breath of wind, but long smooth swells were coming in from the south, one every fifteen seconds, like a slow handclap. #333
+Sunday was the colour of a saucepan. #333
+There wasn't a breath of wind, but long smooth swells were coming in from the south, one every fifteen seconds, like a slow handclap. #482
 The Director carried my bag. He had been wanting to since July. #334
 Hatori (neutral): There are sandwiches in the side pocket. Sit in the middle, and look at the horizon. I have wired your father's ship, and he has replied at some length. #335
 Itsuki: What did he say? #336
 Hatori (sad): It was mainly about a library. #337
+Hatori (neutral): He is leaving the ship at the next port. He asks me to say that he is not angry, and then there are two pages in which he is. #485
+Itsuki: I'll write to him. #486
+Hatori (sad): Do. One thinks that they know, and they very seldom do. #487
 Hatori (sad): You were a dreadful child, you know. You put an eel in my barograph. I have never been so fond of anyone whom I so wished to see the back of. #338
 He shook my hand, and went and stood by the ticket hut, where he could see the whole of the plank. He gave the purser the long envelope himself. #339
 @echo director hatori
   @show hatori sad
   It went into the mailbag between a seed catalogue and somebody's dentures. He had expected it to make more noise. #340
   That was the pension, and the house, and very likely three years. He prodded the place, and found that he felt like a man who has put down two suitcases. #341
-  Now there was only the boy to see off, and the girl to keep out, and ten to five tomorrow. He had been wondering what to read her, for the last one. #342
+  Now there was only the boy to see off, and the girl to keep out, and five o'clock tomorrow. He had been wondering what to read her, for the last one. #342
   He thought perhaps September's. She had always liked to know how things came out. #343
 @end
 @hide hatori
@@ -486,7 +583,7 @@ Itsuki: So that's a no. #390
 Sayo (sad): It is a no. I have a method by which you certainly live. I am not going to exchange it for one in which I get to see a mountain. #391
 Itsuki: I'll ask again at the bottom. #392
 Sayo (sad): I know that you will. #393
-She shut the reader. I gave her one of my pins, and she didn't say that she had given them up. #394
+She shut the reader. I had kept one pin back from the tin. I gave it to her, and she didn't say that she had given them up. #394
 Itsuki: It wasn't a Monday, you know. The first time I asked your favourite colour. It's never been a Monday. #395
 Sayo (sad): No. #396
 Itsuki: It's not the question. I'm only mentioning it. #397
@@ -496,8 +593,10 @@ Itsuki: It'll be in the rope. #400
 Sayo (angry): That is a disgraceful argument. #401
 Itsuki: I know. #402
 @sfx thunder
-A long way to the south, the sky lit up from underneath, without any fuss, like someone opening a fridge. She looked at her watch, and then at the next swell, and frowned. #403
+A long way to the south, the sky lit up from underneath, without any fuss, like someone opening a fridge. #403
+She looked at her watch, and then at the next swell, and frowned. #483
 Sayo (surprised): That was fourteen seconds. They were fifteen at four o'clock. #404
 Itsuki: Is that bad? #405
-Down behind us the Low Quarter was full of little lamps. They had all gone back after supper, to dig out what they could. They'd been told that they had until Tuesday noon. #406
+Down behind us the Low Quarter was full of little lamps. #406
+They had all gone back after supper, to dig out what they could. They'd been told that they had until Tuesday noon. #484
 Sayo (sad): It means that somebody has been reassuring us. #407

@@ -1,4 +1,4 @@
-@ids 462
+@ids 526
 @title Soundings #1
 @recap On the night of the typhoon Itsuki swam his forty metres, and he and Sayo reached the floor of the Sounder. They named the minute that saved the town, and found Reiko, with one tether too few. #2
 
@@ -19,7 +19,8 @@ Man: How high, then? #10
 Sayo (sad): Between nothing much and the end of the town. #11
 Hirano: There's nothing in my stars. I listened specially. It only said I'd have a quiet week, and a nice neap in March. #12
 Sayo (sad): Those were recorded in advance. #13
-Nobody was rude. They had waited seven years to get at their own cupboards, and they'd been given until noon, and she was a girl on a chest of drawers with no number. #14
+Nobody was rude. #14
+They had waited seven years to get at their own cupboards, and they'd been given until noon, and she was a girl on a chest of drawers with no number. #463
 Tamura: We'll only be a few more hours, Miss Tokiwa. I've nearly got down to my wife's piano. If it's really coming, there'll be the siren, won't there? #15
 Sayo (neutral): If there is a siren, how long will you need? #16
 Nagi: We did it in half an hour last time, and that was from bed! #17
@@ -61,6 +62,21 @@ She went out to bring in the goose. #45
 The other bed had been made up. There was a nightdress on the pillow, folded in three, with a name tape in it. #46
 Sayo did the fingers and the knees. She took her time over the fringe, with the nail scissors, though it was only a week since the last. #47
 Then she opened the report book, and I saw that the page was blank. #48
+Sayo (sad): I have never done one without notes. It may be the last, and I cannot think what goes in it. What does one say? #464
+@choice #465
+* [-2] "Say goodbye. In case you don't get the chance." #466
+  Sayo (sad): To which of us? #467
+  Itsuki: I didn't mean that you'd— #468
+  Sayo (neutral): I have not said it in two thousand, five hundred visits. If I start now she will know at once that something is up. #469
+* [+5] "Errata." #470
+  Sayo (surprised): Of course. #471
+  Itsuki: Anything she's going to find that isn't as printed. #472
+  Sayo (smile): It is what one would want oneself, before a meeting. You would have made a very fair librarian, if you could be kept dry. #473
+* [0] "Just do the eggs, the same as any other day." #474
+  Sayo (neutral): The shop has its shutters up. #475
+  Itsuki: Then tell her that. #476
+  Sayo (sad): It is not much to go out on. But it will get my mouth moving. #477
+@end
 Sayo (neutral): High water will be at about midnight. I have not been to look at the eggs. #49
 Sayo (neutral): I shall not give the rest, as I expect to be seeing you. I only wanted to warn you of one or two things, so that you need not waste words on them. #50
 Sayo (sad): I am a good deal older. You will have allowed for that, but it may still be a shock. #51
@@ -88,7 +104,7 @@ The green light went thirty-four, thirty-four, thirty-five, thirty-four. #67
 @ambience storm
 It arrived at eight, all at once, like a coach party. By ten the rain was going along the high street without touching it, and the mains had failed. #68
 The Institute had its generator going. We assembled behind the postbox, roped together with the swimming line. #69
-Sayo (neutral): I should like to say again that I have no idea what anybody is going to do. #70
+Sayo (neutral): I should like to say again that nobody has told me what they are going to do. #70
 Daigo (laugh): It's filthy conditions, and the team's never trained together! He's loving it! #71
 Oda (angry): Mind my flask. #72
 @hide all
@@ -116,7 +132,8 @@ Hatori: What the— Come back! That is Institute property! So are you! #84
 They came past the door at about thirty kilometres an hour, the crab with the key, and the Director still attached to it by the string, bent double. #85
 The string broke at the stairs. Pinch passed to Daigo. Daigo went down the corridor with the key held over his head, selling a dummy to the fire extinguisher. #86
 Daigo: He's beaten one! He's beaten the same one again! He's going all the way to the boiler room, and the Director's going with him! #87
-What he had over his head was a spoon. Pinch had made an exchange, being unable to let go of anything otherwise. The key came skating back along the lino to Sayo's foot. #88
+What he had over his head was a spoon. Pinch had made an exchange, being unable to let go of anything otherwise. #88
+The key came skating back along the lino to Sayo's foot. #478
 Sayo (surprised): Fifty seconds. #89
 Sayo (angry): I spent three years on thirty-six steps. #90
 @hide all
@@ -124,7 +141,8 @@ Sayo (angry): I spent three years on thirty-six steps. #90
 @music the-quiet
 @ambience hum
 The hall was all red, on the generator, and the rain was going over the glass roof like gravel off a lorry. #91
-The deep tether was heavier than it looked, and slightly warm. She had it out of the safe and plugged in, and both cradles down, before I had got my headscarf off. #92
+The deep tether was heavier than it looked, and slightly warm. #92
+She had it out of the safe and plugged in, and both cradles down, before I had got my headscarf off. #479
 She threw the main switch. The rings gave a quarter turn, and the lights went brown, and the switch threw itself back. #93
 @sfx power-down
 @show sayo surprised
@@ -136,9 +154,10 @@ He was in the doorway, with a cobweb on his interview suit, and a spoon in his h
 Hatori (angry): You are on the mainland. #99
 Itsuki: Yes, sir. #100
 Hatori (sad): I waved. #101
-Sayo (neutral): The swell is at eleven seconds, Director. The glass has dropped nine points since supper. It is not coming at noon. #102
+Sayo (neutral): The swell is at ten seconds, Director. The glass has dropped nine points since supper. It is not coming at noon. #102
 Hatori (sad): I know that it is not. I have been sitting here listening to it not coming at noon. I have rung the Board four times, and they have thanked me for my interest. #103
-Hatori (sad): There are four hundred people in that hole, and I can have the minute for the price of one child. It is the same offer as last time. They have not even changed the date. #104
+Hatori (sad): There are four hundred people in that hole, and I can have the minute for the price of one child. #104
+Hatori (sad): It is the same offer as last time. They have not even changed the date. #480
 He had come to the edge of the pool, between us and it. He wasn't barring the way, exactly. He just didn't seem able to be anywhere else. #105
 @choice #106
 * [0] "There are four of us and one of you, Director." #107
@@ -169,6 +188,25 @@ Hatori (sad): That was the item. #125
 @sfx power-up
 It was ten to eleven. She took off the watch, and wound it, and laid it on a folded towel at the edge of the pool. #126
 Then she did my clip. Both sides, and a quarter to the right. She only checked it once. #127
+@show sayo sad
+Sayo (sad): That is where she left it. I have even got the same towel. I did not plan that, there are only the two. #481
+Sayo (neutral): It is twenty turns, every morning. You are not to force the twenty-first. And if it should come to ten past twelve and I am not, if I have been detained— #482
+She couldn't find the end of it. She moved the watch a little, so that it was parallel with the hem. #483
+@choice #484
+* [+5] "I'll let it be eleven minutes past." #485
+  Sayo (tearful): You will want not to. It is a very small crown, and it comes out so easily. #486
+  Itsuki: I know. I'll want to a lot. #487
+  Sayo (sad): Thank you. I could not think how to put it in the folder. #488
+* [0] "I'll look after it for you. Twenty turns." #489
+  Sayo (neutral): And keep it away from magnets, and Manabe. #490
+  Itsuki: Was that what you were going to say? #491
+  Sayo (sad): It was next to it. #492
+* [-2] "Don't talk like that. You'll wind it yourself." #493
+  Sayo (sad): I had one thing to ask, and now I shall have to be brave about your being brave. #494
+  Itsuki: Sorry. Go on. #495
+  Sayo (neutral): It has gone back in. You will have to work it out when you get there. #496
+@end
+We got in. The water was shivering all over in tiny rings, from the generator, or from one of us. #497
 @show sayo neutral
 Sayo (neutral): Number? #128
 Itsuki: Ten. #129
@@ -195,7 +233,8 @@ She took it behind the desk and looked it over. #141
 Sayo (neutral): Twelve visits. That is twice as many as any other member. You have never taken anything out but the forecast. #142
 Itsuki: I didn't know I was allowed. #143
 Sayo (sad): No. It was not well advertised. #144
-Sayo (sad): I am sorry that you have seen so much of this room. There are some quite nice ones further in. I did mean to have you through, but there was always something to move first. #145
+Sayo (sad): I am sorry that you have seen so much of this room. There are some quite nice ones further in. #145
+Sayo (sad): I did mean to have you through, but there was always something to move first. #498
 Itsuki: I like this one. It's where you are. #146
 Sayo (blush): That is a very low standard for a room. #147
 She breathed on the date stamp, and turned the little wheels. I saw her go past tomorrow, and past next week. She went on until they wouldn't turn any further. #148
@@ -239,7 +278,8 @@ There was a card in the little brass holder. It said AFTER. #179
 Itsuki: Have you looked? #180
 Sayo (sad): Through the keyhole. #181
 She moved aside, and I bent down. #182
-It was a kitchen, on an ordinary morning. There were two bicycles against the window. Somebody had left a jumper on the table, and somebody else had put a note on it about that. #183
+It was a kitchen, on an ordinary morning. There were two bicycles against the window. #183
+Somebody had left a jumper on the table, and somebody else had put a note on it about that. #499
 Nothing was happening whatever. A tap dripped. From upstairs there came a faint, rusty honk. #184
 Sayo (tearful): It is not even tidy. #185
 Itsuki: No. #186
@@ -256,7 +296,8 @@ Sayo (smile): Leave a gap. After you ask. Leave a longer one than you can bear, 
 @bg sea-library trench
 @music the-quiet
 @show sayo neutral
-Then we went and stood at the edge of the hole. It had taken everything up to the middle of August, and the little white card hung over it, dripping, on nothing at all. #196
+Then we went and stood at the edge of the hole. #196
+It had taken everything up to the middle of August, and the little white card hung over it, dripping, on nothing at all. #500
 I turned back my cuffs, and felt round my collar. Not a scrap of paper stirred. #197
 She wasn't planning to be anywhere. #198
 
@@ -265,12 +306,15 @@ She wasn't planning to be anywhere. #198
 @music off
 @ambience underwater
 She can't look at it, so she went down on my back with her eyes shut, holding one centimetre of my shirt. #199
-The deep tether paid out behind us. We passed the place where I'd hung by the ear, and the blue went, and then the black went, and there was something after that. #200
+The deep tether paid out behind us. #200
+We passed the place where I'd hung by the ear, and the blue went, and then the black went, and there was something after that. #501
 My feet touched the bend. I took one step along it, and the cord came taut. #201
-It was a pipe, about as wide as a bath, and full to the top. I felt above me. There was a roof, flat and cold, with rivets in it, exactly where my hands have always said it was. #202
+It was a pipe, about as wide as a bath, and full to the top. I felt above me. #202
+There was a roof, flat and cold, with rivets in it, exactly where my hands have always said it was. #502
 Sayo: You will have to take off the clip. If you get to the other end the card will be true, and there will be no gap for it to be short by. #203
 Itsuki: And if I do thirty-four? #204
 Sayo: Then it will have been a very creditable attempt. #205
+@quote
 I pressed both sides, and turned it a quarter to the left. It takes no strength at all. #206
 Sayo: I shall count you in. I will not do anything else. Three. Two. One. #207
 @sfx splash
@@ -286,11 +330,13 @@ Sayo: Thirty-four. #214
 And there it was, waiting just where I had left it. It isn't a memory. Nobody gave it to me. It's the only thing he left me himself. #215
 It's dark, and it's over my mouth, and I have run out of jokes. My hands went up, flat, and pushed. #216
 We stopped. #217
-I pushed and pushed. I could feel her weight settle on my back, and she didn't say that it was all right, or that I could do it. She has never had any evidence for that kind of thing. #218
+I pushed and pushed. I could feel her weight settle on my back, and she didn't say that it was all right, or that I could do it. #218
+She has never had any evidence for that kind of thing. #503
 Sayo: It does not open, Itsuki. It never did. It was not that you did not push hard enough. #219
 Sayo: The way out is along. #220
 She'd never used it before. I hadn't been sure that she knew what it was. #221
-I took one hand off the roof. It was like taking it off a stove, only backwards. I put it out in front of me, and pulled, and the other one came to see what it was doing. #222
+I took one hand off the roof. It was like taking it off a stove, only backwards. #222
+I put it out in front of me, and pulled, and the other one came to see what it was doing. #504
 Sayo: Thirty-five. #223
 It was the worst swimming that has ever been done. I'd like to be clear that nobody could have remembered me doing it. #224
 Sayo: Thirty-eight. Thirty-nine. Oh, you dreadful, you absolute— Bell! Bell! Bell! #225
@@ -307,7 +353,8 @@ A long way overhead, a small white card had gone cold, and been shelved with the
 @ambience underwater
 @cg trench-floor #229
 I had expected the bottom of everything to be bigger. #230
-It was a patch of pale ground with the shelves going up all round it, out of sight, like the inside of a chimney. There was about as much light as one lamp gives. #231
+It was a patch of pale ground with the shelves going up all round it, out of sight, like the inside of a chimney. #231
+There was about as much light as one lamp gives. #505
 In the middle was a long, thin woman with her back to us. You could see the shelves through her. #232
 Reiko: Two point six metres, rising. Two point seven. #233
 Sayo got down off my back. She straightened her coat. She walked to within the correct distance, and then she went on walking, right through it. #234
@@ -332,7 +379,7 @@ Reiko (neutral): The loudspeaker is just behind your left ear. One leans on it. 
 @bg sounder-hall alarm
 @hide all
 @ambience storm
-They tell me that it was twenty past eleven, and that it came out of the wall, and the telephone, and a coat hanger in a camphor tree, and every radio on the island. #249
+They tell me that it was twenty past eleven. It came out of the wall, and the telephone, and a coat hanger in a camphor tree, and every radio on the island. #249
 It wasn't the sad lift. She used her own voice. #250
 Sayo: Gate Nine. Twenty-three fifty-five. #251
 And Daigo Manabe said it into the receiver, twice, clearly, and added nothing. #252
@@ -340,7 +387,8 @@ And Daigo Manabe said it into the receiver, twice, clearly, and added nothing. #
 @ambience underwater
 @show reiko neutral
 @show sayo neutral
-After that there was nothing that we could do but feel it. They had to hold the sea steady until the gate, in case it changed. I sat on the ground and was told things. #253
+After that there was nothing that we could do but feel it. #253
+They had to hold the sea steady until the gate, in case it changed. I sat on the ground and was told things. #506
 Sayo (sad): There is no power to the tower. The recording will not play. Somebody would have to pull the lever by hand, and she has never been able to go near it. #254
 @sfx siren
 It came down through all those floors, thin as a wire, and climbed, and went on climbing. #255
@@ -377,8 +425,10 @@ Reiko (sad): No. I can see only that mine is leaning on something. #273
 Sayo (neutral): Mother, I had a hundred and forty questions. There is time for one. #274
 Sayo (tearful): Are you cross? #275
 Reiko (surprised): With you? #276
-Reiko (sad): I told a child of eleven to do that, in the voice that I used for bedtime, because I knew that she would not be able to disobey it. I have had leisure to review the decision. #277
-Reiko (sad): I would make it again. I have not been cross, Sayo. I have been listening to the price of eggs every day at four, and thinking that I had never deserved such a colleague. #278
+Reiko (sad): I told a child of eleven to do that, in the voice that I used for bedtime, because I knew that she would not be able to disobey it. #277
+Reiko (sad): I have had leisure to review the decision. #507
+Reiko (sad): I would make it again. I have not been cross, Sayo. #278
+Reiko (sad): I have been listening to the price of eggs every day at four, and thinking that I had never deserved such a colleague. #508
 Sayo (tearful): You could hear? #279
 Reiko (smile): You have been eating sugar throughout. I can do buttons, you know. I simply do not care to. #280
 I looked at the shelves for a while. #281
@@ -392,8 +442,10 @@ I told her. It took four sentences, and she had got there by the second. #288
 Reiko (neutral): It would bear. Whether you would, I cannot compute. Nobody could. #289
 Sayo (tearful): You see. Even she cannot. #290
 Reiko (sad): Sayo, you asked me something, that night, and I did not reply. You asked how I would come up. #291
-Reiko (sad): There was a true answer. I had made a silly rule about it, at breakfast, and I was too proud to break it in front of you. So I let you go on with no answer at all. #292
-Reiko (sad): I have often thought that it was the worst thing that I taught you. It is not where thinking lies down. I have been there for seven years, and it is where it gets up. #293
+Reiko (sad): There was a true answer. I had made a silly rule about it, at breakfast, and I was too proud to break it in front of you. #292
+Reiko (sad): So I let you go on with no answer at all. #509
+Reiko (sad): I have often thought that it was the worst thing that I taught you. #293
+Reiko (sad): It is not where thinking lies down. I have been there for seven years, and it is where it gets up. #510
 The lamp dipped. Somewhere a very long way above us, a man was holding a switch in with both hands, and starting to smell burning. #294
 I'd said that I would ask at the bottom. #295
 @choice #296
@@ -422,7 +474,8 @@ Then I left a gap. #313
 @show sayo tearful
 @show reiko neutral
 I have never known one like it. You could have kept sheep on it. #315
-I saw her try a range. I saw her try "It has not been determined", and "Ask another", and put them back. She looked at the clip for a long time, as you'd look at your own bed. #316
+I saw her try a range. I saw her try "It has not been determined", and "Ask another", and put them back. #316
+She looked at the clip for a long time, as you'd look at your own bed. #511
 Sayo (surprised): I don't know. #317
 Nothing fell down. #318
 Sayo (surprised): I don't know. I haven't the faintest idea. It could be anything. #319
@@ -433,7 +486,8 @@ Something tickled my neck. #322
 @music gate-nine
 She hadn't done anything, you see. She had only started expecting to be somewhere. #323
 The first slip went up between our faces, and then a dozen, and then they came out of my cuffs and collar like starlings out of a pier. #324
-They twisted together as they rose. It was as thick as my arm, and then my waist, and it went up the chimney with a noise like applause, and a long way off I felt it make fast. #325
+They twisted together as they rose. #325
+It was as thick as my arm, and then my waist, and it went up the chimney with a noise like applause, and a long way off I felt it make fast. #512
 Sayo (tearful): It has started. I cannot stop it now, I want to too much. Mother, put down the sea. #326
 Reiko (surprised): One cannot simply put it down. #327
 Sayo (angry): It got along by itself for four thousand million years. Climb! #328
@@ -479,6 +533,9 @@ Sayo (tearful): He was lovely. I've got all of him. I'm going to miss him so muc
 @sfx telephone
 The telephone rang under its plant. Daigo listened, and held it away from his ear. #358
 Daigo (surprised): It's the clinic. There's a lady wants to know who's responsible for this toast. #359
+Sayo got out of the pool. She picked up the watch, and looked at it, and didn't put it on. #513
+Then she ran. It makes the readings bounce. She went out of the door and through the tail of a typhoon, and straight across the middle of the lawn. #514
+I'm told that the goose stood aside. #515
 @hide all
 @date 3 September
 @bg clinic day
@@ -488,6 +545,7 @@ She asked what year it was, and said that she knew. She said that she could stan
 By Thursday she had corrected her own chart, and the Director had been in twice, with his hands in bandages, and had not been able to think of any items. #361
 Reiko (neutral): Sixty-four is a perfectly good rate. You will be unbearable, like that man. Sayo, this marmalade has been opened. #362
 Sayo (neutral): It has been opened six times, Mother. It is a different marmalade. #363
+Nobody has come to prosecute her. She has written twice to ask when it will be, and been thanked for her interest. #516
 @hide reiko
 My father came on the first ferry, straight off the cable ship, with a beard. He had four hours of things to say, and he got as far as "library". #364
 Then he held on to my head. After a bit he asked who'd taught me to do my laces like that, and I introduced her, and he said, "You said it wasn't on any map." #365
@@ -499,7 +557,8 @@ I got to the bottom of the tin on the twentieth, having had help. The envelope w
 She said that she would rather do it aloud, after all, and she did, on the wall, with her heels together. It took about a minute. #367
 That's hers, and I'm not putting it here. I was angry. It was about a seven. I said that I'd see her on Monday, and then it seemed a long time to wait. #368
 @show sayo neutral
-So we were still there at noon, with the bicycle against the parapet. Below us they had started the pumps again. Somebody in orange was shouting at somebody in yellow. #369
+So we were still there at noon, with the bicycle against the parapet. #369
+Below us they had started the pumps again. Somebody in orange was shouting at somebody in yellow. #517
 Sayo (neutral): They have asked me to supper on Friday. I remember them both perfectly, and they hardly know me. I am going to be very trying. #370
 Sayo (neutral): I have also had to give up the book. I went to enter Manabe for the ferry, and found that I could not tell which of us had done the other a favour. #371
 Itsuki: What'll you do with it? #372
@@ -543,7 +602,8 @@ It wasn't what I had asked for. But I'd known her when she had nothing after the
 Reiko (sad): Twelve months. I shall not stop for meals. #406
 Sayo (angry): You will stop for meals. Amagai has instructions. #407
 She took the rest of the sea. She did bend from the hips. #408
-It went into her face like evening into a room. She had just time to get hold of my shirt, and pull, and put her mouth more or less on mine. It was about a centimetre off. #409
+It went into her face like evening into a room. #409
+She had just time to get hold of my shirt, and pull, and put her mouth more or less on mine. It was about a centimetre off. #518
 Sayo (smile): I shall correct that. #410
 Sayo (neutral): Three point nine metres, falling. #411
 @hide all
@@ -563,6 +623,9 @@ He got into the pool in his interview trousers, and lifted her out himself, with
 I picked up the watch from the towel. It was just coming up to ten past twelve. I had my thumbnail behind the crown before I knew it. #420
 @sfx watch-tick
 I stood there and let it go on to eleven minutes past. It's the hardest thing I did that night, and I'm including the pipe. #421
+We wheeled her over to the clinic at about one, by the narrow path. Dr Kuroda had the side door open, and there was a smell of burning. #519
+In the first bed, someone who hadn't used her neck for seven years had managed to turn her head toward the second. #520
+There was a piece of toast on her chest, with one bite gone. She said that she would finish it later, when everybody was here. #521
 @hide all
 @date 14 November
 @bg clinic day
@@ -574,25 +637,29 @@ I don't often have her to myself. She had estimated two. Dr Kuroda has had to pu
 Koharu comes on Tuesdays, and oils things, and tells her what the storage on a barometer has got up to. Noemi does her fringe, and lies to her about it. #425
 Mrs Oda brings a can of stew every night, and says that it's a wicked waste, and watches me eat it. #426
 Reiko (neutral): You are favouring the left. Has Genji been in with my wire? #427
-She goes everywhere at a run, on two sticks. She has taken over the school gymnasium, and there's a thing in it like a rope walk, with half the town turning handles. #428
-The Board said that there were no funds. Then somebody small and damp left a file on a train, where a newspaper could find it, and now there's a different Board. #429
+She goes everywhere at a run, on two sticks. #428
+She has taken over the school gymnasium, and there's a thing in it like a rope walk, with half the town turning handles. #522
+The Board said that there were no funds. #429
+Then somebody small and damp left a file on a train, where a newspaper could find it, and now there's a different Board. #523
 Reiko (sad): Nine metres this week. It cannot be hurried, it has to be grown. I said twelve months, and it may be fourteen. I have not told her. #430
 Itsuki: She knows. She said to tell you it's fifteen, and to have lunch. #431
 Reiko (smile): Insufferable child. #432
 @hide reiko
 My father came in September, to take me home. He stood in the door of the end room for a while, with his beard, and then he went and looked at the rope walk. #433
 He said that they were laying it up all wrong. It's cable, after all. He has the room next to mine now, and is up to Rule Twenty. #434
-I got to the bottom of the tin at the end of that month, and read what was in the envelope. That's hers, and I'm not putting it here. #435
+I got to the bottom of the tin at the end of that month, and read what was in the envelope. It has gone back in the tin, and it's staying there. #435
 It was about a seven. I went down and told her so, and said that I'd see her in a fortnight. Both. #436
-@date 24 November
+@date 28 November
 @bg sounder-hall lit
 @ambience hum
-Because I can get there, you see. Only at spring tides, when there's enough water, and only to visit. The cord would bring her up, but the sea has to be handed to someone. #437
+Because I can get there, you see. Only at spring tides, when there's enough water, and only to visit. #437
+The cord would bring her up, but the sea has to be handed to someone. #524
 With two, her mother says, they can lower it between them, and leave it on the floor, and all walk away. #438
 So it's every new moon and every full. I swim in the harbour on the other days. I'm up to three hundred metres, and it still looks like a sleeping bag. #439
 @cg long-watch #440
 I wind the watch first, sitting on the edge of the pool. Twenty turns. I had a link put in, and then I had it taken out again, so that it'll fit her. #441
-Then I pick the question. I get through a good many in a fortnight, and cross them out. She can afford about a dozen words, and I don't like to waste them on the stopcock. #442
+Then I pick the question. I get through a good many in a fortnight, and cross them out. #442
+She can afford about a dozen words, and I don't like to waste them on the stopcock. #525
 @sfx dive
 @bg sea-library trench
 @ambience underwater
@@ -606,7 +673,8 @@ Itsuki: Ninety seconds. I was being given a squid. #447
 I put my left arm down next to her head, to keep it out of the way. She leans until her ear's against the glass. #448
 @sfx watch-tick
 We usually have about eight minutes of that. #449
-I've asked whether she's cold, and whether she's sorry, and what she wants for her birthday. Yes; no; a mountain. I have asked how many fish are looking at the Ring. She counted. #450
+I've asked whether she's cold, and whether she's sorry, and what she wants for her birthday. #450
+Yes; no; a mountain. I have asked how many fish are looking at the Ring. She counted. #526
 Itsuki: This is the question. It's an old one. You can say the usual. #451
 Itsuki: What's your favourite colour? #452
 It's still in me somewhere, the real one, in the part that I can't read. She'll never have it back now. I had only asked because I missed being refused. #453
