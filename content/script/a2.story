@@ -244,8 +244,6 @@ Sayo (neutral): You signed out sixty metres of heavy cable on Saturday. Under "p
   Koharu (neutral): Choir practice. #198
   Sayo (neutral): It is rated at four hundred volts. #199
   Koharu (neutral): It's a modern piece. #200
-@else
-  Koharu (neutral): It's got a purpose. I was confirming it. #201
   Sayo (neutral): It is rated at four hundred volts. #202
   Koharu (neutral): Then it'll do. #203
 @end
@@ -282,8 +280,6 @@ Itsuki: I know. I'm sorry. I was— #222
 @elif a2_code_choir
   Itsuki: Choir practice ran over. #225
   Oda (neutral): Did it. You've got some of the descant in your hair. #226
-@else
-  Itsuki: I was looking at the sea. #227
   Oda (neutral): Were you. From underneath a lorry, by the state of you. #228
 @end
 Oda (angry): You're not going up my stairs like that. Hands. On the counter. Other side. #229

@@ -155,8 +155,6 @@ Sea Day was bright and blowy. Fourteen tubs were knocking together at the foot o
   Mrs Oda had read the name on our bow, if a tub has a bow, and was telling people that she had nothing to do with us, from the best seat. #126
 @elif a3_tub_land
   She'd painted DRY LAND on the inside, at my end, where I could see it. #127
-@else
-  Ours still had somebody's umbrella in it. #128
 @end
 Koharu (neutral): Tactics. I paddle. You bail. When I say lean, lean, and if a Nagi speaks to you, don't answer, it's a trick. #129
 Itsuki: Why is the bottom so slippery? #130

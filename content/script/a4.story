@@ -1,4 +1,4 @@
-@ids 483
+@ids 554
 @title A Hand's Breadth #1
 @recap Worn out, Koharu ticked a check that she had not made, and Gate Nine ran loose and stopped a hand's breadth from her. They had their first real fight, and now the water has stopped going down. #2
 
@@ -142,8 +142,6 @@ The seat tipped, and swallowed her. The lights went down. I heard her breathing 
   It was spring. A voice like warm milk said that the moss was in no hurry. #105
 @elif a4_film_duke
   The Duke came into a room, looked at a letter, and went out again. A clock was heard. #106
-@else
-  Some titles went by, to a cello. #107
 @end
 Something came down on the armrest next to my hand. It was leather. It lay there with its little finger just touching mine, like a boat against a quay. #108
 Koharu: Is this what you do? For the story? #109
@@ -184,6 +182,68 @@ She put her goggles back on top of her head. #126
   Koharu (neutral): Don't trick me again, though. I'd sooner be asked and say no. #141
 @end
 That night she ran the pump until five. #142
+
+== the-plum-tree
+@date 29 July
+@bg high-street noon
+@music okinose-morning
+@ambience cicadas
+A prefab is a tin box. By Wednesday you could have fried an egg on any wall in Row C, from either side. #484
+Koharu had built eleven fans out of windscreen wipers, and we were delivering them in the dinner hour. At the last door, nobody lifted their feet. #485
+@music off
+Koharu (surprised): Mr Hirano? #486
+He was sitting on the floor with a net across his knees, quite dry, and the needle was going in and out of nothing. #487
+Koharu (angry): Wet that towel. Neck and armpits. Then get Kuroda, and don't stop for cats. #488
+@bg clinic day
+@music low-quarter
+@ambience hum
+The clinic has one room. They put him on a trolley by the window, since the bed behind the curtain was taken, and ran two bags of water into him. #489
+Kuroda: He'll do. He was about as moist as a cracker. At his age they forget to be thirsty. #490
+Koharu (sad): It's that roof. It's a single skin. I've been meaning to line it since May. #491
+Kuroda: It's being eighty-four, Isobe. I don't believe you can get the part. #492
+Hirano: Is that the girl? I was just at home. It was lovely and cool. #493
+Koharu (sad): You were in Row C. #494
+Hirano: No, no. Under the tree. It takes all the sun off the back step, you know, from two o'clock. I never needed a fan in my life. #495
+Hirano: My wife put it in. It was a stone out of her lunch. Fifty-one years, and we never had a plum off it you could eat. #496
+Itsuki: Sour? #497
+Hirano: Like biting a battery. She pickled them every June, out of spite. I've one jar left. #498
+Hirano: I have one on her birthday, and it takes me till Christmas to get my face back. #499
+Hirano: Would it be in leaf, do you think? Just now? #500
+It had been under the sea for seven years. He had mended nets all his life, and knew as well as anyone what salt water does. #501
+Koharu (neutral): I should think it's resting. #502
+Hirano: That's what I think. Well, there's no hurry. There's three plums in the jar, and I don't suppose I'll need them all. #503
+Hirano: You look shocking, child. You should get this young man to take you to the pictures. #504
+He went to sleep, with no trouble at all, in the middle of patting her glove. #505
+@bg high-street noon
+@ambience cicadas
+Outside she stood at the bicycle rack, doing sums on the saddle with a wet finger. They dried as fast as she wrote them. #506
+Koharu (sad): His yard's at four metres twenty. Five a night. That's the middle of October. #507
+Itsuki: That's not long. #508
+Koharu (angry): You heard him. He's counting plums. #509
+Itsuki: Koharu, the tree's dead. You know it is. You'll be showing him a stick. #510
+Koharu (sad): I know what I'll be showing him. He wants to sit on his step and see it's dead for himself. You can't do that off somebody telling you. #511
+Koharu (neutral): And he'd not have been in a tin box. He'd have been in the shade from two o'clock. #512
+Koharu (neutral): So that's today, on top of the rest. It keeps on adding, see. It's got interest. #513
+She tried to get her leg over the bicycle, and missed, and looked at it as though it had moved. #514
+Koharu (neutral): I'll line that roof tonight, before the pump. There's a gap between nine and ten where I only eat. #515
+@choice #516
+* [+5] "Measure it and mark it. I'll nail it. You inspect." #517
+  Koharu (neutral): You'd get it crooked. #518
+  Itsuki: Then you'd have the pleasure of telling me. #519
+  Koharu (sad): It'd still be my job? On the sheet? #520
+  Itsuki: Lined by Isobe, using an Amagai. #521
+  She marked it out in ten minutes. I was on that roof for three hours, and I'd like to say she spent them asleep. She spent them on the roof next door. #522
+* [-2] "You can't blame yourself for the weather." #523
+  Koharu (angry): I'm not blaming myself for the weather. I'm blaming myself for the roof. #524
+  Itsuki: You didn't put him under it. #525
+  She looked at me for so long that a drip ran off her chin and dried on the way down. #526
+  Koharu (sad): Stick to gaskets, Mainland. #527
+* [0] "At least have some water. You heard the doctor." #528
+  Koharu (neutral): I'm not thirsty. #529
+  Itsuki: That's what he said. #530
+  She drank from the clinic's hose, to shut me up, and then noticed that its nozzle dripped. We were another quarter of an hour. #531
+@end
+I'd thought of the pump as something that she was doing too fast. It hadn't struck me until then that she was in a race, or who with. #532
 
 == twelve-items
 @date 30 July
@@ -245,6 +305,29 @@ I looked at the other jar. You could have read a newspaper through it. #190
 Itsuki: You've done Mrs Nagi's freezer nineteen times. #191
 Koharu (neutral): She had a house, Mainland. #192
 She put it back on its ring in the dust, and turned it until the label faced the wall. #193
+
+Itsuki: Your mother stopped me outside the school yesterday. #533
+Koharu (angry): What's she been saying? #534
+Itsuki: She wanted to know what you look like these days. She's only been getting the back of you, going out. #535
+Koharu (neutral): I leave her notes. #536
+Itsuki: She showed me one. It said "Fridge level now." #537
+Koharu (blush): Well, it is. #538
+Itsuki: She's been putting a grain of rice on your pillow, to see if it gets moved. It's been there since Sea Day. She says she's getting quite attached to it. #539
+Koharu (surprised): That's sly. That's a good test, that is. I must get it from her. #540
+Koharu (sad): I'll go in and move it. #541
+Itsuki: With your head? #542
+Koharu (neutral): After Saturday. Just let me get past the drill, and the first bell. Then I'll have a whole night, and you can come and watch, and bring the foreman. #543
+She went over to the lathe, and chose a length of steel bar from the rack, and measured it. Then she stood looking at the micrometer. #544
+Koharu (neutral): What did I just get? #545
+Itsuki: You didn't say. #546
+Koharu (neutral): No. I don't usually have to. #547
+She measured it again, and this time she wrote it on her sleeve. #548
+There were quite a lot of numbers there already, and I saw that three of them were the same one. #549
+Itsuki: What happens if somebody forgets the dowel's in? #550
+Koharu (smile): They can't. That's the beauty of a list. It's item twelve, and you don't tick it till you've looked. It doesn't matter how stupid you are that day. #551
+Itsuki: So it's foolproof. #552
+Koharu (neutral): It's better than that, it's me-proof. I designed it specially. #553
+She drove out the old pin, and tapped in the bit of wood, and let the floor plate drop. With a smear of grease on it, you really couldn't tell the difference. #554
 
 == first-friday
 @date 31 July
@@ -567,8 +650,6 @@ Koharu (neutral): Four hundred and twelve. One was in the crab. #426
   Her one boot was done up with a lace that had two splices in it. #427
 @elif a4_left_lamp
   Koharu (neutral): That was a spiteful bit of lamp work. I could see every one. #428
-@else
-  Her knees were black. #429
 @end
 Koharu (sad): I've been all round your bike in my head and there's nothing left to do to it. I've done your watch. I did your bucket. #430
 Koharu (sad): You haven't got anything else, have you? A pen? #431
