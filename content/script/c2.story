@@ -1,4 +1,4 @@
-@ids 391
+@ids 458
 @title Decimal Point #1
 @recap A voice on a dead channel gives Noemi the true tides, and her best correspondent turned out to be Sayo. When the town went dark, Itsuki pedalled the show on to the air and saw every torch go looking for him. #2
 
@@ -168,7 +168,8 @@ Hatori (sad): There are no further items. #133
 He got down off the bollard and walked away through the last of the water, not bothering about his cuffs. #134
 Itsuki: He's always setting me these little quizzes. #135
 Noemi (sad): He's lonely. Do you want an ice? I want an ice. I'm going to sit here and want it until you go. #136
-When I came back she had taken her boots off, and was sitting with her feet on the wet stone. It was slack water. The boats had all stopped pointing the same way. #137
+When I came back she had taken her boots off, and was sitting with her feet on the wet stone. #137
+It was slack water. The boats had all stopped pointing the same way. #392
 The boots stood side by side. I hadn't realised before that they weren't a pair. One was a good deal more faded, and had a different tread. #138
 Itsuki: Your boots don't match. #139
 Noemi (neutral): I always buy them one at a time. I lost one once, and I've never really got back in step. #140
@@ -197,6 +198,78 @@ Noemi (neutral): You're staring at the talent. #142
   On paper he could swim. She had put it there. She had therefore been carrying nine metres of rope in her briefcase since the third of July. #160
   She read the gauge several more times, until he had gone home. #161
 @end
+
+== the-understudy
+@date 13 July
+@bg radio-booth night
+@music spoon-thief
+@ambience hum
+On Monday night I got to the top of the stairs and found somebody in my chair, wearing my headphones, with his knees up round his ears. #393
+Daigo (laugh): And it's a surprise call-up for Manabe! He was only delivering a gasket, and he's been told he has a face for it! #394
+Noemi (neutral): Ah, Caller. This is awkward. I've been meaning to have a word about your future with the organisation. #395
+Itsuki: I'm being sacked? #396
+Noemi (neutral): You're being set free. I've written you a reference. It's got you a job already, as a matter of fact, I took the liberty. #397
+@sfx paper
+It was with a station in the mountains, three hundred kilometres from the sea, that broadcast mainly to people with goats. They could start me on Wednesday. #398
+It was a real letter. She had been to the library, and looked them up, and telephoned, in the daytime. They were offering more than the Institute. #399
+The reference was pinned behind. It said that I was punctual, and had saved her from a bear. #400
+Itsuki: This must have taken you ages. #401
+Noemi (neutral): It's a wonderful opening. They've got a second microphone. #402
+We had dived that morning. She'd come up with her hands cupped, as if there were something swimming in them, and hadn't spoken to me since. #403
+Itsuki: I think it's only fair to see how the new man shapes. #404
+Noemi (neutral): He's a natural. Sit on the cormorant and watch. #405
+@sfx radio-tune
+Noemi (smile): This is Slack Water. It's midnight, and all over the island, a hush— #406
+Daigo (laugh): And WHAT a hush it is, Noemi. #407
+Noemi (neutral): A hush is stealing over the rooftops. The moon— #408
+Daigo (neutral): Not much of a moon, to be fair. It's had a disappointing week. #409
+Noemi (neutral): Widow of the Parish writes to say that she found one of his hairs on the cardigan. #410
+Daigo (surprised): Oh, she'll be gutted with that. #411
+I've never seen anybody try harder. He put the fish through to the studio, and filed a caller. In the ghost story he shouted, "Behind you!" #412
+At half past twelve she went to the window to count, and stayed there longer than usual. #413
+Noemi (sad): Thirty-eight. Two of them have gone to sleep, Manabe. Mr Hirano hasn't been asleep since the spring before last. #414
+Daigo (sad): Is that not the idea? #415
+Noemi (surprised): I suppose it is. I'd never thought what I would do if it worked. #416
+Daigo (neutral): The lad senses that it's not his night. He's also got to be at Gate Nine at six, and holding a ruler at seven. He's going to walk before he's pushed. #417
+He gave me back the headphones, warm, and shook my hand, and said that there was more to it than people thought. #418
+@hide daigo
+@music slack-water
+We finished the show. At one the grey set gave us Wednesday and Thursday, with tongs, and said that that was all, and lingered, and went. #419
+Noemi stayed bent over her seed packet. #420
+Noemi (neutral): You'd like goats. They've got sideways eyes, they never look straight at anything. It'd be just like here. #421
+Itsuki: Have I done something wrong? #422
+Noemi (sad): No. You're the best lamp I ever had. You laugh through your nose, so that it doesn't get on the air. #423
+Noemi (sad): I just think that a person should leave while he's still got all his things. #424
+Itsuki: I've only got two jumpers and a compass. #425
+Noemi (neutral): They need an answer by tomorrow. I've done you one. It only wants posting. #426
+It was stamped, and it said that I'd be delighted. She had got my handwriting very well, even the smear. #427
+She held it out across the desk. She had hold of rather a lot of it, for someone handing a thing over. #428
+@choice #429
+* [+5] "I can't. I'm wanted in the mountains, over the bear." #430
+  Noemi (surprised): It had family? #431
+  Itsuki: It was a magistrate. #432
+  Noemi (smile): Oh, how stupid of me. And I've gone and put it in writing. #433
+  Itsuki: You weren't to know. It was a very good try. It's the best one so far. #434
+  Noemi (sad): It was, wasn't it? I was up at eleven for that. #435
+  She steamed the stamp off, over the kettle, and she was humming. #436
+* [-2] "If you want me gone, say so, and I'll go." #437
+  Noemi (neutral): I want you gone. #438
+  It came out pat. We both waited to see what I would do. #439
+  Itsuki: I didn't think you'd say it. #440
+  Noemi (sad): I can say anything, Caller. It's no way to find things out. Oh, sit down, you look like a hatstand. #441
+* [0] "I'll think about it." #442
+  Noemi (neutral): That's what people say to encyclopaedias. #443
+  I put it in my notebook, where it made a useful bookmark. The goats wrote twice more, and then appointed somebody's nephew. #444
+* [+5 far voice] "Who'd help you say thank you to the lightship?" #445
+  Itsuki: I've been thinking. It can't hear on nought, but it might have an ordinary radio. You could tell it that the salt's dry. #446
+  Noemi (surprised): On the air? In front of everybody? #447
+  Itsuki: It could be a star sign. I just think it sounds like someone who never gets told how things came out. #448
+  Noemi (smile): "To the thirteenth sign, who sits up late. Nobody's lost so much as a sock." #449
+  She wrote it on the back of my acceptance, which spoiled it for posting. The next night the carrier stayed on for nine seconds. #450
+@end
+Noemi (neutral): I shall keep trying, you know. It's nothing personal. I've got a very promising thing in the pipeline with a circus. #451
+Itsuki: I'd be hurt if you didn't. #452
+Noemi (neutral): Wet your lips, then, since you're here. #453
 
 == postage-due
 @date 15 July
@@ -282,8 +355,6 @@ She turned the card over, and looked at it as you might at something you had cou
   Sayo (surprised): There is the print of a button on this. You have not read it. #224
   Itsuki: It wasn't delivered. #225
   Sayo (sad): That is extremely correct of you. I find that I cannot bear it. Somebody had better have. #226
-@else
-  Sayo (sad): I write two each night. There is the one that I send, and the one that I have to get out of the way first. This is the other sort. #227
 @end
 @music nineteen-minutes
 She read it out in the voice she used for barometric pressure. #228
@@ -373,19 +444,22 @@ It stayed on. But someone came and stood in it for a while. #299
 @music okinose-morning
 @ambience hum
 On Friday I came up early, and I brought the bicycle. Noemi had decided that The Polite Town needed a sound effect, and that nothing else sounded like one. #300
-It had taken me from nine until half past. I was lying on the floor. She was in the hammock, spinning the back wheel with her toe, and saying it wasn't quite right. #301
+It had taken me from nine until half past. I was lying on the floor. #301
+She was in the hammock, spinning the back wheel with her toe, and saying it wasn't quite right. #454
 @sfx power-down
 @music off
 @ambience off
 @bg radio-booth dark
 At twenty to ten the hum stopped. #302
-I hadn't known there was so much of it. The lamp went, the dials went, and outside the window the whole town went, street by street, like a cloth being pulled off. #303
+I hadn't known there was so much of it. #303
+The lamp went, the dials went, and outside the window the whole town went, street by street, like a cloth being pulled off. #455
 Itsuki: Was that us? #304
 She didn't answer. I heard the hammock turn over, and boots cross the floor. #305
 Noemi (surprised): It's all of it. It's the gates too. It's never the gates, they've got their own line. #306
 Itsuki: It's only a power cut. #307
 Noemi (sad): It's only been all of it once. #308
-With the machines off you could hear a long way. A door opened, down in the prefabs, and then a lot of doors. A child asked something. Somebody had started to run. #309
+With the machines off you could hear a long way. A door opened, down in the prefabs, and then a lot of doors. #309
+A child asked something. Somebody had started to run. #456
 It was a spring tide, and the sea was standing two metres over their heads on the other side of the wall. Not one of them could see whether it still was. #310
 Noemi (surprised): They'll go for the steps. They'll all go at once, in the pitch dark, with Mr Hirano. They're waiting to see if the siren goes. #311
 Itsuki: Should it? #312
@@ -412,9 +486,11 @@ Itsuki: Is it working? #330
 Noemi (neutral): They've stopped. They're getting torches out. That's it, go back in and look at your freezers. That's... #331
 Noemi (surprised): Where are they going? #332
 There was a shaving mirror on the wall, for seeing the clock from the hammock. By leaning, I could get a slice of the window in it. #333
-There were a couple of hundred sparks down there. They weren't going home, and they weren't going to the steps. They were running together, like drops on a pane. #334
+There were a couple of hundred sparks down there. They weren't going home, and they weren't going to the steps. #334
+They were running together, like drops on a pane. #457
 They went to the bathhouse. They stayed for about as long as it takes to ask a question. #335
-Then they came out again, much faster, in a long string, up past the Institute and along the wall. One was far out in front, very low down, about counter height. #336
+Then they came out again, much faster, in a long string, up past the Institute and along the wall. #336
+One was far out in front, very low down, about counter height. #458
 They were making for Gate Nine. They had begun to call something, two or three syllables, too far off to make out. #337
 Itsuki: Has somebody lost a child? #338
 Noemi (sad): Pedal. #339

@@ -1,4 +1,4 @@
-@ids 430
+@ids 501
 @title The Crossing #1
 @recap An inspector made Noemi sign a form to say that her grandfather is dead, and a minute later the drowned crossing bell rang. She and Itsuki rowed out in the fog and found nobody there. #2
 
@@ -55,7 +55,8 @@ Noemi (neutral): No, he doesn't bother with the list. #40
 @music tub-race
 @ambience crowd
 Sea Day came up bright and blowy, with flags on everything. I'm told that it was a memorable race. #41
-We had two fish boxes to sit on and a view of a drainpipe. Noemi put her hood up, pulled the strings until only her nose showed, and held out a sleeve for the sock. #42
+We had two fish boxes to sit on and a view of a drainpipe. #42
+Noemi put her hood up, pulled the strings until only her nose showed, and held out a sleeve for the sock. #431
 @sfx radio-tune
 Noemi (smile): Good morning, and what a sight. Sixty tubs, listeners, as far as the eye can see. The Swiss are here. #43
 On the other side of the ice house, Mr Goto fired his pistol. There was a cheer, and a glug, and a voice saying that Manabe had lost the dressing room. #44
@@ -152,6 +153,87 @@ Noemi (neutral): It's a public holiday. You're owed an exaggeration. #119
 Itsuki: Go on, then. #120
 Noemi (smile): You were quite good today. #121
 
+== the-keeper-s-birthday
+@date 22 July
+@bg tower-roof noon
+@music okinose-morning
+@ambience cicadas
+On Wednesday I went up at noon, with a message from Mrs Oda about a vest, and found washing on the aerial. #432
+There were three collarless shirts, and a pair of long drawers. #433
+There were some enormous grey socks, the left ones all worn through in a different place from the right. #434
+Noemi was pegging them out with her eyes shut. #435
+Noemi (neutral): It's the fourth Wednesday. They go musty, otherwise. Hold the basket, and don't look at his drawers. #436
+Itsuki: Do you do this every month? #437
+Noemi (neutral): And I wind his clock, and I move his bookmark on a bit. He's a slow reader. He's just getting to where they find the whale. #438
+Itsuki: What happens when he finishes? #439
+Noemi (neutral): There's an index. #440
+A breeze had got into one of the shirts. It filled out, across the shoulders, and lifted one arm a little way, and thought better of it. #441
+She stood with a peg in her mouth until it had gone flat again. #442
+Noemi (neutral): I know, by the way. In case you were wondering whether to fetch somebody. I'm not cracked. #443
+Itsuki: I wasn't. #444
+Noemi (neutral): It's more like when there's a wasp in the room, and you know just where it is, so you needn't look. #445
+@sfx door
+The trapdoor banged, and a pair of goggles came up through it. #446
+Koharu (neutral): Aerial inspection. There's a man coming from the Board tomorrow, and the foreman wants everything with a bolt in it looked at. What's all this? #447
+Noemi (neutral): Flags. It's the national day of a very plain country. #448
+Koharu had come face to face with a sock. I saw her work out whose it was, from the heel. #449
+She went a bad colour, under the grease. I put it down to the stairs. #450
+Koharu (sad): You can't hang things on that. It's load-bearing. It's, it's not rated for shirts. #451
+Noemi (neutral): It's only till they're dry. #452
+Koharu (angry): Well, it's against regulations. #453
+She went round the guy wires with her spanner, very fast, keeping her head down. When she came to the thing under the canvas she reached for the lacing. #454
+Noemi (angry): That's been done. #455
+Koharu (neutral): It's on my sheet. #456
+Noemi (neutral): Then tick it. #457
+They looked at each other. It was like watching two people on a narrow path, each with a full bucket. #458
+Koharu ticked it. #459
+Koharu (sad): He used to give me peppermints. Your grandad. They had fluff on. #460
+Noemi (surprised): Did he? #461
+Koharu (angry): I don't know why I said that. Your north stay's slack. #462
+@hide koharu
+She went down the ladder without using the rungs. #463
+@music low-quarter
+Noemi (sad): That's the longest talk we've had since we were eleven. Did you think it went well? #464
+Itsuki: You got on to peppermints. #465
+Noemi (sad): She can't stand me. She never comes to this side of the island if she can help it. I don't blame her, she lost her house. #466
+Itsuki: That wasn't your doing. #467
+Noemi (smile): No, it was a lucky fault. It's on the plaque. Pass me that vest. #468
+It was the last thing in the basket. It had been washed so many times, with nobody in it, that you could have read through it. #469
+As she shook it out, it went. It didn't even tear; it just parted, all down one side, like a cloud. #470
+She was left with half in each hand. #471
+Noemi (surprised): Oh. #472
+Noemi (sad): That's his second best. He's wearing his best. #473
+Noemi (sad): I've worn it out. He never did it any harm in twenty years, and I've gone and worn it out with keeping it nice. #474
+@choice #475
+* [+5] Peg up both halves. #476
+  I put them side by side, with the edges touching, and used four pegs. From the town you'd never have known. #477
+  Noemi (sad): It won't do him much good like that. #478
+  Itsuki: It's still got to dry. #479
+  Noemi (smile): Yes. That's so. You can't make any decisions about a thing while it's wet. #480
+  She moved one peg a quarter of an inch, so as to have had a hand in it. #481
+* [0] "Mrs Oda could probably sew it." #482
+  Noemi (neutral): She'd want to know why it was clean. #483
+  Itsuki: We could say that it was mine. #484
+  Noemi (sad): You'd go into it three times. No. But it was a nice lie, for a beginner. #485
+* [-2] "Perhaps it's time to let some of it go." #486
+  Noemi (neutral): Is it? I hadn't looked. What time do you make it? #487
+  Itsuki: I just meant that it's been seven years. #488
+  Noemi (angry): Thank you. I'd been getting it confused with a fortnight. #489
+  She put both halves in her pocket, wet. #490
+@end
+We sat against the south horn, in the shade of the drawers, and waited for things to dry. #491
+@if c1_wish_whistle
+  Noemi (neutral): Any word from heaven, about your mouth? #492
+  Itsuki: Only an acknowledgement. #493
+@elif c1_wish_listener
+  Noemi (neutral): Still forty, by the way. I should write to the stars and ask for your strip back. #494
+@else
+  From below it must have looked as though the tower were surrendering. #495
+@end
+Noemi (neutral): This inspector. Do you suppose he'll be the kind that reads things? #496
+Itsuki: He's only after the lightship. #497
+Noemi (neutral): Yes. That's all right, then. I've nothing else to hide. #498
+
 == third-week
 @date 23 July
 @bg sounder-hall lit
@@ -205,7 +287,8 @@ Noemi (neutral): That's one of tonight's, obviously. #134
 @depth 2
   @bg sea-tram shelf
   @music shelf
-  It was the depot run, with the green water sliding in the aisle. She had tied the bell cord to her ankle, to leave her hands free, and was doing the lost property. #157
+  It was the depot run, with the green water sliding in the aisle. #157
+  She had tied the bell cord to her ankle, to leave her hands free, and was doing the lost property. #499
   Noemi (neutral): You can hold the labels, since you've got in. Don't read them out. #158
   It was all in a long locker under the seats. She took each thing out, dusted it, checked it against a list, and put it back. #159
   A pipe, with tooth marks. A tin of liniment. One built-up shoe. A cough, in a jar; she unscrewed the lid a little, to make sure that it still worked. #160
@@ -264,7 +347,8 @@ Noemi was already squelching toward the door, saying something over and over und
 @bg radio-booth day
 @music three-burglars
 @ambience cicadas
-The inspector had been expected to spend the afternoon at the Institute. But he had been over it from top to bottom with a meter, and had found nothing whatever. #202
+The inspector had been expected to spend the afternoon at the Institute. #202
+But he had been over it from top to bottom with a meter, and had found nothing whatever. #500
 We saw him start up the hill at four. That gave us time to put the grey set in the hammock, under a blanket, with a hot-water bottle. #203
 @sfx knock
 Inspector: There are no wasps. #204
@@ -397,7 +481,8 @@ Noemi (tearful): I heard you, Grandpa. Same time next week? #294
   She had no free nights. She got out her pencil, and looked at Friday, and crossed out "sleep". #304
   @bg radio-booth night
 @end
-Then she put on a record, and did the ferries, and Bad Knee, and the horoscopes. It was the best show I ever heard her do, and I don't believe that she was there. #305
+Then she put on a record, and did the ferries, and Bad Knee, and the horoscopes. #305
+It was the best show I ever heard her do, and I don't believe that she was there. #501
 At one she took down the tide. At two minutes past she stood up. #306
 Noemi (neutral): There's a dinghy at the end of the embankment. I'm just going to go and see if he wants anything. #307
 Noemi (neutral): You needn't come. It's water. It's quite a lot of water, and it's got houses in. #308
@@ -526,8 +611,6 @@ She said nothing to that. After a bit I felt something warm soak through my slee
   Noemi (neutral): We must get back. Your aunt's been in that hammock since yesterday. #413
 @elif c3_cormorant
   Noemi (neutral): We must get back. Somebody ought to turn the cormorant. #414
-@else
-  Noemi (neutral): We must get back. I've a form to post. #415
 @end
 Itsuki: You're still going to send it? #416
 Noemi (smile): Oh, yes. It doesn't matter now, does it? It's just another thing I've told the government. #417

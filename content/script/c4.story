@@ -1,4 +1,4 @@
-@ids 387
+@ids 456
 @title Requests #1
 @recap The song requests are a code: the Low Quarter's families saw Koharu open the gate, and secretly buy the parts for her pump. At the drill, Itsuki found that Noemi's siren is a tape, because she cannot touch the lever. #2
 
@@ -121,11 +121,10 @@ She said that it had been lovely knowing me. #94
 @ambience cicadas
 It came on Wednesday's boat. #95
 @if c4_floats
-  They were for reservoirs. Each was a copper globe as big as a pumpkin, on an arm a metre long. It took two handcarts, and they boomed softly going over the tram lines. #96
+  They were for reservoirs. Each was a copper globe as big as a pumpkin, on an arm a metre long. #96
+  It took two handcarts, and they boomed softly going over the tram lines. #388
 @elif c4_anchor
   It was an anchor. It weighed ninety kilos, and they had to take the seats out of the tram. #97
-@else
-  I won't say what it was. It took four men to get it up the steps of the Ring, and only one, briefly, to get it down. #98
 @end
 I was watching from behind the postbox when the light was cut off, and a hand that smelled of mackerel took hold of my collar. #99
 Nagi: Yours Sincerely, A Keen Listener! Nobody on this island has ever been sincerely! March! #100
@@ -133,7 +132,8 @@ Nagi: Yours Sincerely, A Keen Listener! Nobody on this island has ever been sinc
 @music bathhouse-rules
 @ambience off
 There was a card on the bathhouse door that I'd seen every Wednesday and never wondered about. CLOSED FOR MUSIC APPRECIATION. #101
-About thirty people were sitting in the front room, on stools, in the heat. Mr Tamura had a cash box. Mr Hirano had been put on top of the counter, like a clock. #102
+About thirty people were sitting in the front room, on stools, in the heat. #102
+Mr Tamura had a cash box. Mr Hirano had been put on top of the counter, like a clock. #389
 The tram driver was there with his wife. So was Noemi, in the massage chair, with a flannel over her face. #103
 Nagi: Here he is! Here's the keen listener! Eighteen thousand, that cost! #104
 Tamura: It was the whole of the August hose money. #105
@@ -149,7 +149,8 @@ Noemi (neutral): I did my best. #114
 Itsuki: The whole quarter? With one pump? #115
 Nagi: With one pump made of rubbish! She was cutting washers out of her own boots! So we see that things wash up. #116
 Itsuki: But that's wonderful. Why is it a secret? Why aren't you all down there with her? #117
-The tram driver had been turning his cap round. He was a slow, wide, quiet man, and I had never connected him with anybody. Then he frowned, and it was her frown. #118
+The tram driver had been turning his cap round. #118
+He was a slow, wide, quiet man, and I had never connected him with anybody. Then he frowned, and it was her frown. #390
 Isobe: Because she'd want to know why we weren't surprised. #119
 @music low-quarter
 Isobe: It says on the plaque that the gate failed. #120
@@ -207,8 +208,6 @@ Tamura: Any other business? Then it only remains to ask what we're to do with it
   It was resolved to let them wash up anyway, over several weeks. I heard later that she had found a use for nine. #169
 @elif c4_anchor
   It was agreed that it couldn't very well wash up. It's still outside the post office. People tie their dogs to it. #170
-@else
-  It was referred to a subcommittee, where it remains. #171
 @end
 
 == the-launch
@@ -265,10 +264,80 @@ Itsuki: I think I'd want to be asked. If I was the somebody. #211
 Noemi (neutral): "Excuse me, there's a thing that'll kill you if you know it, would you like to know it?" It's a hard one to word. #212
 Itsuki: It's a bit of a giveaway. #213
 Noemi (smile): You see the difficulty. We've had our best people on it. #214
-The pump thudded. It came up through the ground, and I could feel it in my ribs, and I suppose she could in hers, so that for once we were keeping the same time. #215
+The pump thudded. #215
+It came up through the ground, and I could feel it in my ribs, and I suppose she could in hers, so that for once we were keeping the same time. #391
 Itsuki: Her reason. The one they can't tell. It's the same thing as the torches, isn't it? And Free Wednesday. #216
 Noemi (neutral): There's a glow-worm by your ear. #217
 There was, too. That was what made her so hard to deal with. #218
+
+== the-debt
+@date 30 July
+@bg quay noon
+@music spoon-thief
+@ambience cicadas
+That left the eighteen thousand. The Society wouldn't hear of my paying it, so I said that I would tell Koharu about the seaweed, and they heard of it. #392
+Mrs Nagi took me on for afternoons, in the ice house, at six hundred an hour. She kept trying to make the hours shorter by moving the clock. #393
+It was the only cool place on the island. By Thursday it had a population. #394
+Noemi (neutral): I'm here in a supervisory capacity. #395
+She was lying full length on a block of ice, in the raincoat, with her hands crossed, like a bishop on a tomb. She slid very slowly toward the drain. #396
+Daigo (laugh): And here's Manabe, for his prawn! It's been another big night at the office, Isobe's been saying some very hard things about an impeller— #397
+Nagi: An impeller! Fancy! What bore? #398
+Daigo (surprised): She's looking at me in that way again. Itsuki, is this the thing that we found out? #399
+Itsuki: No. #400
+Daigo (neutral): Hundred millimetre. #401
+@hide daigo
+He got two prawns. Mrs Nagi wrote something on a haddock, and went off with it toward the post office. #402
+I went on chipping. I had been at it for two hours, and had earned twelve hundred, and blisters. I couldn't remember when I had enjoyed anything so much. #403
+Noemi (neutral): You're the only person I know who'd blackmail his way into a debt. #404
+Itsuki: It's the first thing that I've been allowed to owe. #405
+Noemi (neutral): You're just like her, you know. The Spanner. Somebody gives you a present and you go looking for the bill. #406
+Itsuki: Doesn't it bother you? You get aubergine. You get all that fish. #407
+Noemi (neutral): That's fees. #408
+Itsuki: Mrs Oda does your hems. Somebody paints the tower every spring, and you told me that it was migrating painters. #409
+@music off
+She had reached the drain. She put out a boot and stopped herself. #410
+Noemi (neutral): They come from Siberia. #411
+Itsuki: Who pays for the transmitter? The budget's a jar. #412
+Noemi (neutral): It's never needed anything. It's a very good make. Whenever a valve goes, there's always a spare one at the back of the... #413
+Water dripped, somewhere among the blocks. #414
+Noemi (surprised): At the back of the cupboard. There's always just one. #415
+Itsuki: Do you mention it? When they go? #416
+Noemi (surprised): I might say that we're a bit crackly. #417
+@music low-quarter
+She sat up. I had only been making conversation. I'd have given the twelve hundred to have it back. #418
+Noemi (sad): It's got dust on it. Every time. Somebody's been putting the dust on. #419
+Noemi (sad): That's my seaweed. I taught them that. #420
+Itsuki: I might be wrong. #421
+Noemi (angry): I'm the pipe. You can't do it to the pipe. Who do they send the cards to? #422
+Noemi (sad): The hammock was in a tree. I thought it had blown there. Oh, my God, the second turntable. #423
+She had got both sleeves pressed against her cheeks. #424
+I thought that she might be going to laugh, and then I saw that it was the same look that I'd seen from the long grass. #425
+Noemi (tearful): But they think I'm a poor little thing whose grandpa was a hero. That's what it's for. It's all been got under false pretences. #426
+Itsuki: What's false about it? #427
+Noemi (neutral): Nothing. I'm a very large thing. I'm six foot four. #428
+@choice #429
+* [+5] "It might just be that they want the programme." #430
+  Noemi (surprised): What? #431
+  Itsuki: If I couldn't sleep without something, I'd keep it in valves. I wouldn't be being kind. I'd be being completely selfish. #432
+  Noemi (sad): You think they're using me. #433
+  Itsuki: Like a hot-water bottle. #434
+  Noemi (smile): The beasts. Oh, I do hope so. #435
+  She lay down again, and let go of the drain. #436
+* [-2] "You deserve it. Everybody loves you." #437
+  Noemi (neutral): Yes, that's what I was complaining about. #438
+  Itsuki: Most people would be pleased. #439
+  Noemi (sad): You lay in that grass last night, and bit it. I did think that you'd been following. #440
+* [0] "You could leave the next valve where it is." #441
+  Noemi (neutral): And go off the air? To teach them a lesson? #442
+  Itsuki: I suppose not. #443
+  Noemi (sad): No. I'll pick it up and say, "What luck." I'll be very good. I've seen it done. #444
+@end
+Mrs Nagi came back, and looked at the two of us, and asked who had died, and then went crimson and gave us each a crab stick. #445
+Noemi (neutral): Mrs Nagi, I've been meaning to say. We haven't been at all crackly lately. #446
+Nagi: I should hope not! At that price! #447
+Nagi: Whatever it was! #448
+Noemi (smile): No. I just thought I'd mention it. #449
+She ate the crab stick in very small bites, and made it last until the clock said five, at about ten past three. #450
 
 == small-cold-coin
 @date 31 July
@@ -283,7 +352,8 @@ Itsuki: We're early. #223
 Noemi (neutral): It's a long way, I expect. And he'd have to get time off. #224
 Itsuki: It's twenty-five minutes yet. #225
 Noemi (angry): Well, don't just stand there telling the time. We'll do your lesson. Wet your lips. #226
-We were twenty-seven lessons in. We'd tried it lying down, and after pickles, and with a straw. She had once crept up and burst a bag, in case it was like hiccups. #227
+We were twenty-seven lessons in. We'd tried it lying down, and after pickles, and with a straw. #227
+She had once crept up and burst a bag, in case it was like hiccups. #451
 @sfx whistle-fail
 Noemi (neutral): You're blowing at it. You don't blow at it, you let it out. It's already in there, with its coat on. #228
 Itsuki: Why this tune? Wouldn't it be easier to start on one note? #229
@@ -296,7 +366,8 @@ She smelled of Mrs Oda's soap and hot oilskin. She was frowning at my lower lip 
 Noemi (neutral): Rounder. Bit forward. Now do what I'm doing. #236
 She did it, to show me. #237
 So there we both were. #238
-I saw it reach her. It started at the collar and went up like a tide gauge, and her eyes, which had been on my mouth, very unwisely came to see how I was taking it. #239
+I saw it reach her. #239
+It started at the collar and went up like a tide gauge, and her eyes, which had been on my mouth, very unwisely came to see how I was taking it. #452
 Noemi (blush): This is a recognised method. #240
 @choice #241
 * [+5] Blow. #242
@@ -333,7 +404,8 @@ She waved, with the whole sleeve, at nothing at all. Then we ran for the stairs.
   @bg low-quarter night
   @show koharu angry
   Flat in the bottom of the boat, behind the reeds, Koharu sucked her thumb through the glove and waited for the moon to go back in. #267
-  There had been an egg on the crossbar. She'd had no supper, and had thought, well, he's not going to eat it. She had cracked it on the gunwale, and it was empty. #268
+  There had been an egg on the crossbar. She'd had no supper, and had thought, well, he's not going to eat it. #268
+  She had cracked it on the gunwale, and it was empty. #453
   @show koharu surprised
   She had been astonished. #269
 @end
@@ -345,7 +417,8 @@ She waved, with the whole sleeve, at nothing at all. Then we ran for the stairs.
 @ambience cicadas
 Once a month, at the full moon, Okinose shuts all twelve gates to see if it still can. The siren goes at two, and everybody carries on with their lunch. #270
 It was thirty-six degrees. The lead on the roof had gone soft, and took the print of my sandals. #271
-I had been told that producers weren't needed for drills, and had a day off, and ought to spend it at the far end of the island. I thought that she might like an ice. #272
+I had been told that producers weren't needed for drills, and had a day off, and ought to spend it at the far end of the island. #272
+I thought that she might like an ice. #454
 She wasn't in the booth, so I had gone up the ladder, with one in each hand, using my elbows. #273
 I'd been looking forward to seeing the cover come off. I had worked out by now what was under it. #274
 The cover was on. Noemi was crouching behind the north horn, as far from it as the roof allowed, with her back to me and her eye on her watch. #275
@@ -362,7 +435,8 @@ Noemi (surprised): It's your day off. #282
 Itsuki: I brought you a salt one. #283
 Noemi (neutral): This is just a backup. The real one's at the cleaner's. #284
 @sfx gate-groan
-All round the island the gates had started to move, with a noise like furniture in the flat upstairs. From there you could see every one, each with its dot of crew. #285
+All round the island the gates had started to move, with a noise like furniture in the flat upstairs. #285
+From there you could see every one, each with its dot of crew. #455
 Nine was the nearest, almost under us. Its dot was orange, and had climbed down into the track to look at something. #286
 @sfx clank
 @shake
@@ -389,7 +463,8 @@ It didn't slow down, or hit anything. It was as if it had remembered something. 
 Then the dot sat down. Then it got up again, and kicked the gate, and very small and clear across the hot air came the sound of Koharu Isobe swearing. #303
 Itsuki: She's all right. Noemi. It stopped, I don't know how. She's all right. #304
 Noemi (sad): Oh, good. #305
-She was still holding the air round the lever. Her face was perfectly dry, and so was the rest of her, and it came to me that in that coat it shouldn't have been. #306
+She was still holding the air round the lever. #306
+Her face was perfectly dry, and so was the rest of her, and it came to me that in that coat it shouldn't have been. #456
 Noemi (neutral): That concludes the drill. #307
 She folded up sideways, from the bottom, like a deckchair. #308
 
@@ -473,8 +548,8 @@ Itsuki: She won't hear it, anyway. She'll be next to the pump. #372
 Noemi (sad): He knows that. #373
 She put it on. She let it run right to the end, all four verses, with the toots. #374
 Over the ironmonger's, the light came on. It stayed on for the whole song, and no sump strainer ever came. #375
-Afterwards we went up the ladder, and she stood in front of the lever for five minutes with her hands out, under the full moon, while I measured the gap with a ruler. #376
-It was eleven millimetres. Then I failed to whistle, and she told me a lie about a boy who put a bead up his nose so as to have somewhere to keep it. #377
+Afterwards we went up the ladder, and she stood in front of the lever for five minutes with her hands out, under the full moon. I measured the gap with a ruler. #376
+It was twelve millimetres. Then I failed to whistle, and she told me a lie about a boy who put a bead up his nose so as to have somewhere to keep it. #377
 @hide noemi
 @bg bathhouse night
 @music off

@@ -1,4 +1,4 @@
-@ids 427
+@ids 483
 @title The Folded Edge #1
 @recap Every photograph in Okinose has one side folded back, and Itsuki has seen whose elbow is in the crease. On fireworks night he and Noemi took a snapped tape and a book of 2,300 signatures from the archive. #2
 
@@ -23,7 +23,8 @@ Itsuki: Could I see the other bit? #14
 He looked at me with his chin going. Then he took the picture down off its hook, put it in the ice machine's drawer, and sat on the lid. #15
 Tamura: What other bit? #16
 @sfx tram-bell
-Word went up the street faster than I could. By the time I got to the fishmonger's there was a clean oblong on the wall, and Mrs Nagi was standing very straight. #17
+Word went up the street faster than I could. #17
+By the time I got to the fishmonger's there was a clean oblong on the wall, and Mrs Nagi was standing very straight. #428
 Nagi: I've never had a photograph! I don't believe in them! #18
 Itsuki: There's a corner sticking out of your apron. #19
 Nagi: That's a flatfish! #20
@@ -34,7 +35,8 @@ Examiner: It's a phased programme. #24
 On the way out I passed the railings. Two of them, near the gate, had been bent a little apart at about the height of my belt. #25
 I stood and looked at them. They meant nothing to me at all. But I'd got it written down somewhere, with butter. #26
 Noemi (neutral): You're frightening the shops. #27
-She was sitting on the school wall, under an umbrella, eating dry noodles out of the packet. She had been at the dive that morning and ought to have been in bed. #28
+She was sitting on the school wall, under an umbrella, eating dry noodles out of the packet. #28
+She had been at the dive that morning and ought to have been in bed. #429
 Noemi (neutral): I've had five calls. I don't have calls in the daytime, I didn't know that it worked. They want me to take you for a picnic. #29
 Itsuki: It's always the same side of you three. It's always about a quarter. #30
 Noemi (neutral): It's a local custom. We fold a bit back for the gods. #31
@@ -44,7 +46,8 @@ Itsuki: There was a fourth one. That's the cloth, isn't it? On the two tables. T
 Itsuki: And I look like him. #35
 The noodles stopped. #36
 I had been up most of the night with it, and I was proud of how it fitted. It covered thirty-eight of the forty-four Odd Things. #37
-Itsuki: He died, and nobody can bear to talk about it. And then I get off the boat with the same ears or something, and the whole town goes to pieces and gives me squid. #38
+Itsuki: He died, and nobody can bear to talk about it. #38
+Itsuki: And then I get off the boat with the same ears or something, and the whole town goes to pieces and gives me squid. #430
 Noemi (surprised): That's very good. #39
 Itsuki: Is it right? #40
 Noemi (sad): It's much better than mine. I wish I'd thought of it, we could have all had it on a card. #41
@@ -153,7 +156,8 @@ I just turned my left arm over, and looked at something that I'd always been tol
 You can have somebody's ears. It happens all the time. #128
 @hide pinch
 The sun went on going down. A man came and locked the ticket hut, and said good evening, and saw what I was holding, and walked into a bollard. #129
-I went through my memories, the way you pat your pockets. There didn't seem to be as many as I was used to. The wall one was there. The cowlick, going up and down. #130
+I went through my memories, the way you pat your pockets. #130
+There didn't seem to be as many as I was used to. The wall one was there. The cowlick, going up and down. #431
 All that blue. #131
 I wasn't like the dead boy. There went the theory, garden and all. #132
 But they had folded him back, and they didn't say his name, and they wept when he bought an ice. They ran to Gate Nine in the dark. #133
@@ -164,7 +168,7 @@ I put two fingers on my wrist. There was something going on in there. But then t
 * [set c5_kept_photo] Keep the photograph. #138
   Itsuki: Can I borrow this? I'll leave a deposit. #139
   I gave him the deckhand's lunch box. He got into it, as far as he would go, and seemed to think it was fair. #140
-  The tin went in my shirt pocket. It clinked against the spanner at every step, like a very small leper. #141
+  The tin went in my shirt pocket. It clinked against the spanner at every step, like a goat coming down a mountain. #141
 * [set c5_returned_photo] Give it back to Pinch. #142
   Itsuki: You'd better have it. You've looked after him so far. #143
   He took it in both claws, and went backwards down the drain. I heard him cover it up, spoon by spoon. #144
@@ -350,7 +354,66 @@ Noemi (neutral): Now that you've seen an elbow, you might think you recognise so
 @bg sounder-hall lit
 @music off
 @ambience hum
-I gave them the figure and ate the biscuit. On the way out, Noemi asked me about the eyelid, and I told her, and she said, "Good," and had to sit down on the stairs. #291
+I gave them the figure and ate the biscuit. #291
+On the way out, Noemi asked me about the eyelid, and I told her, and she said, "Good," and had to sit down on the stairs. #432
+
+== a-deputation
+@date 7 August
+@bg wall-walk night
+@music low-quarter
+@ambience sea
+On Friday we took the deckchairs down for the bell, and somebody had got to our place first. #433
+Dr Kuroda was sitting on the parapet with her bag beside her, peeling an apple with a scalpel. #434
+Kuroda: I'm a deputation. I was out of the room when they voted. Urabe, go and look at something. #435
+Noemi (neutral): I've seen it all. #436
+Kuroda: Then stay, and don't be whimsical. Amagai, you've been frightening my patients. I've had nine cases of palpitations since Monday, and a toe. #437
+Itsuki: I'm sorry about the toe. #438
+Kuroda: I'm to tell you that you have a rare condition, which is made worse by curiosity. They wanted me to give it a Latin name. #439
+Itsuki: Have I? #440
+Kuroda: I don't know. That's my own addition. I have been acting for seven years on a second opinion that I didn't understand, from a colleague who can't be reached. #441
+The peel was coming off in one piece, so thin that the stars showed through. #442
+Kuroda: In my trade, if you've been giving somebody a pill, and he hasn't died, you go on giving it. It may be chalk. You don't stop, to see. #443
+Itsuki: What if he asks what's in it? #444
+Kuroda: Then he's a nuisance, and has a perfect right, and I hope that he waits until I've retired. #445
+Noemi (sad): What if it's somebody else who's going to get the lid off for him? What would you call her? #446
+Kuroda: I'd ask whether she was sleeping. #447
+Noemi (neutral): I'm famous for it. #448
+Kuroda: You're famous for lying down. Show me your hands. #449
+Noemi didn't. The doctor waited, and then went up the sleeve after one, like somebody drawing a chicken. #450
+She looked at the bandage, and at what was under it. She seemed to know what it was, though there's nothing in a cradle that could do that. #451
+Kuroda: Twice a week? #452
+Noemi (sad): It's only a few minutes. #453
+Kuroda: And does it make any difference? #454
+Noemi (sad): Some. It'd be much more, otherwise. #455
+Kuroda: Yes. I wondered why he was lasting so well. #456
+Itsuki: Lasting? #457
+Kuroda: It's a medical term. Have some apple. #458
+She did the bandage up again, properly, and put the hand back where she had found it. #459
+Kuroda: Well, I've deputed. I shall tell them that you were much struck. I'm on duty tomorrow night, for the burns, and I'll have the end bed made up, for no reason. #460
+She went off along the wall. The peel had been left on the parapet, wound back into the shape of an apple. #461
+Noemi (sad): We don't have to, you know. We could just go and see the fireworks, like people. #462
+Noemi (sad): I could lose the key. I could do it now, it's a very short walk to the sea. You'd never be sure that it wasn't an accident, and you could be nice about it. #463
+She had it out, and was holding it over the edge by the very tip. #464
+@choice #465
+* [+5] "It's your key. I'll shut my eyes." #466
+  I shut them. I heard the pump, and the sea breathing in its sleep, and a long way off someone's oars, with something wrapped round them. #467
+  @sfx splash
+  There was a small plop. My stomach went down with it. #468
+  Noemi (neutral): That was the apple. #469
+  Noemi (sad): I wanted to see what I felt. And it was no good, Caller, I was sorry. I want to know too. Isn't it sickening? #470
+* [0] "We could see how we feel tomorrow." #471
+  Noemi (neutral): I know how I'll feel. I've got it laid out on a chair. #472
+  She drew her arm in, all the same, and said that it was only because of the eggs. #473
+* [-2] Take hold of her wrist. #474
+  I was very quick. I hadn't known that I wanted it so much. #475
+  Noemi (surprised): That's the bad hand. #476
+  Itsuki: Sorry. I'm sorry. #477
+  Noemi (sad): I wasn't going to. I only wanted to have been able to. #478
+@end
+@sfx crossing-bell
+Out in the dark, punctually, her grandfather began to ring. #479
+Noemi (smile): Evening, Grandpa. We're going to commit a burglary. #480
+Noemi (neutral): He says wipe our feet. #481
 
 == festival-clothes
 @date 8 August
@@ -373,7 +436,8 @@ Oda (angry): I didn't sit up three nights letting down a hem for it to be worn i
 The curtain of the women's side moved, and thought better of it, and moved again. #302
 @show noemi blush
 I had been going to say something funny. I'd had it ready since lunch. #303
-Somebody had found out where her hair went. There was a neck. There were two wrists, and a whole outline, and she was standing inside it like a person in a draught. #304
+Somebody had found out where her hair went. There was a neck. #304
+There were two wrists, and a whole outline, and she was standing inside it like a person in a draught. #482
 Noemi (blush): It's a disguise. Nobody'll know me. I walked past the mirror just now and said "Sorry". #305
 Itsuki: Where's the coat? #306
 Noemi (neutral): Mr Hirano's in it. He's sitting in the porch. I'm paying him by the hour. #307
@@ -504,7 +568,8 @@ She put her hair up. In the chart room we passed a stepladder with Daigo behind 
 @ambience hum
 Noemi (neutral): In the news. The Institute's archive has been broken into, by what Mr Abe describes as a gang of about thirty. #408
 Noemi (surprised): They knocked over a shelf, it says here, and took four things. Four? That's, well. That's very shocking. That's twice as shocking as I'd have expected. #409
-We looked at each other across the desk. I shrugged. The ledger was under the hammock, next to the shoebox, which no longer sounded empty when she put a card in. #410
+We looked at each other across the desk. I shrugged. #410
+The ledger was under the hammock, next to the shoebox, which no longer sounded empty when she put a card in. #483
 Noemi (neutral): And so to The Polite Town. It's a short one tonight. #411
 Noemi (sad): The ghost has found out that he isn't one. It turns out that he's the only person there who's all right. #412
 Noemi (sad): It's the town. It's been dead for years, from holding its breath. It only gets up and walks about so that he won't be frightened. #413
@@ -517,8 +582,6 @@ She had pegged the pieces on threads, across and across the room. It was like si
   I stood the throat-sweet tin open on the shelf, where she could see it. She looked at the girl with her eyes open, and said that she seemed nice. #418
 @elif c5_returned_photo
   Pinch had come up to help. He had brought the throat-sweet tin, unasked, and he set it open on the shelf, and sat down in front of it like a guard. #419
-@else
-  I made some tea, and was told not to breathe on anything. #420
 @end
 Noemi (neutral): I'll just do one. To see if there's anything on it. It may all be hiss. #421
 She took down a piece as long as her arm, laid it in the machine, and drew it past the head with her fingers. #422

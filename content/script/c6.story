@@ -1,4 +1,4 @@
-@ids 419
+@ids 483
 @title A Lantern That Stays #1
 @recap Noemi told Itsuki that she pulled the siren while the Ring was holding, and sent her grandfather down. Her lantern for him would not leave the shore, and she has given up the whistling lessons. #2
 
@@ -19,7 +19,8 @@ Father: Good. That's what you want. Been near anything? #9
 Itsuki: Not really. #10
 Father: You sound as if you're in a cupboard. #11
 Itsuki: It's the local history section. #12
-I had been doing this for six weeks, and had got a good deal better at it lately, with tuition. I'd given the library a leaking roof and a man who ate in Periodicals. #13
+I had been doing this for six weeks, and had got a good deal better at it lately, with tuition. #13
+I'd given the library a leaking roof and a man who ate in Periodicals. #420
 But I had never before done it with his signature on my knees. I'd brought the ledger home to look at. It was open at the last page. #14
 Itsuki: Dad, I've been wondering about my elbow. #15
 Two seconds up, two seconds down. And then two more, which were his own. #16
@@ -103,7 +104,8 @@ Noemi (neutral): You can't haunt a place with wheelbarrows. He needs a bit of co
   Itsuki: I didn't mean it like that. #84
   Noemi (angry): Four hundred people are getting their houses back. I'm being glad as hard as I can. You might let me have the one shed. #85
 @end
-Down at the water's edge a small orange figure was kicking a hose. Behind her, at a distance, her father stood holding a spare clamp in case it should be wanted. #86
+Down at the water's edge a small orange figure was kicking a hose. #86
+Behind her, at a distance, her father stood holding a spare clamp in case it should be wanted. #421
 Noemi (neutral): They still haven't told her, you know. They've just gone from not telling her in the dark to not telling her in the daytime. #87
 
 == splicing
@@ -140,7 +142,7 @@ There were a hundred and sixty-one. #106
   Of course, I might always have been rounding up. #109
 @end
 I had thought it must be the ledger, or the elbow: all that finding out. If I told her, she would shut the box. #110
-So I said "Mrs Ando", and she said "Good", and I saw her shoulders come down, and felt like someone who has put a crate in the water. #111
+So I said "Mrs Ando", and she said "Good", and bent over the razor again, and I felt like someone who has put a crate in the water. #111
 Noemi (neutral): A hundred and eight. It's a long one. #112
 @sfx tape-click
 @ambience static
@@ -168,7 +170,8 @@ She had been down to four millimetres. That night it was fifteen. #127
 @bg bathhouse night
 @music bathhouse-rules
 @ambience crickets
-On Okinose the dead come home on the thirteenth of August, and stay three nights, and are seen off from the quay with a lantern each so that they don't hang about. #128
+On Okinose the dead come home on the thirteenth of August, and stay three nights. #128
+They are seen off from the quay with a lantern each so that they don't hang about. #422
 You make your own. Mrs Oda had the tables pushed together, and a pot of rice paste on the ring, and half the street was in there getting it in their hair. #129
 Daigo (sad): It's his fourth attempt, and it's come out as a sort of hat. It's for a hamster, so there's no great pressure. #130
 Oda (angry): Wet the bamboo first. Were you brought up in a cave? You, who's yours for? #131
@@ -269,7 +272,8 @@ I turned my chair to face the egg boxes. #204
 @music lanterns
 Noemi (neutral): Good evening, and welcome to Really Though. My guest tonight is me. #205
 Noemi (neutral): It says on the plaque that the siren tripped by itself. A lucky fault. It's been in a magazine. #206
-Noemi (sad): There's only one rule about that lever. It's for when the Ring has broken. It's not for if you think it might, or you're frightened. He made me say it every birthday. #207
+Noemi (sad): There's only one rule about that lever. It's for when the Ring has broken. #207
+Noemi (sad): It's not for if you think it might, or you're frightened. He made me say it every birthday. #423
 Noemi (sad): I remember coming up the ladder. I had one boot. I remember looking all the way round, because he'd taught me to, at every gate, one to twelve. #208
 Noemi (sad): And it was holding. It was the biggest sea I ever saw, and it was holding beautifully. There wasn't a cupful coming over. #209
 Noemi (sad): I saw that. I'd like to be able to say that I made a mistake. And I got hold of the lever, and took my feet off the floor. #210
@@ -314,6 +318,71 @@ At one o'clock the grey set cleared its throat, and the voice gave the heights f
 It said that there was a disturbance a long way to the south, which was not yet anything. #247
 I didn't get any wages that night. She said she was sorry, but she seemed to be out. #248
 
+== the-melon
+@date 15 August
+@bg radio-booth day
+@music off
+@ambience cicadas
+On Saturday there was a new notice at the foot of the tower. It said CLOSED, and didn't say what for. #424
+I went up, with a melon. #425
+The door was shut, and had something against it. From the sound when I pushed, it was the whole of the record library. #426
+Noemi: There's nobody here. This is a recording. #427
+Itsuki: I've brought a melon. #428
+Noemi: Please leave it after the tone. #429
+She didn't do a tone. #430
+I sat down on the eighty-eighth stair, with my back to the door, and after a while I felt it give a little, as someone sat down against the other side. #431
+@music nineteen-minutes
+Noemi: I've been through it, and I don't think that I can see you again. It's nothing you've done. It's just that you've heard it. #432
+Noemi: You'll be going about with it in your head. I'll be saying something about eels, and I'll look up, and there it'll be, looking out of your face. #433
+Itsuki: What's it look like? #434
+Noemi: Understanding. #435
+Itsuki: I could wear a bag. #436
+Noemi: It'd be an understanding bag. #437
+I had got out the spanner, and was trying to open the melon with it. It isn't the right tool. #438
+Noemi: I always thought that if I ever said it, there'd be a bang. I thought somebody would come. I'd a little case packed. #439
+Noemi: And I woke up, and it was just Saturday. It's still true, and now it's not even private. #440
+Itsuki: I've been making a list. #441
+Noemi: Of course you have. #442
+Itsuki: It's things that don't fit. One, the boot. Two, you were wet. #443
+Itsuki: You said that he put the coat on you because you were wet, but you lived here. You'd have been in bed. #444
+Noemi: I might have gone out to get in the mood. #445
+Itsuki: Three. Mr Isobe said that the bell went, and then she turned the crank. She didn't lose her head at the siren. That was half an hour before. #446
+The door said nothing. #447
+Itsuki: Four. If he knew that it was a wolf, why did he take the bell key? You don't need a signal for nothing. Somebody was waiting for it. #448
+Noemi: Stop it. #449
+Itsuki: There's only one more. #450
+Noemi: I said stop. I know what you're doing, and it's very well laid out. You think that I haven't had lists? I had one when I was thirteen that went up to twenty. #451
+Noemi: You get to where it nearly all fits, and you think, perhaps I was good. And you have about an afternoon of that. #452
+Noemi: And then you go to the place where the reason would be, and it's still empty, and you've got to climb all the way back down. #453
+Noemi: I can't do the stairs any more, Caller. #454
+Noemi: It's warmer just to have done it. #455
+I looked at number five. It was that I had known her for six weeks. I crossed it out; it wasn't evidence. #456
+Itsuki: All right. #457
+Noemi: All right what? #458
+Itsuki: You did it for fun. You're a monster. Do you want some of this melon or not? I've got it open, more or less. #459
+There was a pause. #460
+Noemi: What sort of monster? #461
+Itsuki: I hadn't got as far as the sort. #462
+Noemi: I've always seen it as having a lot of little legs. #463
+Itsuki: It can have legs. It's still got a show to do at midnight, and there's sixty-odd bits of tape to go. #464
+Noemi: You'd go on working for it? Knowing what it is? #465
+Itsuki: I've asked around, and there's only the goats. #466
+Something scraped. Records began to be moved, a few at a time, in order. #467
+@sfx door
+The door opened as far as one eye. It was swollen nearly shut, and it went over my face very thoroughly, looking for understanding. #468
+I thought as hard as I could about gaskets. #469
+Noemi (sad): That's not bad. Keep it like that. #470
+Noemi (surprised): What have you done to that melon? #471
+Itsuki: It's a nineteen millimetre. It needed a twenty-two. #472
+We ate it on the floor, out of the wreckage, with two of Pinch's spoons. She spat the pips into the horn of an old gramophone, and hardly ever missed. #473
+The lantern was on the desk, with its back to us. There was a brush beside it, still wet. #474
+Noemi (neutral): I've done his other side. It took all night, and it's one line. #475
+Itsuki: Is it the right one? #476
+Noemi (sad): It's the one I owe him. He can take it off to Chile tomorrow, and then we'll both know where we are. #477
+Noemi (neutral): What was number five? #478
+Itsuki: It was just the boot again. #479
+Noemi (smile): You're coming on, you know. That was very nearly invisible. #480
+
 == the-quay
 @date 16 August
 @bg quay lanterns
@@ -336,7 +405,8 @@ Noemi (sad): I don't know. Nobody's written in. #260
 She took half a step that way. But there were two directions to go in by then, and she stood with her foot out until both had closed up. #261
 At eight the priest rang a small bell, and everybody crouched down. #262
 I had expected it to be sad, and it was more like the end of a party. People were telling their dead to wrap up. Somebody's was being reminded about a key. #263
-I put my mother in off the bottom step. I said that it had been nice to meet her. She went straight out, with her morning glories, like someone with a train to catch. #264
+I put my mother in off the bottom step. I said that it had been nice to meet her. #264
+She went straight out, with her morning glories, like someone with a train to catch. #481
 The ebb had just begun. It took them all the same way, hundreds and hundreds, in a long gold crowd toward the harbour mouth. #265
 A great many had the same name on. Every family from the Low Quarter makes two, one for their own and one for him. They've always done it. #266
 Noemi (neutral): He'll be mortified. He'll think he has to write back. #267
@@ -404,15 +474,16 @@ Itsuki: I looked at one. #319
 Noemi (neutral): I thought that might be what did it. I thought, well, I've tried wasps, I'll try the truth. And you turned up next night with a melon. #320
 Itsuki: It was going cheap. #321
 Noemi (smile): It was free, Caller. Everything's free, you're the dead boy. #322
-Somewhere about Gate Six she took my arm, by the elbow. I don't think she noticed which. #323
+Somewhere about Gate Five she took my arm, by the elbow. I don't think she noticed which. #323
 I've thought since that it was the best quarter of an hour of the summer. She had told me the worst thing she knew, and the sky was still up. #324
 I thought that I had got to the bottom of her. I was actually pleased with myself. #325
-At Gate Eight there's a place where the parapet has a step in it, like a seat for two small people. She slowed down. #326
+Where the wall meets the tower's rock there are some outside steps, worn in the middle, before the real stairs begin. She slowed down. #326
 Noemi (neutral): Let's do your lesson here. #327
 Itsuki: We haven't done the show yet. #328
-Noemi (neutral): I know. I've just got a feeling about here. We've never tried it in the right, in the open air, facing this way. You sit there. No, on the high side. #329
+Noemi (neutral): I know. I've just got a feeling about here. We've never tried it in the right, in the open air, facing this way. #329
+Noemi (neutral): You sit there. No, one higher, as if you'd come back down. #482
 She arranged me. She moved my knee. She put the lantern down between us, and then moved that too, so that it lit my face from where a low sun would. #330
-She sat on the low side, and had to slump, to be looking up at me. #331
+She sat on the step below, and had to slump, to be looking up at me. #331
 Noemi (smile): That's it. That's exactly it. Now, it's a good night for it. Everything's open, with the dead going out. Things can get back to where they belong. #332
 Itsuki: Small cold coin? #333
 Noemi (neutral): Never mind the coin. Don't try. Just listen, and when it gets to the fifth bar, come in, as if you were showing me. #334
@@ -444,12 +515,13 @@ She shook her head. She had told me that she'd killed her grandfather, and had m
 @farside whistle noemi
   @bg wall-walk sunset
   @show noemi sad
-  It was forty seconds long. It was this step, and a low sun, and a boy of eight with a scab on his chin, saying, "No, look. Look at me. Like this." #355
+  It was one afternoon long. It was this step, and a low sun, and a boy of eight with a scab on his chin, saying, "No, look. Look at me. Like this." #355
   All the others had been of his back. He was always running on ahead. It was the only time that he had ever turned round and stayed. #356
   The hitch in the fifth bar was a hiccup. He'd had fizzy lemonade. She had been reproducing it faithfully for ten years. #357
-  Everything, the voice in the wall had said. The other two had turned out their pockets on the spot. And she had thought: not that one. He's got so many. He'll never miss it. #358
+  Everything, the voice in the wall had said. The other two had turned out their pockets on the spot. #358
+  And she had thought: not that one. He's got so many. He'll never miss it. #483
   Then it had hung over the pool in figures a metre high, and she had sat down on the floor and taken it away from a hundred. #359
-  Two point seven. She had looked it up. It was about the weight of a person's hand and forearm. #360
+  Two point seven. She had looked it up. Out of a whole person, it came to about an arm below the elbow. #360
   @show noemi tearful
   Who knew what else had been in it? It might have been where he kept being brave in water. It might have been why he stood at the edges of playgrounds. #361
   So she had tried to pay it back by the only road there was, five minutes a night, in at the ear. #362
@@ -500,14 +572,12 @@ Mr Hirano had sent the coat up by the tram driver, with a bill. She got into it 
   We put the lantern in the window, with a new candle. From the town it must have looked as if the tower had finally got a listener of its own. #396
 @elif c6_lantern_nail
   We hung the lantern on the nail beside the logbooks. It was the first time that I had seen her look at that part of the wall without getting ready first. #397
-@else
-  We stood the lantern on top of the Nanny, where it dripped into the works. #398
 @end
 It was a gentle sort of show. People had written in to say who they'd seen off. Nobody mentioned the slipway, at great length. #399
 There was nothing from Decimal Point about the harbour steps. The card just said that the writer had been given some feedback. #400
 At the end she did the log. I saw her get as far as "Nothing to", and stop, and look at the lantern. #401
 She put, "One lantern returned." #402
-Noemi (neutral): I owe you for three nights. I'll do you the thirds, and you can have the others in stamps. #403
+Noemi (neutral): I owe you for three nights. I'll do you the third ones, and you can have the others in stamps. #403
 She told me about a boy in a paper crown, and a boy who was sick on a school trip. She told me about a teacher who let him touch her eyelid, for a dare. #404
 I wrote them down. I had got to "eyelid" before my hand understood, and slowed, and I had to make it go on. #405
 She didn't know that I had lost Mrs Ando. I had been so careful. #406

@@ -1,4 +1,4 @@
-@ids 490
+@ids 514
 @title The Quiet #1
 @recap Itsuki collapsed, and woke to learn that the town had sworn never to speak of him, to keep him alive. The mended tape gave Noemi her reason, and showed that only the dives ever did him harm. #2
 
@@ -189,7 +189,8 @@ Noemi: There's no postcards tonight, and no stars. I've got rather a lot of lies
 Noemi: There was once a boy who thought that he could get to the mainland on a door. #141
 Rain. A trolley with one bad wheel. Someone lifting my eyelid and shining a light in, and saying a short word. #142
 Noemi: —and he gave the other half to the crab. There was once a boy who was a sheep in the nativity, and heckled. There was once a boy who found a dead shark. #143
-Noemi: It's ten past four. I know that some of you want me to stop. Mrs Nagi's been up, and has offered to cut the aerial. They're only lies, it can't count if they're lies. #144
+Noemi: It's ten past four. I know that some of you want me to stop. #144
+Noemi: Mrs Nagi's been up, and has offered to cut the aerial. They're only lies, it can't count if they're lies. #491
 Noemi: There was once a boy who ate a candle. #145
 A smell of aubergine, going cold. It was taken away, and later there was a fresh one. #146
 @sfx radio-tune
@@ -248,7 +249,7 @@ Tamura: We're just waiting for the chiropodist. #187
 Itsuki: All of you. #188
 Postmistress: He's very good. #189
 A man I had never spoken to was crying so hard that his wife had put a bag over his head. #190
-I'd like to say that my heart was full. I stood there in a paper nightshirt, with a third of my childhood gone, and they were still dropping their buns. #191
+I'd like to say that my heart was full. I stood there in a paper nightshirt, with a great piece of my childhood gone, and they were still dropping their buns. #191
 Itsuki: Mrs Oda. #192
 She was nearest the door, on a folding stool. She didn't look as if she had leaned on anything since Thursday. #193
 Itsuki: There's a ledger under my futon, with your name at the top. You can come in and tell me what it is, or I can go and read it out in the car park. #194
@@ -288,7 +289,8 @@ Oda (sad): We did the school register, and the height chart at the clinic. We to
 Itsuki: You took my name off— #222
 Oda (sad): Where it said "mother of". It's only filled with putty. It'd come out. #223
 She smoothed the bit of paper on her knee. #224
-Oda (neutral): And it held. Nobody slipped, not once, not drunk, not dying. Old Mrs Ando went last winter, and she'd got it all the way up to her teeth, and she looked at me and swallowed it. #225
+Oda (neutral): And it held. Nobody slipped, not once, not drunk, not dying. #225
+Oda (neutral): Old Mrs Ando went last winter, and she'd got it all the way up to her teeth, and she looked at me and swallowed it. #492
 Oda (smile): And every New Year your father sent a card with nothing on it but a number. A hundred and forty-four. A hundred and fifty-one. It was your height. #226
 Oda (sad): We used to pass it round. #227
 She seemed to think that she'd finished. She had even got out a handkerchief, for me to use. #228
@@ -303,7 +305,8 @@ Oda (sad): You were alive to make it. #235
 Itsuki: I know! I know I was! I can't even be— What am I supposed to do with it? Two thousand three hundred people! #236
 Itsuki: I can't pay it back, I can't say no thank you. I can't say that I'd rather have had one birthday card. Nobody asked me! #237
 Oda (angry): You were eleven and you didn't know what a cup was! #238
-Itsuki: And them? You let Koharu think she drowned her own street for nothing. You let Noemi think— Do you know what she thinks? Have you any idea what she thinks she did? #239
+Itsuki: And them? You let Koharu think she drowned her own street for nothing. #239
+Itsuki: You let Noemi think— Do you know what she thinks? Have you any idea what she thinks she did? #493
 Oda (sad): They'd forgotten. Genji said that they had forgotten the whole night. #240
 Itsuki: They forgot me. They've got all the rest. They've got the crank and the lever and no reason, and you've been taking them aubergine. #241
 I saw that land. I had meant it to, and it was like hitting a bird with a stone, when you never thought you'd get near. #242
@@ -332,7 +335,8 @@ I went out in it without a hat. #260
 @weather rain
 @music off
 @ambience rain
-The crowd opened in front of me all the way down the hill. Each umbrella, as I came to it, leaned out a little, so that I went the whole length of it without getting wet. #261
+The crowd opened in front of me all the way down the hill. #261
+Each umbrella, as I came to it, leaned out a little, so that I went the whole length of it without getting wet. #494
 You can't storm off under those conditions. I tried going faster, and it just went along quicker, like a wave at a football match. #262
 Itsuki: Stop it! #263
 They stopped it. I got wet. It was a great relief for about fifteen seconds. #264
@@ -362,7 +366,25 @@ Daigo (laugh): He's been saving it for a big match. #286
 Daigo (neutral): She's not been down, you know. Your one. She's the only person on the island who wasn't in that corridor. She thinks she's not allowed. #287
 Itsuki: Is she all right? #288
 Daigo (sad): She did fifty-one hours on the air. I took her up some soup, and she asked me to leave it on the sixtieth stair, and not to look at her. #289
-I got up. My legs felt like something that I had been lent. #290
+There was a telephone box by the post office. It occurred to me that she had been talking to me for three days, and that nobody had told her I'd heard. #495
+@sfx telephone
+It rang for a long time. Then it was picked up, and nothing was said, in a voice that I'd have known anywhere. #496
+@choice #497
+* [+5] "I'm ringing to complain about the hen. It needs a name." #498
+  There was a clatter, as of a receiver being dropped and chased. #499
+  Noemi: The Duchess. #500
+  Itsuki: Thank you. It's been bothering me since Friday. I'm coming up. #501
+  Noemi: You heard the hen. Oh, you heard the hen. #502
+* [0] "It's me. I'm awake. I'm all right." #503
+  Noemi: That's what you said on Thursday, just before the wafer. #504
+  Itsuki: I know what they're for now. #505
+  Noemi: Well, that's something. #506
+* [-2] "They've told me everything. Is there anything you'd like to add?" #507
+  I still had some of it left over from Mrs Oda, and it got into my voice. #508
+  Noemi: Yes. I expect so. You'd better come and do it in person. #509
+  She put the receiver down very gently, like somebody laying her head on a block. #510
+@end
+I came out. My legs felt like something that I had been lent. #290
 Daigo (neutral): Do you want a hat? Only about nine people have given me one, to give you. #291
 
 == the-shoebox
@@ -375,13 +397,13 @@ She was under the hammock, with her back against the wall and the shoebox in her
 Noemi (surprised): You're dripping. #295
 It was hardly a voice at all. It was like a hinge in another house. #296
 Itsuki: I've been offered hats. #297
-Noemi (sad): Do you know who I am? #298
+Noemi (sad): It's easy on the telephone. Do you know who I am, with the face on? #298
 Itsuki: You're a hundred and six, and you were raised by cormorants. #299
 She put her face down on the lid of the box. #300
 @music slack-water
 Noemi (tearful): I know all about you. I know what you were like at five. You had a thing about drains. You once cut my hair with pinking shears, and I let you. #301
 Noemi (tearful): I've got six years of you, and it's lovely, it's like having the heating on, and I got it by nearly killing you. I've never been so happy. I want to be shot. #302
-Itsuki: I got them back. I heard. #303
+Itsuki: I got them back. Right up to the wall. #303
 Noemi (sad): It's not the same. It's only the words. #304
 Itsuki: It's from the front, though. When you tell it. I'd never seen my face before. #305
 She pushed the box across the floor with her foot. #306
@@ -407,7 +429,8 @@ She waited, with her neck out. #311
   Noemi (tearful): Oh, thank God. Go on. Do some more. #326
   I did a bit more. She held on to my wet sleeve, and nodded, like someone being read a favourite book. #327
 @end
-There was a boy in that box who had been to all the places I had. I thought I might look him up some time. It didn't seem to be the most urgent thing in the room. #328
+There was a boy in that box who had been to all the places I had. #328
+I thought I might look him up some time. It didn't seem to be the most urgent thing in the room. #511
 Itsuki: Mrs Oda didn't know what happened at the gate. Or she wouldn't do that part. #329
 Noemi (sad): It didn't come back with the rest. I've got right up to that teatime. We had noodles. Then it's the ladder, and the one boot, the same as ever. #330
 We both looked at the reel. #331
@@ -453,7 +476,8 @@ Tatsuo: I know it is. You've never once come in without a story. #357
 A click, and a few seconds of slopping and a boy's voice, as he listened for himself. A belt buckle. #358
 Tatsuo: You're wet. Put this on. #359
 There was a rustle of oilskin, very close. It went on, for a moment, in the room. #360
-Tatsuo: Isobe's girl, can you hear me? I'm going down to knock. You turn it when you hear the crossing bell. #361
+@quote
+Tatsuo: I'll knock them up. Tell the Isobe girl to turn it when she hears the crossing bell, and not before. #361
 And the stairs, going away. Dip, and step. #362
 @bg crank-room storm
 I thought she would want it stopped there. But she shook her head, and it went on, because it wasn't only ours. #363
@@ -466,7 +490,8 @@ Koharu: No. #369
 Boy: Say it, or I'll let go of the ladder. #370
 Koharu: I promise! I promise, you pig, you stinking pig, hold on to it! #371
 Boy: Good. Right. Who wants to hear a joke? #372
-He wasn't brave. I'd like that known, since I'm the only one in a position to say so. I could hear exactly what he was, because it's what I sound like at a nine. #373
+He wasn't brave. I'd like that known, since I'm the only one in a position to say so. #373
+I could hear exactly what he was, because it's what I sound like at a nine. #512
 He did the octopus and the bagpipes. He did the one about the two biscuits. He got the end of one wrong, and went back. #374
 And under him the whole time, never stopping, like the wind, there was Koharu. #375
 Koharu: Let me off. Please let me off. They're nearly all out, I can see torches. Just one turn. Just half. Itsuki, please, I'll give you my bike. #376
@@ -494,11 +519,13 @@ Then there was a sound like a ratchet, and a child roaring. #389
 @ambience static
 @show noemi tearful
 Neither of us moved to turn it off. I don't think we could have found our arms. #390
-It went on by itself. There was water, for a long time, and a wheel that squeaked. One of the walkie-talkies had been put in the barrow, and nobody had switched it off. #391
+It went on by itself. There was water, for a long time, and a wheel that squeaked. #391
+One of the walkie-talkies had been put in the barrow, and nobody had switched it off. #513
 So it went with me, up the hill and into a big, ringing room. There were grown-ups shouting. There was a woman's voice, calm, out of a loudspeaker. #392
 Most of that was too far from the barrow to make out. Three small voices said something, one after another. A long hum. Somebody coughed. #393
 Noemi (sad): This is it. This is where I was under the coat. #394
 @music the-quiet
+@quote
 Reiko: Genji, listen. It is not fixed in him. Whatever is called back to them will leave him. #395
 @sfx power-down
 There was a thump, and the hum ran down, and a man cried out, "Reiko? Reiko!" #396
@@ -566,8 +593,6 @@ The umbrellas had gone home. There were lights on all over town, and not a sound
   I had the first leaf in my shirt. I'd kept it dry after all, the whole way down the hill, with my hand over it, while I was storming. #446
 @elif c7_left_leaf
   I kept seeing Mrs Oda's fingers, hunting for the folds. I could pick out the bathhouse chimney from there. It wasn't smoking. #447
-@else
-  Even the bathhouse chimney was out. #448
 @end
 Noemi (neutral): The Spanner doesn't know. About the promise. #449
 Itsuki: She'll have the handle, and the half hour, and nothing else. #450
@@ -581,7 +606,8 @@ Noemi (angry): No. #457
 Itsuki: Four minutes at a time. #458
 Noemi (angry): You heard her. "Never." It's the only part that they got right, and they didn't even get it. #459
 Itsuki: How many have you got left out there? At the stops? #460
-Noemi (sad): None that I can see. But they're not all the way in, either. They're on the tram, but they've still got a thread on them, going back to you. It's what's holding you up. #461
+Noemi (sad): None that I can see. But they're not all the way in, either. #461
+Noemi (sad): They're on the tram, but they've still got a thread on them, going back to you. It's what's holding you up. #514
 Noemi (sad): Dr Kuroda says that it's why your number hasn't dropped. If I ever really pulled, they'd come away, and she doesn't know what would come with them. #462
 Itsuki: Then don't pull. #463
 Noemi (sad): It's me, Caller. I kept a man's wages for seven years. I've never let go of anything in my life. #464

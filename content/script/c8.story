@@ -1,4 +1,4 @@
-@ids 429
+@ids 467
 @title Open Lines #1
 @recap Itsuki asked the town to break the Quiet, and the telephone rang until dawn. The Director has taken the blame for everything, Koharu brought Noemi something in a towel, and the last ferry has gone. #2
 
@@ -86,7 +86,8 @@ Itsuki: We don't use names on the air. Mine's Itsuki Amagai. #60
 I'd swear that I heard it arrive. It was like dropping a stone down a well, if the well had three thousand people at the bottom of it. #61
 @music the-quiet
 Itsuki: I've got a request. It's not for a friend, it's for me. #62
-Itsuki: I've been told by someone who ought to know that it can't hurt me to be talked about. Not now, at any rate. You needn't believe that. Dr Kuroda's sitting up, in case. #63
+Itsuki: I've been told by someone who ought to know that it can't hurt me to be talked about. #63
+Itsuki: Not now, at any rate. You needn't believe that. Dr Kuroda's sitting up, in case. #430
 Itsuki: The thing is, I'm a bit short. I had an accident last week, and lost a lot of stock. And what I've got left is all the back of my head. #64
 Itsuki: I don't know what I was like when there weren't three girls looking. I don't know anything before I was five. I don't know whose window it was. #65
 Itsuki: And I gather that you've all been keeping some things for me. I've seen how you kept them. Nobody used scissors. #66
@@ -100,7 +101,8 @@ The telephone sat there. #72
 Ten seconds. The Nanny's needle lifted off its pin and started round. #73
 I opened my mouth to say that in the meantime here was a record, and a sleeve came across the desk and lay on my arm. #74
 Postcard: LEAVE IT. #75
-Nineteen went by, the house record. Thirty. She had never in her life let a silence alone, and she was sitting on that one with her whole weight, like a suitcase. #76
+Nineteen went by, the house record. Thirty. #76
+She had never in her life let a silence alone, and she was sitting on that one with her whole weight, like a suitcase. #431
 Forty-five. I could hear the solder cooling in the back of the transmitter. #77
 Fifty. Inside the Nanny something clicked, and an arm began to move out over the one about the lighthouse. #78
 Fifty-six. Fifty-seven. #79
@@ -129,15 +131,16 @@ Examiner: You swam like an otter. I had you down for the county. When I had to g
 @sfx telephone
 Postmistress: You posted yourself. You'd got the right stamps on, so I had to. I took you round to Mrs Oda's in the bag, and she refused delivery. #97
 Noemi had given up on the cards. She was working the switchboard with both hands and a knee, stacking them up like aeroplanes. #98
-I had bitten the dentist. I had been found in the organ. I'd had an imaginary dog, and had lost it, and made eleven adults help me look. #99
+I had bitten the dentist. I had been found in the organ. I'd had an imaginary dog, and had lost it, and made a dozen adults help me look. #99
 Some were hardly anything. A woman rang to say that I had once gone past her gate, hopping. She'd been saving that since the day of the meeting. #100
 One o'clock came, and we took the tides off the grey set with the other ear, and went on. #101
 Deckhand: You stowed away when you were six. You'd brought no food, so I gave you my lunch. You said that you'd do the same for me one day. #102
-Itsuki: I've still got your box. Well, the crab has. #103
+Itsuki: I still owe you the box. And the crab's got your spoon. #103
 Deckhand: I took you off, too. That September. You sat on your dad's knee and asked me what the island was called. #104
 Itsuki: What did you say? #105
 Deckhand: I said I didn't know. #106
-At ten past two there was a very old lady who had known my mother. She said that she sang flat, and was a terror at cards, and used to carry me round the wall in a bucket. #107
+At ten past two there was a very old lady who had known my mother. #107
+She said that she sang flat, and was a terror at cards, and used to carry me round the wall in a bucket. #432
 I asked her to say it again, more slowly, and Noemi put a pencil in my hand. #108
 At twenty to three the line went hollow, and there was a gap of two seconds. #109
 Father: It's me. The wireless officer's had nine telegrams. He's put me through. #110
@@ -158,7 +161,8 @@ Father: You were a lovely little boy. You're all right now, too. I'm on a ship. 
 @music lanterns
 @ambience hum
 By four I had filled the notebook, and was going up my arm. #122
-They had been very good about one thing, without being asked. Nobody touched the Night. Nobody put the other three in, either; it was always "you and some friends". #123
+They had been very good about one thing, without being asked. Nobody touched the Night. #123
+Nobody put the other three in, either; it was always "you and some friends". #433
 There were two people who hadn't been told yet. One was next to five pumps. The other, I was fairly sure, was taking it all down. #124
 @sfx telephone
 @show noemi smile
@@ -182,6 +186,7 @@ She looked at me. My finger was on the switch. #130
   She gave me a look that I still see sometimes. I had told her once that I'd want to be asked. #141
   But she didn't take the headphones off. She turned round and put her forehead against a rung. #142
 @end
+@quote
 Hirano: When your grandad came in at my door. #143
 Hirano: There, that's further than I've ever got. When he came in, I was in bed with my hip, and I said, "Leave me, Tatsuo, I'm too heavy." And he said, "Yes." #144
 Hirano: And he got me on his back. Him with his leg, and me with my hip. We'd one good side between us. We went up Cockle Lane like a crab. #145
@@ -208,7 +213,7 @@ She had never been up before. It had taken her since three. She had a parcel und
 Oda (angry): I don't hold with the telephone. Is this it? Do I talk into the sock? #164
 Oda (neutral): His name is Itsuki Amagai, and he lived next door to me. He was the worst child I ever had the care of. #165
 Oda (sad): I have missed him every minute. That's all. He can't have it until he's washed his arm. #166
-It was a thing for looking at pond water. It says "Ages 8 to 12". I use it quite a lot. #167
+It has a lens, and a little dish for the pond. It says "Ages 8 to 12". I use it quite a lot. #167
 @hide oda
 @bg tower-roof dawn
 @ambience sea
@@ -237,8 +242,10 @@ Noemi (tearful): I've said such stupid things. #180
 @music low-quarter
 @ambience cicadas
 On Thursday the pumps sucked air, one after another, and were switched off, and the Low Quarter was dry. #181
-It was all one colour, like a model of itself. Everything up to the eaves had been dipped in the same fine grey, the doorknobs and the bicycles and the fig tree. #182
-We had done our four minutes that morning. The Board had had the ticket by eleven, and had announced that the surge would come at noon on the first, and be moderate. #183
+It was all one colour, like a model of itself. #182
+Everything up to the eaves had been dipped in the same fine grey, the doorknobs and the bicycles and the fig tree. #434
+We had done our four minutes that morning. #183
+The Board had had the ticket by eleven, and had announced that the surge would come at noon on the first, and be moderate. #435
 So there were five days. Everybody had gone down with barrows and shovels to save what they could, in case the place should be needed. #184
 No one had said what for. But you only had to look at it: a great empty basin, just inside Gate Nine. Koharu hadn't been seen to eat since she heard. #185
 Nagi: Morning, Itsuki! #186
@@ -291,14 +298,15 @@ She got it out at ten to one, during a record, to warm it up. #224
 Noemi (smile): It's a long one. It's got two stamps on. #225
 Postcard: Dear Slack Water. I am moving on Monday, to a place with no postal service. It is a position that I have been preparing for, and someone else needs the room. #226
 Postcard: I have never been any good at leaving parties, not having been to one. I understand that one thanks the hostess. #227
-Postcard: Thank you for "each". I have had forty-three of them, and have not needed to divide. It has been more than sufficient. Please do not keep my wall. Decimal Point. #228
+Postcard: Thank you for "each". I have had forty-three of them, and have not needed to divide. #228
+Postcard: It has been more than sufficient. Please do not keep my wall. Decimal Point. #436
 @music off
 She was still smiling. It had been left on, like a landing light. #229
 Noemi (neutral): That's not very funny. They're off form. #230
 Noemi (neutral): Where is there with no postal service? They get it on the lightship. They get it at the South Pole, there's a special stamp. #231
 Noemi (surprised): There aren't any boats on Monday. #232
 The record had ended. She put on another without looking, and it was the same one. #233
-Noemi (sad): Caller, I've read eleven thousand postcards. I know what it is when somebody tells you that you can take their wall down. #234
+Noemi (sad): Caller, I've read twenty thousand postcards. I know what it is when somebody tells you that you can take their wall down. #234
 Noemi (sad): I don't want to know. It's the only thing I've got that I don't know. And if I go round there with a ladder, they'll never write again. #235
 Noemi (tearful): Who's the horse? #236
 @choice #237
@@ -338,7 +346,8 @@ Noemi (angry): Get the vehicle. #265
 @bg clinic night
 @music off
 @ambience hum
-He wasn't at his house, and he wasn't at the Institute. We'd been round the island twice when Mr Abe told us, as a thing that everybody knew, to try the clinic at five. #266
+He wasn't at his house, and he wasn't at the Institute. #266
+We'd been round the island twice when Mr Abe told us, as a thing that everybody knew, to try the clinic at five. #437
 The door of my old room was ajar. There was a lamp on behind the curtain, and the shadow of a long man on a small chair. #267
 Hatori: Saturday the twenty-ninth. High water, ten forty-two, two point four metres. Low water, sixteen fifty-five. You will notice that they have shaved it again. #268
 Hatori: Sunday the thirtieth. I am sorry, I have lost my place. Sunday. #269
@@ -353,14 +362,16 @@ Noemi (neutral): How long have you been in connection with it? #275
 Hatori (sad): Every morning. It is on my way. #276
 Itsuki: For seven years? #277
 Hatori (neutral): She always liked to have them before breakfast. I do not suppose that she hears. It is merely that nobody has told me to stop. #278
-She lay very straight, with her hair brushed. She had Sayo's eyebrows. I thought of a voice in the dark on my first day, reading out heights, like someone saying them back. #279
+She lay very straight, with her hair brushed. She had Sayo's eyebrows. #279
+I thought of a voice in the dark on my first day, reading out heights, like someone saying them back. #438
 Noemi gave him the postcard. #280
 He read it twice. He didn't ask who it was from. #281
 Hatori (sad): It was a very good cake. I ought to have known. #282
 Hatori (neutral): Thank you, Miss Urabe. That will have cost you something. The locks will be changed by nine, and I shall sleep on the tether. She will not forgive either of us. #283
 Noemi (sad): Don't say it was the card. Say it was the cake. #284
 Hatori (neutral): I am experienced in saying that it was something else. #285
-He had moved to put the card in his breast pocket, and there was no room. There was a long envelope there already, addressed to the Board, and not yet stuck down. #286
+He had moved to put the card in his breast pocket, and there was no room. #286
+There was a long envelope there already, addressed to the Board, and not yet stuck down. #439
 He saw us looking. I think he had been wanting, for some days, to be caught. #287
 Hatori (neutral): It goes by tomorrow's boat. You may as well check it for errors, since you are both in it. That is, you are both conspicuously not. #288
 @sfx paper
@@ -371,7 +382,8 @@ It was one page. Noemi read it over my arm. #289
 Itsuki: They're a kilometre apart. You'd have had to be in three places. #293
 Hatori (neutral): I have put that I had a bicycle. #294
 Noemi (angry): But it's a lie. It's not even a good one. It's got no cat. #295
-Hatori (neutral): The Board has heard about Tuesday's broadcast. It has noticed that there was a boy. There will be a new inquiry, and this time they will send somebody competent. #296
+Hatori (neutral): The Board has heard about Tuesday's broadcast. It has noticed that there was a boy. #296
+Hatori (neutral): There will be a new inquiry, and this time they will send somebody competent. #440
 Hatori (neutral): He will want a name. If he is handed one on the pier, he will go home on the same boat. I have known a great many inspectors. #297
 Itsuki: You'll go to prison. #298
 Hatori (sad): I am told that it is largely a matter of routine. #299
@@ -380,9 +392,11 @@ So that was who he had named. He'd sat by that bed every dawn for seven years, r
 Noemi (tearful): I pulled it. I've only just found out that I was right to. You can't have it. #301
 Hatori (sad): You may keep having done it, Miss Urabe. I want only the paperwork. #302
 Hatori (neutral): I was duty engineer. I sent every crew to the far side of the Ring, and left Nine with a padlock that a child could open. Four children did. #303
-Hatori (sad): Then I wrote nine words on my hand, and did not wait for the rest. I played a tape as far as I could bear to. And I decided that you had all forgotten, because I wished it. #304
+Hatori (sad): Then I wrote nine words on my hand, and did not wait for the rest. #304
+Hatori (sad): I played a tape as far as I could bear to. And I decided that you had all forgotten, because I wished it. #441
 Hatori (sad): I have been looking for seven years for the form on which one reports that. This is the nearest. #305
-Behind the blind the window had turned from black to slate. There was a long, slow sound, that I'd been hearing for some time: the swell, arriving ahead of the storm. #306
+Behind the blind the window had turned from black to slate. #306
+There was a long, slow sound, that I'd been hearing for some time: the swell, arriving ahead of the storm. #442
 Itsuki: Koharu and Sayo still don't know what it was for. #307
 Hatori (neutral): No. I have a draft. I have had a draft since Monday. #308
 Noemi (neutral): Tomorrow. To their faces. Or I'll do it on the air, with sound effects. #309
@@ -412,7 +426,8 @@ I went about ten steps, and looked at the sea. It was heaving slowly, all in one
 I heard the towel being unfolded: one side, and then the other. #326
 I heard nothing else at all. #327
 I counted, of course. I got to sixty, and a long way off in my head the lighthouse record came on. I got to two hundred. #328
-When I did look, Koharu was going away along the wall, wiping her nose on her shoulder. Noemi had wrapped it up again, and had put it inside the coat, and done up the buttons. #329
+When I did look, Koharu was going away along the wall, wiping her nose on her shoulder. #329
+Noemi had wrapped it up again, and had put it inside the coat, and done up the buttons. #443
 She had both arms across it. I had seen that face do a great many things, and I'd thought that I had the whole list. #330
 Itsuki: What was it? #331
 @near slate
@@ -448,7 +463,8 @@ It wasn't the shutter coming down. I knew the shutter. She was looking straight 
   Noemi (smile): You're not going to put it on a list? #357
   Itsuki: It isn't odd. #358
 * [+5 far slate] Take my hat off, to the Low Quarter. #359
-  I had a hat by then; I'd had to pick one. I don't know what made me do it. I turned toward the little shed at the bottom of the streets, and stood there bareheaded. #360
+  I had a hat by then; I'd had to pick one. I don't know what made me do it. #360
+  I turned toward the little shed at the bottom of the streets, and stood there bareheaded. #444
   Noemi (surprised): What's that for? #361
   Itsuki: I never thanked him. It seemed like the time. #362
   Noemi (tearful): He'd say that you were letting the heat out. #363
@@ -466,12 +482,14 @@ It was in round, sloping writing, and she had signed it with her whole name. #36
 @ambience sea
 The last ferry was at four on Sunday. It was taking off the clinic's patients, the under-fives, one long envelope, and anybody else who liked. #369
 Hardly anybody liked. They had until noon on Tuesday, the Board said, and there were still wardrobes down there. #370
-The Director had spent the morning at Gate Nine, and then an hour in the chart room with the door shut. He had come out of the first with oil on his lapels, in two handfuls. #371
+The Director had spent the morning at Gate Nine, and then an hour in the chart room with the door shut. #371
+He had come out of the first with oil on his lapels, in two handfuls. #445
 I had only gone down to help with the under-fives. But when the last one had been passed aboard, there was Noemi, by my old bollard, with my bag. #372
-It leaned to one side, or it didn't; she had packed it so tight that it was hard to say. She'd rolled the socks. #373
+It was packed as tight as a sausage. I could see from where I stood that she had rolled the socks. #373
 Noemi (neutral): I'm not going to do the advertisement. You know what it's like, it's a boat. #374
 Noemi (neutral): We've done the last dive that they need. Tomorrow's is the Almanac's, if they ever let her back in. There's no reason at all for you to be here. #375
-Noemi (sad): And it's the same date, and the same tide, and the same gate. I don't believe in that sort of thing, I only make it up. But I wouldn't write it like this unless I meant something. #376
+Noemi (sad): And it's the same date, and the same tide, and the same gate. #376
+Noemi (sad): I don't believe in that sort of thing, I only make it up. But I wouldn't write it like this unless I meant something. #446
 Itsuki: Is this the tall man speaking? With the limp? #377
 Noemi (surprised): What tall man? #378
 Itsuki: I was behind the water basin. I was looking for a socket. #379
@@ -483,6 +501,27 @@ Noemi (sad): Eight weeks. You've known since the first week that I was crying ov
 Itsuki: It was why I came up the stairs. #385
 @sfx ferry-horn
 Deckhand: Itsuki! Are you coming or not? I only ask so as to say it. Itsuki! #386
+She had hold of the bag by both handles. She held it out, and her arms didn't unbend. #447
+Noemi (sad): I'm going to ask you properly, since that's the fashion. And you're not to look at my face, it's not been briefed. #448
+Noemi (sad): If you stay, and something happens, I'll hang on to you. I shan't be able to help it. You heard what I'm like, I wore out a vest. #449
+Noemi (tearful): You'd be safer with the typhoon. So what am I to do with this? #450
+@choice #451
+* [+5] "Put it down, and see if I pick it up." #452
+  Noemi (surprised): Just put it down? With the boat right there? #453
+  Itsuki: And stand back a bit. #454
+  It took her some time. She set it on the planks, exactly halfway, and undid her fingers, and went and stood behind the bollard with her eyes shut. #455
+  I let it sit there for a count of ten. I thought she ought to have the whole experience. #456
+  Noemi (sad): Have you gone? #457
+  Itsuki: No. #458
+  Noemi (surprised): And I wasn't even touching you. Is that how other people do it? #459
+* [0] "Give it to the deckhand. He can have the jumpers." #460
+  Noemi (neutral): He's lost a lunch box and a spoon already. I think he's been through enough. #461
+  She lowered it on to her feet, where she could feel it. #462
+* [-2] "Hang on as hard as you like. I don't mind." #463
+  Noemi (sad): No, you wouldn't. The vest didn't mind. #464
+  Itsuki: I'm tougher than a vest. #465
+  Noemi (tearful): You oughtn't to give me permission. It's like telling a drain to help itself. #466
+@end
 Noemi (sad): I did mean it. It's the only wish that I ever ruled. Let him go home before the tide. #387
 Itsuki: I know. It's been granted. They got to it on Tuesday, at about one minute past twelve. #388
 She opened her mouth. #389
@@ -500,15 +539,14 @@ Noemi (blush): I didn't want you to have to unpack. #397
 @music slack-water
 @ambience hum
 Noemi (smile): This is Slack Water. It's the last day of August, by a few seconds. There are no ferries. Everyone who's here is here. #398
-It was a short bag, because they were all down in the Low Quarter with lamps. You could see them from the window, in the old streets, as if the place had been switched back on. #399
+It was a short bag, because they were all down in the Low Quarter with lamps. #399
+You could see them from the window, in the old streets, as if the place had been switched back on. #467
 They had taken their radios. When she made a joke, it came back up the hill a moment later, from a hundred and thirty kitchens. #400
 There was nothing typed. She had left a gap for it anyway, and said into the gap that the wall was staying up, and that there weren't any wasps. #401
 @if c8_cup
   She had her tea in the blue cup. Mrs Oda had looked at it for a long moment, and said that she'd always known who had it. #402
 @elif c8_ball
   The ball from the gutter had been given the cormorant's chair. She rested her feet on it during the records. #403
-@else
-  She had her feet on the desk, and one arm across the front of her coat, where it was square. #404
 @end
 Noemi (neutral): And now the last part of The Polite Town. I've had a lot of trouble with it. #405
 Noemi (neutral): One day the ghost stood up in the market and said, "Excuse me, is anybody else's bun going through?" And there was a dreadful silence. #406

@@ -1,4 +1,4 @@
-@ids 539
+@ids 569
 @title Siren #1
 @recap The surge came twelve hours early, with the Low Quarter full of people and the power out. Itsuki went down to knock on the doors, and left Noemi alone with the lever. #2
 
@@ -12,7 +12,8 @@ Postcard: Dear Slack Water. It has stopped hurting altogether. I have never know
 On Monday morning there were no birds. There was no wind either, to speak of. The air felt like the inside of a mouth. #4
 The Director had sent for us at ten. He had spent the night on top of a safe, and had the pattern of the handle in his cheek. #5
 Hatori (neutral): Arrangements. The surge is expected at noon tomorrow. It will be some sixty centimetres higher than the wall, or, in the Board's phrase, moderate. #6
-Hatori (neutral): At the top of it, Miss Isobe will open Gate Nine, and the Low Quarter will take the difference. She proposed this herself. I would ask you not to be nice to her. #7
+Hatori (neutral): At the top of it, Miss Isobe will open Gate Nine, and the Low Quarter will take the difference. #7
+Hatori (neutral): She proposed this herself. I would ask you not to be nice to her. #540
 Hatori (sad): It must be done to the minute. Too soon, and the basin is full before it is needed. Too late, and it is the high street. #8
 Itsuki: And the people down there? #9
 Hatori (neutral): Have been given until six tomorrow morning. They intend to use all of it. There is a piano. #10
@@ -25,7 +26,8 @@ Hatori (neutral): Regulations oblige me to issue it. I have also put a label on,
 Kuroda: And I'm here to read out the label. Sit down, both of you. Amagai, you're a house with one wall held on by string. She's got the other end. #17
 Kuroda: In the pool I can pull you out after four minutes. With that thing there's nobody to do it. It stays open for as long as she keeps it open. #18
 Noemi (sad): What happens if I pull? #19
-Kuroda: If it goes across gently, I think it might just go. You'd have yours, for good, and he'd stand or fall on what he's put up since. He might stand. He's been busy. #20
+Kuroda: If it goes across gently, I think it might just go. #20
+Kuroda: You'd have yours, for good, and he'd stand or fall on what he's put up since. He might stand. He's been busy. #541
 Kuroda: If you snatch, it'll come out like a weed, with whatever's grown round it. #21
 Itsuki: What's grown round it? #22
 She looked at me, and at Noemi, over her glasses. She had a radio like everybody else. #23
@@ -69,7 +71,8 @@ Itsuki: Why are you telling me? #53
 Noemi (neutral): I'm not. I'm just enjoying being right. I had it all from slugs, and look, it's really here. #54
 She was counting, too. I could feel her jaw going. #55
 Noemi (sad): Three hundred and six. I wish they weren't quite so happy. Happy people sleep like pigs. #56
-The last house in Cockle Lane had a fig tree by the gate, grey as a coral. Mr Hirano had been put in the front room, on his own bedstead, with seven egg cups along the rail. #57
+The last house in Cockle Lane had a fig tree by the gate, grey as a coral. #57
+Mr Hirano had been put in the front room, on his own bedstead, with seven egg cups along the rail. #542
 Hirano: Fifty years I looked at that crack in the ceiling. I'd been remembering it the wrong way round. #58
 Noemi (neutral): Who's fetching you in the morning? #59
 Hirano: The Nagi boys, at five. I've taken my ears out, so I shall have a lovely night. You'll have to shout. #60
@@ -113,7 +116,8 @@ Up the hill, one building had come on again, dim and red. The Institute has a ge
 @sfx radio-tune
 @ambience static
 Then every loudspeaker on the wall crackled at once, on its last few volts, and so did the emergency set. #89
-Daigo: Is it on? This is Manabe, I've just come up, she's here, she's all right. It's not noon. They had it wrong, it's speeded up. Tell them. Tell them what you told me. #90
+Daigo: Is it on? This is Manabe, I've just come up, she's here, she's all right. It's not noon. #90
+Daigo: They had it wrong, it's speeded up. Tell them. Tell them what you told me. #543
 @quote
 Sayo: Gate Nine. Twenty-three fifty-five. #91
 The loudspeakers sighed, and went out. #92
@@ -156,13 +160,16 @@ Noemi (tearful): If I pull it, somebody goes down the stairs. That's what it doe
   Itsuki: Then stand closer still. #127
   Noemi (tearful): Oh, it's easy for lamps. #128
 @end
-She had started pulling things out of the coat and throwing them on the floor. The tuning fork, the smaller coat. She got to the lunch box, and tore the label off with her teeth. #129
+She had started pulling things out of the coat and throwing them on the floor. #129
+The tuning fork, the smaller coat. She got to the lunch box, and tore the label off with her teeth. #544
 Itsuki: Dr Kuroda said— #130
 Noemi (angry): You don't know the way. You've been round it once, in daylight, steering. You'll go down the step behind the dairy and lie there. #131
 She stuck one bead behind my ear, and one behind her own. #132
 Then she took out the flat thing in the towel, and stood it on the shelf with the logbooks. And she undid the rest of the buttons. #133
 Noemi (sad): You're going to get wet. Put this on. #134
 It was still warm. She did up the top one for me, and turned back the cuffs. #135
+Then she picked the smaller coat up off the floor. It was yellow too, and still had the shop's ticket on. He had bought it for her to grow into. #545
+She very nearly had. #546
 Noemi (tearful): I do want it back. I'm saying so now, so that there's no confusion. It's a loan. #136
 @sfx door
 I took the stairs four at a time. At the corner by the water tank I stopped, and swung the torch round toward the tower. #137
@@ -192,7 +199,7 @@ I reached up behind my ear, and pressed the bead. #145
   @bg sea-tram shallows
   @music shallows
   All the lamps were swinging, and the sea was coming over the roof. The lever had been put in the middle of the aisle, where the pole usually is. #148
-  She was standing in front of it in her gym shirt, with her fingers curved. The lies had come back, every one, and were crowding round her with advice. #149
+  She was standing in front of it in the smaller coat, with her fingers curved. The lies had come back, every one, and were crowding round her with advice. #149
   The twin said that it was really a job for the navy. The Bishop said that she had a sprained mind. The eels had counted, and made it only ten past. #150
   Noemi (smile): Hello, Caller. Shan't be a moment. We're just having a discussion. #151
   Itsuki: They won't get up without it. #152
@@ -238,7 +245,7 @@ I reached up behind my ear, and pressed the bead. #145
 @depth 3
   @bg sea-tram trench
   @music trench
-  There was no storm. The stars were all in their places, above and below. She was kneeling on the back seat, eleven years old, without any coat. #189
+  There was no storm. The stars were all in their places, above and below. She was kneeling on the back seat, eleven years old, in my one sock. #189
   Far out on the water a torch was going down a hill. It didn't dip. It went in long, stupid bounds, four stairs at a time. #190
   Noemi (sad): It's a different one. #191
   Itsuki: That's me. #192
@@ -265,7 +272,8 @@ I reached up behind my ear, and pressed the bead. #145
 @weather storm
 @ambience storm
 @music off
-I saw the next part from both ends. I was in Dairy Street, with my arm up. And I was on a lead roof, in a gym shirt, with the canvas going away over the sea like a bat. #211
+I saw the next part from both ends. I was in Dairy Street, with my arm up. #211
+And I was on a lead roof, with a shop ticket whipping my neck, and the canvas going away over the sea like a bat. #547
 She looked all the way round first, at every gate, one to twelve. #212
 @music gate-nine
 @cg lever #213
@@ -297,8 +305,10 @@ Itsuki: Your mother hated it! #229
 Woman: She did, didn't she? Come on, Kenta. #230
 Noemi: Kink coming. Now right. Here's the step that you won't expect. #231
 I expected it. #232
-I have never been good at anything the way I was good at that. I ran flat out, in the pitch dark, through a place that I had no memory of, and never touched a wall. #233
-She gave me every corner a second before I needed it. She gave me who was deaf, and who was proud, and who would go back for the cat, and where the cat would be. #234
+I have never been good at anything the way I was good at that. #233
+I ran flat out, in the pitch dark, through a place that I had no memory of, and never touched a wall. #548
+She gave me every corner a second before I needed it. #234
+She gave me who was deaf, and who was proud, and who would go back for the cat, and where the cat would be. #549
 Seven years of slugs and gutters and bad knees. She had thought that she was just keeping them company. #235
 Nagi: WE'RE UP! We're up! Where are my boys? They're meant to get Hirano! #236
 Noemi: They're at Gate Three with the sandbags. Don't tell her that, she'll go herself. #237
@@ -323,7 +333,7 @@ I could feel her arms. They had gone past hurting some time ago, and felt like t
   @bg tower-roof storm
   @show noemi tearful
   The spring was stronger than she was, and had been winning since half past. She had hooked one knee round the post. #254
-  She wasn't praying, or being brave. She was spelling. There were five letters, and he had done them all, with a nail. #255
+  She wasn't praying, or being brave. She was writing her name, in her head, the way he had done it, every stroke, with a nail. #255
   Each time she got to the end she put the full stop, and hung on for that, and began again. #256
 @end
 At eleven forty-four I went in under the fig tree, and through the door without using it. #257
@@ -350,7 +360,8 @@ Noemi: That's the bottle. I didn't let go. I'd like that in the log, it ran out.
 Itsuki: It's all right. They're all up. #271
 Noemi: So I've got both hands free now. For you. #272
 Something touched my shoulder, and it was the mast. Next to it there was a blacker piece of black, with a doorway in it. #273
-I stopped to hitch him higher. That was all that I stopped for. But I stood where another person had stood, at the same time of night, and looked at the same steps. #274
+I stopped to hitch him higher. That was all that I stopped for. #274
+But I stood where another person had stood, at the same time of night, and looked at the same steps. #550
 They did look a very long way off. I saw just how it had been. It wasn't despair or anything like that, it was only arithmetic. #275
 Hirano: She's taken the switch out, lad. #276
 Itsuki: I know. I was just paying my respects. #277
@@ -363,11 +374,13 @@ That was when a piece of the sea about the size of a bus came over Gate Nine, an
 @music off
 I kept hold of his legs. I've been told so, and there were bruises to prove it. #279
 But I didn't know which way up we were, or how old I was. It was dark, and it slopped, and there was a lid on it. #280
-I had never had that one. None of them had been there to see it. It had been in my body all along, under everything, with no picture: the thing that baths were a four of. #281
+I had never had that one. None of them had been there to see it. #281
+It had been in my body all along, under everything, with no picture: the thing that baths were a four of. #551
 This was ten. #282
 @sfx heartbeat
 And I felt her take hold. #283
-It was like being a tooth. Every thread that ran from me to her came taut at once, all those small boys, and behind them, tangled in their roots, everything else. #284
+It was like being a tooth. #284
+Every thread that ran from me to her came taut at once, all those small boys, and behind them, tangled in their roots, everything else. #552
 The wasps began to lift. The fog did, and the fireworks. I felt the sixty seconds start to tear along one side. #285
 Noemi: I've got you. I've got you, I've got you, I won't let go, I'll never— #286
 It wasn't me that she had got. It doesn't work on bodies. She was hauling with all her strength, and it was only pulling the inside out. #287
@@ -420,7 +433,7 @@ Noemi: Eleven fifty-three. What's the matter? Why have you stopped? #317
 * [0] "Just getting my breath." #329
   Noemi: You can have it afterwards. I'll keep it for you. Left foot. #330
   Itsuki: Which is that? #331
-  Noemi: The one you write with. Now the other. Now do that eleven times. #332
+  Noemi: The one you write with. Now the other. Now go on doing that. #332
 @end
 Hands came down out of the dark, dozens of them, and took Mr Hirano off me like a rucksack. #333
 Nagi: THREE HUNDRED AND SIX! #334
@@ -453,9 +466,11 @@ Noemi: I'm late for the show. I've never been late. I can't get down the ladder,
 Itsuki: They'll understand. #351
 @music nineteen-minutes
 Noemi: There's something else. I can't get it to shut. The link. #352
-Noemi: I pulled too much, when you went under. They've all come loose, all the threads, they're just lying in my hand. If I take the bead off, they'll go one way or the other. #353
+Noemi: I pulled too much, when you went under. They've all come loose, all the threads, they're just lying in my hand. #353
+Noemi: If I take the bead off, they'll go one way or the other. #553
 I could feel it. It didn't hurt. It was like a milk tooth on its last string, that you can turn right round with your tongue. #354
-The boy was hers; he'd been hers since the twentieth. But he had been in me for seven years, and this summer had grown up through him like grass through a bicycle. #355
+The boy was hers; he'd been hers since the twentieth. #355
+But he had been in me for seven years, and this summer had grown up through him like grass through a bicycle. #554
 Noemi: She said, if it goes gently. #356
 Itsuki: That's what she said. #357
 Noemi: I'd have to just open my hand and let it slide, and not catch at anything. Whatever I saw going by. And trust that it'd stay with you of its own accord. #358
@@ -508,7 +523,7 @@ Noemi: Doesn't that drive you mad? #390
   She tried that over, once or twice, like a new shoe. #400
 * [-2] "Make up an ending. Then we'll have all of it." #401
   Noemi: All of it. Yes. We ought to have all of it, oughtn't we? It's not right, there being bits missing. #402
-  She tried a bank, and a barber's, and a decline. None of them would do. She was still rummaging, faster and faster, when the boats began to swing. #403
+  She tried a bank, and a barber's, and a monastery. None of them would do. She was still rummaging, faster and faster, when the boats began to swing. #403
 @end
 Out on the water the moon had started to wrinkle. The far wall of the eye was coming up over Gate Three, as white and as high as a mountain range. #404
 The bead gave a small, apologetic tick. #405
@@ -522,13 +537,15 @@ Noemi: Here goes, then. Here it all goes. #407
   @bg sea-tram trench
   @music trench
   The tram stood at a long platform with all its doors open, and she stood by the step with her hands behind her back. #409
-  The boys went first. They got on in a crocodile, with their kites and crowns, and as each one passed her his thread came out of me, like a stitch after ten days. #410
+  The boys went first. #410
+  They got on in a crocodile, with their kites and crowns, and as each one passed her his thread came out of me, like a stitch after ten days. #555
   At the top of the step, one by one, they turned round. I saw what I had looked like. I had a scab on my chin. #411
   Then came the rest, dragged along behind by the roots, bumping over the boards. The aubergine. The fish steps. A girl with a key in her hair. #412
   They went right past her feet. She could have had any of them by bending her knees. #413
   She looked straight ahead, like a sentry, with the tears running into her collar. The sixty seconds caught on her boot, and hung there. #414
   She lifted the boot. #415
-  And it all slowed, and stopped, and lay there on the platform. Then the roots slid out of it, clean, and it stayed behind. It had been standing on its own legs the whole time. #416
+  And it all slowed, and stopped, and lay there on the platform. #416
+  Then the roots slid out of it, clean, and it stayed behind. It had been standing on its own legs the whole time. #556
   @sfx tram-bell
   She rang the bell once, which means stop, and hadn't ever been used. #417
   @bg wall-walk moon
@@ -553,7 +570,8 @@ Noemi: Here goes, then. Here it all goes. #407
   @music september
   @ambience sea
   The first ferry came on Thursday, with the sandbags. #430
-  It also had my father on it, who had been put ashore by helicopter at the company's expense. He stood at the top of the plank, looking at the island, and couldn't get his feet to go. #431
+  It also had my father on it, who had been put ashore by helicopter at the company's expense. #431
+  He stood at the top of the plank, looking at the island, and couldn't get his feet to go. #557
   Mrs Oda went up and fetched him down by the sleeve. She had brought the aubergine with her, and a fork. #432
   Behind him was the same small, tired inspector, holding a long envelope. The Director was waiting on the pier in his good suit, with a toothbrush. #433
   Inspector: Mr Hatori, I have your confession. I'm afraid that there's a difficulty. I've had two thousand three hundred others. #434
@@ -564,17 +582,20 @@ Noemi: Here goes, then. Here it all goes. #407
   @hide hatori
   I asked Noemi whether that wasn't just the Quiet all over again. She said no, it was the Racket, and that everybody concerned had been asked. #439
   They'd put me in the pool the day before, to see what was left. It hung there in figures a metre high: 66.6. #440
-  Sayo said that it was still absurd, and that I was not to become unbearable. She said it on the eighty-eighth stair, with a stitch. She comes on Tuesdays, and brings pins. #441
+  Sayo said that it was still absurd, and that I was not to become unbearable. #441
+  She said it on the eighty-eighth stair, with a stitch. She comes on Tuesdays, and brings pins. #558
   Koharu comes too, and complains about the ladder. They don't remember me, and I've still got their two heaps, and we have agreed to leave it so for now. #442
-  Noemi's telling them. She does one a night, from the shoebox, with the backgrounds put in. They interrupt a good deal, to say that they would never have said that. #443
+  Noemi's telling them. She does one a night, from the shoebox, with the backgrounds put in. #443
+  They interrupt a good deal, to say that they would never have said that. #559
   @date 29 September
   @bg tower-roof dawn
   @ambience sea
   There's a school on Okinose, it turns out, with a gap in the register just my size. My father has been looking at a boat. We got the putty out with a spoon. #444
-  I'm not much of a diver now. I have to hunt about for the ticket like anybody else, and last week I was four centimetres out. I've never enjoyed anything so much. #445
+  I'm not much of a diver now. I have to hunt about for the ticket like anybody else, and last week I was four centimetres out. #445
+  I've never enjoyed anything so much. #560
   The pumps are going again. They say the spring, this time, and that the piano may dry. #446
   On the last Tuesday of the month we stayed up after the show, to oil the lever. She does it with a rag. #447
-  The coat was on its nail, downstairs. She wears it when it rains. #448
+  The big coat was downstairs, on the nail. She wears her own now, and is gradually getting the pockets up to strength. #448
   Noemi (neutral): I've been going through the accounts. You haven't been paid since August. #449
   Itsuki: I didn't like to mention it. #450
   Noemi (neutral): I've been finding them hard to come by. I open my mouth, and it's just what happened. Dr Kuroda says that it may clear up. #451
@@ -593,7 +614,7 @@ Noemi: Here goes, then. Here it all goes. #407
   Noemi (tearful): You said you'd only be five minutes. Your dinner's ruined. #464
   @cg all-clear #465
   The sun came up out of the sea, on the other side of the wall, where it belongs. All twelve gates went pink. Somewhere below us a tram was thinking about it. #466
-  We sat with our legs through the rail. She had her eyes wide open, and hold of my elbow, and she wasn't saying anything, and went on not saying it. #467
+  We had our old places at the rail. She had her eyes wide open, and hold of my elbow, and she wasn't saying anything, and went on not saying it. #467
   I wasn't thinking of coins. I wasn't thinking of anything. I was only breathing out, through a face that happened to be that shape. #468
   @sfx whistle-new
   It was about five notes. Two of them were the same, and one was mostly spit. #469
@@ -603,7 +624,8 @@ Noemi: Here goes, then. Here it all goes. #407
   Itsuki: Nobody. #473
   She had turned right round, and was looking at me as if I had just got off a boat. #474
   Noemi: It's dreadful. It's the worst I ever heard. Do it again. #475
-  I've got that one by heart now. I take it out most nights, to get to sleep. There's the rail, and the pink gates, and a girl with her mouth open and her hair all over the place. #476
+  I've got that one by heart now. I take it out most nights, to get to sleep. #476
+  There's the rail, and the pink gates, and a girl with her mouth open and her hair all over the place. #561
   I'm not in it anywhere. #477
   I've looked and looked. It's just what I saw. #478
 @ending long-wave #479
@@ -618,7 +640,8 @@ Noemi: Here goes, then. Here it all goes. #407
   Noemi (surprised): Oh, mind— #486
   It was only one hand, and only for a moment. It's what anyone would do for a cup. #487
   It was all on the one string. #488
-  I remember her face, with her arms full. I remember thinking that I must tell her it didn't matter, and that I'd have done the same, and what a nice face it was. #489
+  I remember her face, with her arms full. #489
+  I remember thinking that I must tell her it didn't matter, and that I'd have done the same, and what a nice face it was. #562
   I wondered whose. #490
   @bg black
   @music off
@@ -629,8 +652,10 @@ Noemi: Here goes, then. Here it all goes. #407
   @ambience sea
   @music ferry-weather
   What I actually have is being sick on a ferry, on the first of July, and then being helped on to the same ferry, facing the other way, with a tan. #492
-  They told me that I'd had a summer job, and a bang on the head. They said I had been very useful in a storm. A doctor said "Sixty-six point six", and that I would do. #493
-  My father had come to fetch me. He seemed to know everybody. He talked the whole time, about a boat and a cleat, and I thought that he must have had a bang as well. #494
+  They told me that I'd had a summer job, and a bang on the head. #493
+  They said I had been very useful in a storm. A doctor said "Sixty-six point six", and that I would do. #563
+  My father had come to fetch me. He seemed to know everybody. #494
+  He talked the whole time, about a boat and a cleat, and I thought that he must have had a bang as well. #564
   The entire town came down to the pier. They all called me by my name, and told me things that I had done when I was four. Nobody pretended anything. #495
   They told me about her, too. They were very clear. They said that they'd had enough of the other thing. #496
   But it's like being told that you were once very good at Portuguese. #497
@@ -651,22 +676,26 @@ Noemi: Here goes, then. Here it all goes. #407
   @ambience off
   @music september
   We're moving back in the spring, when the lease is up. In the meantime there's the flat, and the tyre warehouse, and school. #508
-  I'm all right. I seem to be better than I was, in fact, though I can't find the reason. I have baths. Someone at school told a lie the other day, and I gave him a note on it. #509
+  I'm all right. I seem to be better than I was, in fact, though I can't find the reason. #509
+  I have baths. Someone at school told a lie the other day, and I gave him a note on it. #565
   My notebook went in the sea, they said. All that I had in my pockets was a spanner, a whistle with a pea, and a radio with a knitting needle stuck in it. #510
   It didn't get anything. I'd been meaning to throw it out. #511
-  But I kept waking at five to twelve, with a feeling that I had left something on. And one night in November, when it was very cold and clear, I took it up on the roof. #512
+  But I kept waking at five to twelve, with a feeling that I had left something on. #512
+  And one night in November, when it was very cold and clear, I took it up on the roof. #566
   They say that signals go further in the winter. They bounce off something. I turned slowly round, with the needle held out, feeling a fool. #513
   @sfx radio-tune
   @ambience static
   @cg long-wave #514
   It was south, and a bit east. It was about as loud as a moth. #515
-  Noemi: —is holding, and you should all be asleep. We're on long wave now as well, thanks to the Spanner, for no reason. It's just in case there's anybody a long way off. #516
+  Noemi: —is holding, and you should all be asleep. We're on long wave now as well, thanks to the Spanner, for no reason. #516
+  Noemi: It's just in case there's anybody a long way off. #567
   Noemi: Decimal Point's here, and says that it's a waste of current. Say hello. She's nodding. #517
   I knew who it was, of course. I'd been introduced. I had thought of her as a sad girl on a pier, to whom I owed something that I couldn't pay. #518
   Nobody had mentioned that she was funny. #519
   She did a man's knee. She did some horoscopes that seemed to be mainly about vans. She never said a word about me, or any summer, and I listened for it. #520
   There was a serial, about a girl who keeps a lost property office, and is learning to leave the door on the latch. It wasn't very frightening. #521
-  I found that I was sitting on the tank, in my pyjamas, in a frost, grinning like a dog. I thought that the middle was a bit slow, and that she could do with a producer. #522
+  I found that I was sitting on the tank, in my pyjamas, in a frost, grinning like a dog. #522
+  I thought that the middle was a bit slow, and that she could do with a producer. #568
   Noemi: Good night, each of you. That's one apiece. #523
   @sfx whistle
   And then she must have thought that the microphone was off. #524
@@ -685,7 +714,8 @@ Noemi: Here goes, then. Here it all goes. #407
   @cg off
   @bg black
   @ambience off
-  She did tell me, in the end. That's how I come to have all this. It was a good while later, when I had a summer of my own to put beside it, and it couldn't do any harm. #536
+  She did tell me, in the end. That's how I come to have all this. #536
+  It was a good while later, when I had a summer of my own to put beside it, and it couldn't do any harm. #569
   It came in a shoebox. She swears that it's just as it happened, my side and all, and that she hasn't improved it anywhere. #537
   I expect there wasn't really a cat in that barrel. #538
   But I've left it in. #539
