@@ -1,4 +1,4 @@
-@ids 578
+@ids 584
 @title Nineteen Minutes #1
 @recap Blackmailed into night work, Itsuki cut the gasket that let Pump One start, and the whole town went dark. Koharu sat still for nineteen minutes under the stars, and means to own up to a welder. #2
 
@@ -565,6 +565,12 @@ Koharu: That's the river, then. That she can't get across. #452
 Itsuki: That's her, the bright one. He's over there. #453
 Koharu: Oh. That is quite far. I thought it'd be more of a ditch. #454
 Koharu: I take it back about the rope. #455
+Itsuki: They were split up for neglecting their work, you know. They liked each other so much that the cows got out. #579
+Koharu: Well, there you are. That's what comes of it. #580
+Itsuki: I think you're meant to be on their side. #581
+Koharu: I am on their side. I'm just saying somebody had to go and get those cows. There's always some poor star at the back, with a torch. #582
+Itsuki: Which one? #583
+Koharu: That little dim one. Look at her, she's worn out. #584
 All over the dark town, doors were opening. You could hear people come out grumbling, and then hear them stop. #456
 Koharu: My legs feel peculiar. They're sort of fizzing. #457
 Itsuki: That's rest. #458
@@ -668,7 +674,7 @@ Koharu (neutral): You're not in this, by the way. You were in bed. You've never 
   Koharu (neutral): Council'll have a meeting. Then they'll ask Mrs Oda, they always do. She did the man who stole the postbox. #538
   Itsuki: What did he get? #539
   Koharu (sad): He doesn't talk about it. He's very clean. #540
-* [+5] "Whatever you get, I suppose I'm forced to do half." #541
+* [+5] "I suppose I'm forced to do half." #541
   Koharu (surprised): I just said you're not in it. #542
   Itsuki: It's out of my hands. There's a radiogram. #543
   She felt her top pocket, slowly, like someone who has been left a house. #544

@@ -1,4 +1,4 @@
-@ids 528
+@ids 530
 @title Salvage Rights #1
 @recap They won the tub race for a trophy that turned out to be plaster, and then the very parts they needed began washing up in fish crates. Koharu woke the drowned bell by accident, and has decided to keep it ringing. #2
 
@@ -354,6 +354,8 @@ Itsuki: From where? #288
 Koharu (neutral): The sea. Things fall off ships all the time. There was a beach on the other island got nine thousand left shoes. #289
 Itsuki: This isn't the sea. It's on the inside of the wall. #290
 Koharu (neutral): Spray. #291
+Itsuki: Over a nine-metre wall. In a flat calm. With the lid nailed on. #529
+Koharu (neutral): You get freak spray. Ask any fisherman. #530
 Itsuki: It weighs twelve kilos. The straw's dry. #292
 Koharu (angry): It's a well-made crate! It's salvage, it's below the tide line, and I've got rights! Are you going to stand there doing sums or open the door? #293
 @bg pump-house day

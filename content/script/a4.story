@@ -1,4 +1,4 @@
-@ids 554
+@ids 556
 @title A Hand's Breadth #1
 @recap Worn out, Koharu ticked a check that she had not made, and Gate Nine ran loose and stopped a hand's breadth from her. They had their first real fight, and now the water has stopped going down. #2
 
@@ -31,6 +31,7 @@ Koharu (neutral): Anyway, it's your go. Face in. I've got the watch. #23
 @sfx splash
 @bg black
 @ambience underwater
+@hide all
 I knelt by the cold bath and put my face in it. I had got quite fond of the bottom. There was a tile with a chip shaped like Hokkaido. #24
 I was up to twenty-four seconds by then. She always slapped me on the back when I'd beaten it by one. #25
 The slap seemed to be a while coming. I looked at Hokkaido. I looked at some small silver fireworks that had started going off around Hokkaido. #26
@@ -189,7 +190,7 @@ That night she ran the pump until five. #142
 @music okinose-morning
 @ambience cicadas
 A prefab is a tin box. By Wednesday you could have fried an egg on any wall in Row C, from either side. #484
-Koharu had built eleven fans out of windscreen wipers, and we were delivering them in the dinner hour. At the last door, nobody lifted their feet. #485
+Koharu had built two dozen fans out of windscreen wipers, and we were delivering them in the dinner hour. At the last door, nobody lifted their feet. #485
 @music off
 Koharu (surprised): Mr Hirano? #486
 He was sitting on the floor with a net across his knees, quite dry, and the needle was going in and out of nothing. #487
@@ -227,7 +228,7 @@ Koharu (neutral): So that's today, on top of the rest. It keeps on adding, see. 
 She tried to get her leg over the bicycle, and missed, and looked at it as though it had moved. #514
 Koharu (neutral): I'll line that roof tonight, before the pump. There's a gap between nine and ten where I only eat. #515
 @choice #516
-* [+5] "Measure it and mark it. I'll nail it. You inspect." #517
+* [+5] "You mark it out. I'll nail it." #517
   Koharu (neutral): You'd get it crooked. #518
   Itsuki: Then you'd have the pleasure of telling me. #519
   Koharu (sad): It'd still be my job? On the sheet? #520
@@ -500,6 +501,8 @@ Itsuki: So there was no power, and no brake, and nothing in the way. And it stoo
 Koharu (neutral): Heat. Rail swells up, pinches the wheels. It could happen. #310
 Itsuki: And then it cooled down? Just as we got clear? #311
 Koharu (angry): We made a draught. #312
+Itsuki: And the noise? That high note? #555
+Koharu (sad): I thought that was me. #556
 A technician had come up with a length of paper. He said that it was probably nothing, but all the sensors in the track had gone off the scale together. #313
 Technician: They're still warm, sir. They're only listening devices, there's nothing in them to get warm. #314
 Hatori took the paper. He read it, and then he looked along the wall toward the Institute, and the low white building next to it. #315

@@ -1,4 +1,4 @@
-@ids 501
+@ids 505
 @title Small Repairs #1
 @recap On fireworks night they stole Gate Nine's log, which had fused into a brick, and found Sayo's watch on the archive floor. Koharu took off a glove to mend it, and at dawn the first roof broke the surface. #2
 
@@ -99,7 +99,7 @@ It got fainter rather suddenly, I thought, as though someone were boinging more 
 @music nineteen-minutes
 Then it was just me and half a million tonnes. #77
 I felt the bearing. I raked the strainer. #78
-At midnight I read the Stick, and wrote "81" in the book, under a month of her handwriting, with my hand curled round like a crab's. #79
+At midnight I read the Stick, and wrote "81" in the book, under a fortnight of her handwriting, and smudged it, as I do everything. #79
 I had never been left in charge of anything before. At school I'd once been given the hamster for a weekend, but it came with a prefect. #80
 At twenty past two I was pouring some tea when I noticed that I'd put the jar down and was standing up. #81
 Nothing had happened. The needle was steady. But the thud had a sort of a lisp. #82
@@ -279,6 +279,7 @@ Across the hall, Sayo had looked up from her desk. She wrote something down, and
 That night I went through my childhood with a pencil. I made it thirty-three memories. #218
 I'd never counted before, so there was no reason to think that it used to be more. #219
 
+== second-friday
 @date 7 August
 @bg low-quarter night
 @music nineteen-minutes
@@ -335,7 +336,7 @@ Misaki: Doesn't she look a picture? Doesn't she, Itsuki? Papa's had to go and li
   Koharu (blush): That's three words. I look like a parcel. #255
   Misaki: Say thank you, Haru. #256
   Koharu (angry): He's only saying what's in front of him. You don't thank a thermometer. #257
-* [+5] "That's a lovely bit of work, Mrs Isobe. Both jobs." #258
+* [+5] "Lovely work, Mrs Isobe. Both jobs." #258
   Misaki: Both? Oh. Oh, you mean... well, the first one was eighteen years ago, and I had help. #259
   She went pink, and tucked in an end that was already in. Koharu stood for it. She even bent her knees. #260
   Koharu (blush): She did the hem by hand. It's twelve to the inch, look, you can't see them. #261
@@ -576,6 +577,10 @@ Koharu: Oh, that's cold. The bench. Has it always been that cold? It's got a gra
 Koharu: There's a draught in here, too. I can feel exactly where it's coming from. #447
 Itsuki: Does it hurt? #448
 Koharu: Not the middle. The middle's like somebody else's. It's the fingertips, they're so loud. #449
+She touched the handkerchief, and the crust, and the side of the lamp. She touched her own sleeve, and stopped there, and rubbed it between finger and thumb. #502
+Koharu: It's got little ridges. I've had it on all night, and I thought it was flat. She's gone and picked one with ridges. #503
+Itsuki: Perhaps she hoped you'd find out. #504
+Koharu: Don't talk, you're fogging the jewels. #505
 @cg off
 @show koharu neutral
 She washed every piece in a sake cup, and dried it on tissue, and poked out each jewel with a sharpened match. Seven years came off as a faint brown ring. #450

@@ -1,8 +1,9 @@
-@ids 537
+@ids 540
 @title What the Water Kept #1
 @recap On her own roof, Koharu told Itsuki that she opened Gate Nine and has never known why. On lantern night Sayo confessed to forging his invitation, though she had read that diving would harm him. #2
 
 == found-out
+@outfit koharu festival
 @date 9 August
 @bg low-quarter roofs
 @music off
@@ -48,7 +49,7 @@ Hatori (neutral): The Board's consultant said that nothing under four million co
 Koharu (angry): Are you shutting me down? #35
 Hatori (neutral): The Institute holds six emergency pumps. They have never been used, as they are for emergencies. It occurs to me that they ought to be tested. #36
 Hatori (neutral): A thorough test would take until about the twenty-seventh. They would have to be put somewhere with a lot of water. #37
-A noise went along the embankment like wind through barley. #38
+The date went along the embankment from mouth to mouth. #38
 Mr Hirano, who'd been brought in a wheelbarrow, asked what the man had said, and was told, "This month." #39
 Koharu (sad): No. #40
 Hatori (surprised): I beg your pardon? #41
@@ -66,7 +67,7 @@ Koharu (sad): What sort of person's that? #47
   Itsuki: You could have a life. #51
   Koharu (angry): I've GOT one, it's in that shed! #52
   She took the pumps, in the end, because of the wheelbarrow. But she took them like medicine, and I was the spoon. #53
-* [+5] "Never been used? I bet they're in a shocking state." #54
+* [+5] "I bet they're in a shocking state." #54
   Her forehead came off the pipe. #55
   Koharu (neutral): They're in that cellar. It's damp, that cellar. #56
   Itsuki: Seals gone, I should think. And he'll have technicians running them. #57
@@ -85,6 +86,7 @@ Koharu (sad): They've done their bit. They got out of bed. #67
 Hatori (sad): Very well. You may have Manabe. #68
 
 == seven-pumps
+@outfit koharu everyday
 @date 11 August
 @bg pump-house day
 @music hold-this
@@ -146,7 +148,7 @@ It was terrible to watch. They were a metre apart, like two trams on the one lin
   Isobe: Oh, I know that, lad. I've always been able to read it. #119
   Koharu (angry): I don't need SUBTITLES. #120
   She went out to shout at Manabe. Her father and I listened to the motor. #121
-  Isobe: It's best not to say it for her. It's like finishing a stammerer's sentence. She's only got to start again. #122
+  Isobe: It's best not to say it for her. She's only got to go back to the beginning and start again. #122
 @end
 @music hold-this
 That evening there were two things left on the rails that nobody had claimed. Koharu said I could have one, as it was traditional to rob the dead. #123
@@ -315,6 +317,9 @@ Itsuki: Was anyone with you? #258
 Koharu (sad): Tokiwa was about, somewhere. I think Urabe had been. I don't know what we were doing there. We weren't even friends. #259
 Koharu (sad): I used to make them up. I thought the wall was going to burst. A man made me. I tried one for a whole year where I'd been sleepwalking. #260
 Koharu (neutral): But you can tell when a part's not original. #261
+Itsuki: Did you never ask the other two? #538
+Koharu (sad): Ask them what? "Did you happen to notice why I drowned the town?" Tokiwa had her mum to think about, and Urabe had that coat on. #539
+Koharu (sad): I passed them the glue, in class. That's about as near as I got. I always passed it very carefully. #540
 Itsuki: Did you know that everyone was out? #262
 Koharu (tearful): I don't know. I'd like to say so. And they weren't, were they? He wasn't. #263
 She nodded up the lane at the mast, without looking at it. #264
@@ -495,7 +500,7 @@ Oda (neutral): And what colour was the gate at your first school? #414
 Itsuki: Green. #415
 It was written on the page in front of me. I'd had to glance down. #416
 Oda (sad): That's right. #417
-She couldn't possibly have known whether it was right. She stood there with her mouth working, like someone with a fishbone who has been well brought up. #418
+She couldn't possibly have known whether it was right. She stood there with her mouth working, and for once no rule came out of it. #418
 Oda (sad): There's a boat on Monday. I only mention it. I'd do you a lunch. #419
 Itsuki: I've got an appointment tomorrow at half past eight. #420
 Oda (sad): Yes. She's been in to ask how you get grease out of an ear. #421
@@ -562,7 +567,7 @@ Sayo (sad): Twice. #466
 @reveal invitation
 Sayo (tearful): I read that diving would harm him, and then I forged the letter that brought him here to dive. In that order. I have watched every one, and taken notes. #467
 Koharu looked at me. I don't know what I was doing. Holding a lantern. #468
-Koharu (sad): Twelve. I've had him twelve times. I've been looking FORWARD to it. #469
+Koharu (sad): Twice a week. I've had him twice a week since the Star Festival. I've been looking FORWARD to it. #469
 @sfx slap
 @shake
 @music off

@@ -1,4 +1,4 @@
-@ids 492
+@ids 498
 @title Four Heights #1
 @recap Itsuki slept for three days, and woke to find his own name on Koharu's doorpost. The log says that she opened the gate to save him, but waited thirty minutes first, and she has taken back her spanner. #2
 
@@ -34,7 +34,7 @@ I spent mine at the other end of the bench, with the apprenticeship form. #18
 Koharu (neutral): Thirty-two teeth. Hers only had twenty. Do you think she'll take that as a comment on her hair? #19
 Itsuki: I think she'll count them and be pleased. #20
 Koharu (angry): I'm still livid with her. This is only for the comb I knocked in the harbour. I'm not doing anything for the face. #21
-She had been polishing it for forty minutes, with three grades of paste. #22
+She had been polishing it for half an hour, with three grades of paste. #22
 Koharu (neutral): You're a long time over that. It's one side. #23
 Itsuki: I want to get it neat. #24
 I had done Name and Age. The next box was Schools Attended, With Dates, and I'd been looking at it since the second grade of paste. #25
@@ -270,7 +270,7 @@ I had to use a fingernail. #201
 @bg clinic rain
 @music the-quiet
 The window was grey and running. I was on the trolley, next to the curtain. #202
-Everything in the room that could be tightened, levelled or oiled was gleaming like a new tooth. #203
+Everything in the room that could be tightened, levelled or oiled had been, several times. #203
 She was standing at the foot of the trolley with the spanner just above the rail. She had lengthened the cord rather than take it off me. #204
 Koharu (tearful): Do that again. #205
 @sfx knock
@@ -311,7 +311,7 @@ Koharu (sad): You said it back. #228
   Koharu (angry): And I could've not TAKEN them if I liked! Only I wasn't told there was a liking! #235
   Koharu (angry): You used my hands, Mainland. You know what I'm like about that. You put them in your pocket and let them help themselves. #236
   There was no answer to that, and I was stupid enough to look for one. #237
-* [+5] "I looked, and I ticked it anyway. It didn't slip." #238
+* [+5] "I ticked it. The pencil didn't slip." #238
   She had been braced for a lovely reason. Without it to lean on, she swayed a bit. #239
   Koharu (sad): No. It didn't. #240
   Itsuki: It was the boat again, only worse. Write it down. #241
@@ -396,6 +396,12 @@ Koharu: I've got all of it. I can smell it. I've got what you said when my rabbi
 Itsuki: What did I say? #302
 Koharu: "Can I have the hutch." #303
 Itsuki: I sound awful. #304
+Koharu: You wanted it for the crab. So he'd have a bedroom. And then you came round next day with a stone you'd painted to look like the rabbit. #493
+Itsuki: Did it? #494
+Koharu: It looked like a potato with a headache. I slept with it till I was ten. I found it yesterday, in the bed, with the shovel. #495
+Koharu: I'd have chucked it in the barrow, a week ago. I'd have thought, what's this stone doing here, and never known I was sad. #496
+Itsuki: Where is it now? #497
+She didn't answer. One pocket of her overalls was hanging a good deal lower than the other. #498
 Koharu: You were the best thing I had. You were over that plank every morning before I'd got my eyes open. #305
 Koharu: I never had a thought till I was eleven that I didn't tell you. #306
 Koharu: And I've been walking round with the hole of that in me, thinking it was just what I was like. #307
@@ -412,7 +418,7 @@ Koharu (neutral): It'd only be telling. They'd be like you, with your finger in 
   The marble ticked against my pocket. #314
   She glanced at it, and I saw her know who had smashed the bottle, and who had told him to, and decide that I'd had enough for one day. #315
 @else
-  Across the gap, the window of number sixteen had a curtain of weed. I waited to feel like going in. #316
+  My own bedroom was just across the plank, with weed hanging in the window. I waited to feel like going in. #316
 @end
 Koharu (tearful): I'd give them back. I've tried. I got in the cradle on Friday night and shoved. It's a ratchet, it only goes one way. #317
 Koharu (tearful): You've got no being little. You've got nothing till you're twelve. I've got two lots and you've got none. #318

@@ -1,4 +1,4 @@
-@ids 513
+@ids 522
 @title Dry Land #1
 @recap The Low Quarter came dry, the crossing hut gave up Tatsuo's last slate, and Itsuki collected twenty-nine of his thirty minutes. Now a typhoon is coming, and its surge needs somewhere to go. #2
 
@@ -167,7 +167,7 @@ They beamed at her, and sang. Mrs Oda, who had no voice at all, was beating time
   And she'd have gone back over seven years of taps, and seen them knowing. #129
   It may have been the wrong decision. Fumi had been a party to several. She drew a breath from the soles of her feet, and went into verse five. #130
 @end
-On the last note they went down the steps like a bath emptying. #131
+On the last note they turned round and poured down the steps, before she could draw breath. #131
 @music september
 Every door in the quarter had burst or rotted years ago. Most were lying in the hall. #132
 It made no difference: all down Cockle Street, people were bending over and unlocking them. #133
@@ -235,7 +235,7 @@ Koharu (neutral): I'll have mine out here. #179
   Koharu (neutral): That's what they say about glue. #186
   Itsuki: It's true of glue. #187
   Koharu (sad): Only if the two bits are touching. #188
-* [+5] "No. It's not the debtor who sets the price." #189
+* [+5] "The debtor doesn't set the price." #189
   Koharu (surprised): What? #190
   Itsuki: You wouldn't let a customer write his own bill. #191
   Koharu (angry): Well, they won't DO it, will they? You saw! I've been stood at the counter for seven years and they just keep singing! #192
@@ -264,6 +264,7 @@ Koharu (sad): If the key's in there, he rang it from here. And then he stood her
 The door had no scratches on it. It wasn't even shut: it had been hooked back, tidily, on its hook. #208
 @bg black
 @music the-quiet
+@hide all
 I put the lamp in over her shoulder. #209
 A stool. A shelf, with a mug on it, upside down. An iron box on the wall, and standing out of the box, furred with green, turned to the right, a key. #210
 Koharu: Well. That's that, then. #211
@@ -296,6 +297,9 @@ Koharu (tearful): He knew it was coming. He hooked the door back so it wouldn't 
 Koharu (tearful): He washed his MUG. #235
 I was thinking about those ten minutes, and who had been at the other end of them. Somebody had once kept a barley sugar warm for me in his hat. #236
 I found that I had sat down on the rail. #237
+Koharu (surprised): Why's he saying well done? It tripped by itself, the siren. It's in the findings. #514
+Itsuki: Next to the metal fatigue. #515
+Koharu (sad): Oh, the poor little beggar. That's what she's got under the coat. She thinks she sent him down here. #516
 Koharu (sad): He's not put anything about me. #238
 Itsuki: He has. It's the middle line. #239
 She read it again. I watched her get to it, and go past, and come back. #240
@@ -545,7 +549,7 @@ Sayo (neutral): It turned at four this morning. It is nine hundred and twenty he
 Hatori (neutral): The Board's forecast puts the surge at noon on Tuesday, the first. #433
 Sayo (neutral): The Board's forecast has been to the barber. I think it may be sooner, but I cannot prove that until it is nearer. #434
 Koharu (neutral): How high? #435
-Sayo (sad): Forty centimetres above the Ring. It will come from the north-west and pile up in the bight, between Eight and Ten, for about a quarter of an hour. #436
+Sayo (sad): Thirty-five centimetres above the Ring. It will come from the north-west and pile up in the bight, between Eight and Ten, for about a quarter of an hour. #436
 Foreman: Over? #437
 Sayo (neutral): Over, and then it will scour the footing, and then through. The high street would have three metres. The clinic would have four. #438
 Koharu (angry): Sandbags, then. Boards. I can put half a metre on that wall by Tuesday, if I have every door on the island. #439
@@ -576,7 +580,7 @@ She wasn't going to refuse. I don't think that it had crossed her mind. She was 
 * [-2] "The foreman could turn it. It needn't be you." #457
   Koharu (angry): And have HER lie awake? She's got a nice life, she keeps bees. #458
   Koharu (sad): I've already got the hands for it. There's no sense spoiling another pair. #459
-* [+5] "Eighteen days, with seven pumps. Less, next time." #460
+* [+5] "It'll be quicker next time." #460
   Koharu (surprised): Next time? #461
   Itsuki: We know where the drain is now. And nobody has to pretend to be wasps. #462
   Koharu (neutral): If we got them up on blocks tonight, so they don't flood. And left the hoses laid. #463
@@ -590,7 +594,14 @@ She wasn't going to refuse. I don't think that it had crossed her mind. She was 
 @end
 She told them herself, from the crate, and this time nobody sang. It took four sentences. #471
 There was a silence. Then Mrs Oda asked what time on Tuesday, and Mrs Nagi said that in that case she was having her sink, and they all went to find barrows. #472
-Koharu (neutral): The plate stays on that pawl till the last one's up these steps. #473
+Koharu (neutral): I'll want something chalked on that crank, where I can see it. In case I come over smooth again. You've got the neatest hand. #517
+@choice #518
+* [set a8_chalk_number] "3,000 PEOPLE." #519
+  Koharu (neutral): That's a reason, all right. It's a bit big to get hold of. Put "including Mum". #520
+* [set a8_chalk_water] "IT'S ONLY WATER." #521
+  Koharu (smile): That's not a reason, that's cheek. Do it nice and large. #522
+@end
+Koharu (neutral): And the plate stays on that pawl till the last one's up these steps. #473
 Koharu (neutral): I'm not having it so it could be turned, with people down there. We'll take it off Tuesday, at low water. #474
 It was a sensible decision. I'd have made the same. #475
 

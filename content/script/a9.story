@@ -1,4 +1,4 @@
-@ids 492
+@ids 520
 @title Gate Nine #1
 @recap The surge came twelve hours early, with the families still in the Low Quarter and the pawl still bolted. Itsuki went down the valve pit, and Koharu took hold of the crank again. #2
 
@@ -14,7 +14,7 @@ Mr Tamura had his weathercock. The Nagi brothers had been told to bring the step
 Koharu (angry): Not the fig! It's DEAD! Who's that with the bus shelter? Put it back! #7
 The wind had been rising all night, a notch at a time. #8
 The clouds were going over in rows, very fast and orderly, like people leaving a theatre where they've smelled smoke. #9
-We had got Two to Seven up on sleepers by dawn, with their hoses laid and capped. Pump One was under a tarpaulin, roped down like a mad relation. #10
+We had got Two to Seven up on sleepers by dawn, with their hoses laid and capped. Pump One was under a tarpaulin, with more rope on her than the ferry. #10
 Koharu (neutral): Noon tomorrow. So they can have tonight, if they want it, and everybody out by five. #11
 Koharu (neutral): Plate off at six. Then we've the whole morning to stand about and feel sick. #12
 Itsuki: Sayo still thinks it'll be sooner. #13
@@ -40,6 +40,7 @@ Mr Isobe had been round it all afternoon with a tape, but his grandfather had bu
 Isobe: Well, it's stood it once. We may as well have our tea off it. #30
 The sunset was the colour of a bad tooth. Mrs Isobe had done dumplings, on a camping stove, and laid four places on seven years of barnacles. #31
 I took the end. Her parents took the sides. Koharu picked up her bowl and went over to where the water butt used to be. #32
+@quote
 Misaki: There's a seat here, Haru, if your legs are tired. #33
 She said it without looking up, as she must have said it two and a half thousand times. She was already reaching for the soy. #34
 @music off
@@ -68,7 +69,7 @@ Koharu (neutral): It's lower than I remember. You can see right into the pan fro
 Misaki: Forty. #55
 Koharu (surprised): You never do forty. #56
 Misaki: I know, dear. I thought I'd just go straight through and see what happened. #57
-The wind had found the chimney, and was blowing across it like a boy with a bottle. We ate all forty. #58
+The wind had found the chimney, and was getting a note out of it. We ate all forty. #58
 Afterwards Koharu stayed behind for a moment. I thought that she was saying goodbye to it, and so she was. #59
 One leg had always been short, and she was folding a bit of card. #60
 
@@ -126,6 +127,30 @@ Hatori (sad): I did not see you. Isobe, I was at the wrong gate, last time. #102
 Koharu (neutral): Well, go and be at the wrong one again. Eight's got a weep in the top seal, and they're short of a Weight. #103
 Hatori (surprised): A what? #104
 Koharu (smile): You'll pick it up. #105
+@hide hatori
+@hide all
+@bg high-street rain
+@weather rain
+@music slack-water
+@ambience storm
+Every shop in the high street had its shutters up. There was one thing left out, under the tram shelter, and it was yellow. #493
+Noemi (neutral): Good evening, Okinose. It's turned out nice. I've been sent down for batteries, and I seem to be waiting for a tram. #494
+Koharu (neutral): It's chained to the depot. You want to get back up that tower before the steps go. #495
+Noemi (sad): Yes. It's all on tape, you know, the siren. I only have to press a key. It's just that if the electric went, there'd be the other thing. #496
+Koharu (neutral): The lever. I greased it in June. It'd go with one finger. #497
+Noemi (sad): It's not the stiffness, Spanner. #498
+Koharu (sad): No. It never is. I've got one like that. #499
+They stood side by side, watching a dustbin go up the street. #500
+Koharu (neutral): You won't remember this. You couldn't ride a bike, and I said I'd hold the saddle, and you went right down Cockle Street with your eyes shut, screaming. #501
+Noemi (surprised): And you'd let go, and I'd been doing it by myself all along. #502
+Koharu (angry): I had NOT let go. I said I'd hold it. I ran the whole way and went through a fence. #503
+Noemi (tearful): Oh. That's much better. That's not how that one usually goes. #504
+Koharu (blush): Well, that's all. It was only a general remark. #505
+Noemi put up her hood, and got the batteries well down inside her sleeve, and set off into the wind at an angle of about sixty degrees. #506
+Noemi: It was a lovely bell, by the way! He never had that much rhythm! #507
+@hide noemi
+Koharu (surprised): What did she say? #508
+Itsuki: I didn't catch it. It's very windy. #509
 
 == twenty-past
 @date 31 August
@@ -266,7 +291,7 @@ Itsuki: Foot valve. Primed. Crab out. #199
   Koharu (neutral): I've moved it. I've put it on a long lead. Here. #205
   She pushed it across the floor to me with a broom. She was wearing a saucepan, and a smile that had been put on with rivets. #206
   Koharu (smile): Everything's fine in here, as you can see. I'm not a bit frightened. I've been doing some jam. #207
-  The whole room leaned over to the left, and forty jars slid along the table. Then it leaned to the right, and they slid back. #208
+  The whole room leaned over to the left, and a regiment of jars slid along the table. Then it leaned to the right, and they slid back. #208
   Itsuki: Where's the Landlord? #209
   Koharu (sad): Gone. Since Thursday. There's nobody in charge at all. #210
   His chair stood empty at the head of the table. It had a dent in it. #211
@@ -383,6 +408,13 @@ Koharu (sad): In a BATH. #298
 Koharu (sad): And you'd need the link, to know when to lift. Ten more minutes of it. That's all the rest of you, that's the lot. #299
 She went to the window. The lights had drawn together into a string, going up the steps, and the tail of the string was still a long way down Cockle Street. #300
 Then she walked over to the crank, and stood as she must have stood before, with her feet apart, and took hold of it. #301
+@if a8_chalk_number
+  The spray had been at my chalk. The three thousand had run, and all that you could read now was INCLUDING MUM. #510
+@elif a8_chalk_water
+  IT'S ONLY WATER, said the casing, in my neatest hand. It had seemed funnier on Sunday. #511
+@else
+  The diamonds on the grip found their places, even through the leather. #512
+@end
 @cg storm-crank #302
 @music gate-nine
 The red lamp was swinging. Spray was coming through the shut window as if it weren't there. #303
@@ -503,6 +535,15 @@ My father came on the first ferry, and had his fit. It lasted two days, and did 
 He has been seen looking at the back window of number sixteen. #383
 There's a new plaque. She cast it herself. It says THIS GATE HAS NEVER FAILED. #384
 OPENED TWICE BY K. ISOBE, FOR REASONS. Nobody has said a word about it, and it's polished daily. #385
+@if a9_saved_post
+  The doorpost is in the crank room. She got the other two up to look at it, and Sayo said that she had been under-measured, and they stayed until three. #513
+@elif a9_saved_cans
+  The cans run from Row A to the room over the boiler, by way of sixteen lamp posts. You can't hear a thing. We just keep it tight. #514
+@end
+I get one a day, with my lunch. We're up to the age of seven. I've begun to suspect her of improving her own part, but I'm in no position to say. #515
+And somebody has been at my bicycle again. #516
+It has a child's bell on it now, with a dent in the top and the lever on the left. I asked what she had done this time. #517
+She said that she hadn't done anything, it was just a bell. I've had to start a third column. #518
 On the twelfth of September we took the tarpaulin off Pump One. I got there at five. #386
 Koharu (neutral): You're late. What's that noise? #387
 Itsuki: I think it's the rota. #388
@@ -513,7 +554,7 @@ Koharu (angry): I never asked for... They can't all... There's no ROPE! #391
 Itsuki: No. #392
 She went back in and got the full jar, and I thought for a moment that she was going to hide behind it. She set it on a crate by the door, and took off the lid. #393
 Koharu (blush): Everybody take one as you go past. They're for the hose clips. I'm short of washers, and it's stupid having them sat there. #394
-It took until seven. When the last had gone by there were two empty jars, or nearly. She wears the other one on a bit of orange cord. #395
+It took until seven. That left only mine, in the other jar. She wears it on a bit of orange cord. #395
 @bg low-quarter noon
 @sfx power-up
 @ambience pump
@@ -610,6 +651,11 @@ Itsuki: No, I'll leave it on the books. #465
 Koharu (angry): It'll drive me up the WALL. #466
 Itsuki: Yes. #467
 Koharu (tearful): Good. Thanks. #468
+@if a9_saved_post
+  Koharu (neutral): I'm keeping the doorpost. You'll have to come and be measured, if you grow. #519
+@elif a9_saved_cans
+  She had put one of the cans in my bag, I found later. The string had been cut, and the end whipped, so that it wouldn't fray while it was waiting. #520
+@end
 I held out the nineteen, cord and all. She took it, and gave the nut on the nearest bollard a quarter turn, and put it back in my shirt. #469
 @hide koharu
 I stood at the rail the whole way over, without holding it. I watched Okinose go down into a grey line, from the front. #470
@@ -618,7 +664,7 @@ I stood at the rail the whole way over, without holding it. I watched Okinose go
 @music nineteen-minutes
 @ambience off
 The college is all right. The tank is four metres deep, and I go in it on Wednesdays, for pleasure. I'm thought to be rather a bore about gaskets. #471
-I have two friends, and a third on approval. The list is up to eleven hundred. There are whole pages that she isn't on, and I always notice. #472
+I have two friends, and a third on approval. The list is up to thirteen hundred. There are whole pages that she isn't on, and I always notice. #472
 Mrs Oda writes on the first of the month, mostly rules. The quarter was dry again by the end of October. #473
 It took longer than twelve days, as the person in charge would keep going home for her tea. #474
 She has been seen on the tower steps, with two others, spitting. She has let Sato do Nine. She had to be held down, but she let him. #475
