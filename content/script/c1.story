@@ -1,4 +1,4 @@
-@ids 508
+@ids 509
 @title Slack Water #1
 @recap Noemi made Itsuki the producer of her midnight show, at a wage of three lies a night. He saw her tie an unsigned wish for him to go home, and has not told her so. #2
 
@@ -614,6 +614,7 @@ Noemi (neutral): Nobody. It's a sea thing. Come on, we're on in half an hour. #4
 She did the show with her hair dripping on the faders. It was a good one. She played the festival tape, and left my bit in. #477
 Noemi (neutral): And so to The Polite Town, where the ghost has taken a room. #478
 Noemi (neutral): His landlady's gone round and turned all the mirrors to the wall. She's told him it's the fashion. #479
+Noemi (neutral): And every night a girl goes round with a broom and sweeps up the buns, so that they can all start fresh. Take no notice of her. #509
 Noemi (neutral): He's got a little job, too. He's very good at it. It's going through things. #480
 Noemi (sad): Only, each time he goes through, a bit of him stays on the other side. Just a thread. Like a jumper on a fence. #481
 Noemi (neutral): He doesn't feel it. And everybody thinks, somebody really ought to mention that. And they all look at each other, and say what a mild night it is. #482

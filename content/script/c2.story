@@ -1,4 +1,4 @@
-@ids 458
+@ids 500
 @title Decimal Point #1
 @recap A voice on a dead channel gives Noemi the true tides, and her best correspondent turned out to be Sayo. When the town went dark, Itsuki pedalled the show on to the air and saw every torch go looking for him. #2
 
@@ -267,17 +267,64 @@ She held it out across the desk. She had hold of rather a lot of it, for someone
   Noemi (smile): "To the thirteenth sign, who sits up late. Nobody's lost so much as a sock." #449
   She wrote it on the back of my acceptance, which spoiled it for posting. The next night the carrier stayed on for nine seconds. #450
 @end
+Noemi (neutral): It's so unlike you, this staying. You were never any trouble to get rid of when we were married. #493
+Itsuki: Remind me. #494
+Noemi (neutral): It was in the spring. We were very happy. And then one evening you said that you were just going out for batteries, and you'd only be five minutes. #495
+Itsuki: What size? #496
+Noemi (sad): The little thin ones. I've kept your dinner in the oven. #497
+Itsuki: I expect there was a queue. #498
+Noemi (neutral): That's what I tell the neighbours. I don't want to hear any more about it until you've got them in your hand. #499
+I put it down as one of that night's three. Later on, I'm not sure why, I copied it on to my shopping list. #500
 Noemi (neutral): I shall keep trying, you know. It's nothing personal. I've got a very promising thing in the pipeline with a circus. #451
 Itsuki: I'd be hurt if you didn't. #452
 Noemi (neutral): Wet your lips, then, since you're here. #453
+
+== gutters
+@date 14 July
+@bg radio-booth night
+@music off
+@ambience hum
+On Tuesday there was no card from Decimal Point. #459
+Noemi had me turn the bag inside out. She looked in the fish. She sent Pinch down all eighty-eight stairs with a torch, and he came back with a spoon. #460
+Noemi (neutral): Well, it doesn't matter in the least. People have lives. I've often heard it said. #461
+Itsuki: Has it happened before? #462
+Noemi (neutral): They once sent one from under an anaesthetic. #463
+She had already left the place for it in the running order, a little oblong with nothing in it. She kept going over the outline. #464
+@sfx radio-tune
+@music slack-water
+Noemi (neutral): It's ten past twelve, and none of you has an excuse. And now, at the usual time, we come to, we have here a very interesting card about gutters. #465
+It was mainly measurements. She read it in the voice of someone at a graveside, and then, since there was time, she read it again. #466
+At half past she went to the window, and took the binoculars, which she considered unsporting. #467
+Noemi (sad): Forty. So they've got their light on. But then you would have, wouldn't you, if you had fallen down in the evening? #468
+Itsuki: It's only one day. #469
+Noemi (sad): Mrs Kanda was only one day. She used to send in a recipe every Friday, always the same recipe. One week she didn't, and I thought, oh good. #470
+Noemi (sad): It was the Monday before I went round. That's why there's a round. #471
+Itsuki: Was she— #472
+Noemi (neutral): She was behind the wardrobe. She'd been living on a cough sweet. She's fine, she's door number five. But I don't think "oh good" any more. #473
+She moved the binoculars along, a window at a time. #474
+Noemi (sad): And I can't go round to this one. That's the catch, with a spare room. You can't tell if it's on fire. #475
+Itsuki: You could ask. On the air. #476
+Noemi (neutral): They'd die. It'd be like shouting "Who's a pretty boy?" at a heron. #477
+Itsuki: Then ask for the thing next to it. #478
+She lowered the glasses, and looked at me through them from the wrong end, to see me in perspective. #479
+Noemi (surprised): Who taught you that? #480
+Itsuki: A district nurse. #481
+The record was running out. She got back to the desk with one boot in the waste-paper basket. #482
+Noemi (neutral): Before the stars, an engineering test. I'm told that pi is exactly three. If anyone's alive who objects to that, would they please turn their light off and on. #483
+We both ran for the window, and jammed. #484
+For a moment there was nothing. Then, somewhere over toward the hill, just outside where either of us was looking, something blinked. It did it very crossly. #485
+Noemi (laugh): There! Did you see where it was? #486
+Itsuki: No. #487
+Noemi (smile): Nor did I. Oh, thank goodness, on both counts. #488
+She stayed where she was, wedged, with her shoulder in my armpit and her breath making a patch on the glass. #489
+Noemi (sad): So they're not behind a wardrobe. They're just not speaking to me. #490
+Noemi (sad): I expect it was something I said. It's bound to have been, statistically. #491
 
 == postage-due
 @date 15 July
 @bg high-street noon
 @music spoon-thief
 @ambience cicadas
-On Tuesday there was no card from Decimal Point. #162
-Noemi had me turn the bag inside out. She said that it didn't matter in the least, and read out a thing about gutters in the voice of someone at a graveside. #163
 On Wednesday I went down for the post by myself, and the postmistress shut the hatch behind me and turned the sign round. #164
 Postmistress: I've a difficulty. It's been on my conscience since Monday night, next to the string. #165
 She laid a typed card on the counter, face down, and pointed at the corner. There was nothing there. #166
@@ -333,6 +380,7 @@ Itsuki: It hasn't got a stamp. So it couldn't be delivered. It's never been near
 Sayo (surprised): She has not seen it. #205
 Itsuki: No. #206
 Sayo (sad): I listened to the whole of the item on gutters. I thought that she was working up to it. #207
+Sayo (angry): And then that remark about pi. I was in bed. I had to get out. #492
 @reveal stamps
 Sayo (blush): Yes. Very well. I am Decimal Point. I should be obliged if you would look at the wall for a moment. #208
 I looked at the wall. Behind me a tin opened, and a wrapper, and then, after a pause, another wrapper. #209
@@ -386,7 +434,7 @@ Postcard: Dear Slack Water. I apologise for the gap. I was not dead, but I appre
 Noemi carried it up the ladder in her teeth, an hour before the show, so as to read it again in the fresh air. #247
 I hadn't been on the roof before. It was a flat lead circle with a rail round it. The four horns were bigger than baths, and one had a nest in it. #248
 In the middle stood something about waist high, under a canvas cover laced down like a boot. She went round it without looking, by a path worn in the lead. #249
-Noemi (smile): "The better excuse." Two days, I had them at the bottom of the stairs with a broken hip. I'd picked the record. #250
+Noemi (smile): "The better excuse." Two days, I've been going through everything I ever said. I'd got back as far as March. #250
 We sat with our legs through the rail. There was no moon. The town lay below us in its dish, with the street lamps on, like something left to soak. #251
 Noemi (neutral): You were a long time getting the post yesterday. #252
 Itsuki: There was a parcel. #253
@@ -521,7 +569,7 @@ Noemi (surprised): Oh, Caller. Oh, everybody. Look up. #360
 Itsuki: I can't. If I stop, you go off. #361
 Noemi (sad): No. You can't, can you? You've got an egg box. #362
 Noemi (neutral): All right. This is for the producer, the rest of you can talk among yourselves. #363
-I got ready for the whales, or the twin in the navy. #364
+I got ready for the cormorants, or the twin in the navy. #364
 @bg wall-walk starlight
 @hide noemi
 Noemi: It goes from Gate Two right over to Gate Eight. It's about as wide as my hand, with my arm out. #365

@@ -1,4 +1,4 @@
-@ids 501
+@ids 514
 @title The Crossing #1
 @recap An inspector made Noemi sign a form to say that her grandfather is dead, and a minute later the drowned crossing bell rang. She and Itsuki rowed out in the fog and found nobody there. #2
 
@@ -153,7 +153,7 @@ Noemi (neutral): It's a public holiday. You're owed an exaggeration. #119
 Itsuki: Go on, then. #120
 Noemi (smile): You were quite good today. #121
 
-== the-keeper-s-birthday
+== washing-day
 @date 22 July
 @bg tower-roof noon
 @music okinose-morning
@@ -195,7 +195,7 @@ She went down the ladder without using the rungs. #463
 @music low-quarter
 Noemi (sad): That's the longest talk we've had since we were eleven. Did you think it went well? #464
 Itsuki: You got on to peppermints. #465
-Noemi (sad): She can't stand me. She never comes to this side of the island if she can help it. I don't blame her, she lost her house. #466
+Noemi (sad): She can't stand me. She works three minutes away, and she goes round by the road. I don't blame her, she lost her house. #466
 Itsuki: That wasn't your doing. #467
 Noemi (smile): No, it was a lucky fault. It's on the plaque. Pass me that vest. #468
 It was the last thing in the basket. It had been washed so many times, with nobody in it, that you could have read through it. #469
@@ -484,6 +484,19 @@ Noemi (tearful): I heard you, Grandpa. Same time next week? #294
 Then she put on a record, and did the ferries, and Bad Knee, and the horoscopes. #305
 It was the best show I ever heard her do, and I don't believe that she was there. #501
 At one she took down the tide. At two minutes past she stood up. #306
+She went along the shelf, and straightened the logbooks. She took the shirts off the back of the door, and put them back, and tried them over her arm. #502
+Noemi (surprised): The place is a tip. He'll see the hammock. I've had jam in the standby, Caller, and I've let a crab on the desk. #503
+Itsuki: I don't think that he's coming here. #504
+Noemi (neutral): No. No, he wouldn't, with the stairs. He'd expect me to go to him. He always said that it was for the younger party to call. #505
+Itsuki: There are nine people holding on the telephone. #506
+Noemi (neutral): What do they want? #507
+Itsuki: Mostly they want to know if you've got somebody with you. #508
+Noemi (sad): What have you been saying? #509
+Itsuki: I've been saying it's only me. #510
+Noemi (neutral): And does that satisfy them? #511
+Itsuki: It seems to make it worse. Mrs Oda says that on no account am I to go near any water tonight, and that she's sitting in the porch with the door open. #512
+Noemi (neutral): Quite right. You should do as she says. #513
+She had found the hurricane lamp, and was shaking it next to her ear. #514
 Noemi (neutral): There's a dinghy at the end of the embankment. I'm just going to go and see if he wants anything. #307
 Noemi (neutral): You needn't come. It's water. It's quite a lot of water, and it's got houses in. #308
 @choice #309

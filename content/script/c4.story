@@ -1,4 +1,4 @@
-@ids 456
+@ids 496
 @title Requests #1
 @recap The song requests are a code: the Low Quarter's families saw Koharu open the gate, and secretly buy the parts for her pump. At the drill, Itsuki found that Noemi's siren is a tape, because she cannot touch the lever. #2
 
@@ -410,6 +410,53 @@ She waved, with the whole sleeve, at nothing at all. Then we ran for the stairs.
   She had been astonished. #269
 @end
 
+== a-day-off
+@date 1 August
+@bg bathhouse day
+@music bathhouse-rules
+@ambience cicadas
+By Saturday it was too hot for the cicadas to keep together. Mrs Oda had let the boiler out, and was charging people to sit in the empty bath. #457
+I came down at ten and found Noemi at the breakfast table, upright, with a map. It was like meeting an owl in a bank. #458
+Noemi (smile): Good news, Caller. You've accrued some leave. #459
+Itsuki: Have I? #460
+Noemi (neutral): Four hours. It has to be taken today, between twelve and four, or it's lost. I've planned you an outing. #461
+She had marked the route in red. It went to Gate Three, which is as far as you can get from the tower without a boat, and stopped. #462
+Itsuki: What's at Gate Three? #463
+Noemi (neutral): A very fine bolt. People come from all over. #464
+Itsuki: But it's the drill at two. I wanted to see you do the siren. #465
+Noemi (neutral): It's not much to look at. It's like watching somebody flush. #466
+Itsuki: I thought I could record it, for the effects library. #467
+Noemi (surprised): No. It doesn't record. It's a peculiarity of the note, it comes out as a sort of cough. #468
+Oda (neutral): Go and look at the bolt. #469
+She was at the sink with her back to us, doing something to a cucumber. #470
+Itsuki: Have you seen it? #471
+Oda (neutral): I had my honeymoon there. Nobody goes up the tower on drill day. The painters don't, the post doesn't. It's rule sixteen. #472
+Itsuki: You've got rules for other people's buildings? #473
+Oda (angry): She does it very nicely, and she does it by herself. It's the same every month, to the second. You couldn't tell one from another. #474
+Noemi had been folding up the map. She missed a crease, and had to go back. #475
+Noemi (sad): It's practice. #476
+Oda (sad): That's what I always say. I say, that's practice, that is. Eat some cucumber, you're the colour of a candle. And take that coat off. #477
+Noemi (neutral): I'm cold. #478
+Oda (angry): It's thirty-four degrees in the porch! #479
+Noemi (neutral): I'm not in the porch. #480
+@hide oda
+She didn't eat the cucumber. She put a slice over each eye, and sat there, and I noticed that she hadn't touched her tea either, or the glass of water beside it. #481
+Itsuki: When did you last drink something? #482
+Noemi (neutral): I never do, before a drill. It only comes up again. #483
+Itsuki: You get nervous? You talk to the whole, you talk to forty people every night. #484
+Noemi (neutral): That's only talking. Nobody does anything because of it. #485
+One of the slices slid off. The eye behind it was looking at the clock. #486
+Noemi (sad): You will go, won't you? I've asked you to go to all sorts of places, and I know it's become a game. But this is only Gate Three. #487
+Itsuki: I'll go. #488
+Noemi (neutral): And you won't come back early, with a surprise, and a kind look? #492
+Itsuki: I've been out for batteries since the spring. I think I can make a bolt last until four. #493
+Noemi (sad): You've still not brought those. #494
+Itsuki: I'm waiting for the right moment. #495
+Noemi (neutral): That's what you said about the shelves. Your dinner's gone quite black, you know. I've been using it as a doorstop. #496
+Noemi (smile): Bring me back a description. #489
+I did go. I'd like that to be taken into account. I walked all the way round there, on the soft tar, and there is a bolt. #490
+I looked at it until ten past one. I kept thinking about that glass of water. #491
+
 == the-drill
 @date 1 August
 @bg tower-roof noon
@@ -417,9 +464,9 @@ She waved, with the whole sleeve, at nothing at all. Then we ran for the stairs.
 @ambience cicadas
 Once a month, at the full moon, Okinose shuts all twelve gates to see if it still can. The siren goes at two, and everybody carries on with their lunch. #270
 It was thirty-six degrees. The lead on the roof had gone soft, and took the print of my sandals. #271
-I had been told that producers weren't needed for drills, and had a day off, and ought to spend it at the far end of the island. #272
+I only meant to hand something in and go away again. #272
 I thought that she might like an ice. #454
-She wasn't in the booth, so I had gone up the ladder, with one in each hand, using my elbows. #273
+She wasn't in the booth, so I had gone up the ladder, with an ice in each hand, using my elbows. #273
 I'd been looking forward to seeing the cover come off. I had worked out by now what was under it. #274
 The cover was on. Noemi was crouching behind the north horn, as far from it as the roof allowed, with her back to me and her eye on her watch. #275
 There was a loudspeaker pushed down the horn's throat, on a flex. The flex went to a tape recorder. #276

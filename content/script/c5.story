@@ -1,4 +1,4 @@
-@ids 483
+@ids 491
 @title The Folded Edge #1
 @recap Every photograph in Okinose has one side folded back, and Itsuki has seen whose elbow is in the crease. On fireworks night he and Noemi took a snapped tape and a book of 2,300 signatures from the archive. #2
 
@@ -311,7 +311,7 @@ Noemi (neutral): Now that you've seen an elbow, you might think you recognise so
   Itsuki: It's exactly the same. It's even from the same side. #253
   Noemi (angry): Caller, I am asking you as a conductor. #254
   I turned round. That was when I saw that the back seat was occupied. #255
-  There were eight or nine of them, sitting in a row with their faces to the rear window, swinging their legs. One had a kite. One had very shiny ears. #256
+  There were two dozen or so, packed in rows, with their faces to the rear window, swinging their legs. One had a kite. One had very shiny ears. #256
   I didn't know any of those. #257
   They had each been given a blanket and a boiled egg. Somebody had been combing their hair. #258
   Noemi (sad): They got on by themselves. I can't put them off, it's the middle of the sea. #259
@@ -326,7 +326,7 @@ Noemi (neutral): Now that you've seen an elbow, you might think you recognise so
 @depth 3
   @bg sea-tram trench
   @music trench
-  The dark tram, and the stars underneath. She was on the floor with her one sock on, and she had been busy. #268
+  The dark tram, and the stars underneath. She was on the floor with her one boot on, and she had been busy. #268
   Everything was folded. The seats were folded, and the straps. The sea had a crease in it, a little way out, and the rest of it had been tucked round behind. #269
   She was working on the sky. She had got one corner down, and was running her thumbnail along it. #270
   Itsuki: What's on the other side? #271
@@ -396,7 +396,7 @@ Noemi (sad): I could lose the key. I could do it now, it's a very short walk to 
 She had it out, and was holding it over the edge by the very tip. #464
 @choice #465
 * [+5] "It's your key. I'll shut my eyes." #466
-  I shut them. I heard the pump, and the sea breathing in its sleep, and a long way off someone's oars, with something wrapped round them. #467
+  I shut them. I heard the pump, and the sea breathing in its sleep, and the small creak of an oilskin arm being held out straight. #467
   @sfx splash
   There was a small plop. My stomach went down with it. #468
   Noemi (neutral): That was the apple. #469
@@ -485,6 +485,14 @@ Itsuki: Mrs Ando. #337
 The inquiry had a bay to itself. There was a box marked GATE and a box marked DIVE, and we left those, not being mechanical. #338
 There were nine boxes of STATEMENTS. I opened one. "I was looking the other way." "I had something in my eye." "I was attending to a hen." #339
 @music the-quiet
+Noemi (smile): Here's Mrs Nagi. "I SAW NOTHING AND I WOULD SEE IT AGAIN." They've typed it in capitals. #484
+Itsuki: Mr Tamura's is just a wavy line. #485
+Noemi (neutral): Is there one of mine? #486
+There was. It was the thinnest in the box. It said that the witness, aged eleven, had been asked what she remembered, and had stated that she was a cormorant. #487
+Noemi (sad): So that's where that started. I'd always thought I got it out of a book. #488
+Itsuki: It says, "No further questions." #489
+Noemi (sad): No. There never were, after that. It was like finding the one key that fits everything. #490
+She put it back in its place, between a Ueda and a Usami, and patted the edges level. #491
 The one marked TOWER was on the bottom shelf, and was tied with tape like a cake. #340
 She knelt down in Mrs Oda's hem, and undid it, and sat back. #341
 It was a reel about as wide as a saucer. The label said 31 AUG, in the log's handwriting; he must have put it on that evening, when the glass began to fall. #342

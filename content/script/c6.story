@@ -1,4 +1,4 @@
-@ids 483
+@ids 494
 @title A Lantern That Stays #1
 @recap Noemi told Itsuki that she pulled the siren while the Ring was holding, and sent her grandfather down. Her lantern for him would not leave the shore, and she has given up the whistling lessons. #2
 
@@ -192,7 +192,7 @@ Koharu (angry): What's that? #143
 Noemi (neutral): Good evening, Spanner. #144
 Koharu (angry): That'll go over in the first ripple. It's got no keel. You're a keel, and you've made a thing with no— Give it here. #145
 Noemi (sad): It's for Grandpa. #146
-Koharu's glove was already out. It stayed out. Something happened in her face that I'd have called guilt, if there had been any reason for it. #147
+Koharu's glove was already out. It stayed out. I remembered whose hands had been on the crank, and looked hard at my morning glories. #147
 Koharu (sad): Then you'd better do it. I'll just hold it. I'll just hold it at the right angles. #148
 @sfx door
 Sayo (neutral): Mrs Oda, the Institute's boiler has failed, and I am told that you sell hot water by the— Oh. I shall come back. #149
@@ -283,6 +283,8 @@ Noemi (sad): And I told him something. I can see my mouth going. There's no soun
 Noemi (tearful): But I know what I was like. I'd had a wolf that week already. It'll have been something really good. #214
 Noemi (tearful): And he looked out of the window. He could see that it was holding as well as I could. And he got his torch. #215
 Noemi (tearful): Because a keeper goes and looks. #216
+Noemi (sad): I watched it all the way down the hill. He stopped at the water tank, and it swung round toward me. I think he was waiting for me to call him back. #493
+Noemi (sad): Or he was changing hands. I do them on alternate nights. #494
 Noemi (sad): He went down into the lowest place on the island, in the worst storm for nineteen years, and got everybody out of bed, sooner than tell me I was a liar. #217
 Noemi (sad): And then the Spanner opened the gate. I've only known that since April. I suppose she heard the siren, and lost her head. So that's mine too. #218
 Noemi (sad): And somewhere in all that water there was a boy, who ended up in a barrow. So I expect that's mine. #219
@@ -395,6 +397,15 @@ She had been shy with me since Friday, and very polite. She had twice asked me i
 Noemi (neutral): There's a lot of people. #252
 Itsuki: There's a lot of dead. #253
 Noemi (neutral): They do mount up. #254
+Tamura: Oh, she's brought one. Oh, look, everybody, don't look. She's brought one. #484
+Noemi (neutral): It's a meat safe, Mr Tamura. #485
+Tamura: It's a lovely one. He'd have kept his meat in that with pleasure. #486
+Postmistress: Is there a message on it, dear? Only you've got it turned in, and I can't sort it. #487
+Noemi (neutral): It's going by private carrier. #488
+They had made a sort of lane for her, without seeming to, all the way to the best steps. She took one look down it, and went round behind the bins. #489
+Noemi (sad): If anybody else is gentle with me, I shall scream. Say something unpleasant. #490
+Itsuki: Your key's coming out, and you've got a melon pip on your neck. #491
+Noemi (smile): Since yesterday? Thank you. That's bracing. #492
 We were working our way along by the ice house, at about twenty to eight, when there was a crack from the direction of the harbour steps. #255
 @sfx slap
 Over the heads I saw Sayo Tokiwa, with her face turned sideways, and Koharu walking away from her very fast. It was too far to hear anything else. #256

@@ -1,4 +1,4 @@
-@ids 467
+@ids 473
 @title Open Lines #1
 @recap Itsuki asked the town to break the Quiet, and the telephone rang until dawn. The Director has taken the blame for everything, Koharu brought Noemi something in a towel, and the last ferry has gone. #2
 
@@ -101,7 +101,7 @@ The telephone sat there. #72
 Ten seconds. The Nanny's needle lifted off its pin and started round. #73
 I opened my mouth to say that in the meantime here was a record, and a sleeve came across the desk and lay on my arm. #74
 Postcard: LEAVE IT. #75
-Nineteen went by, the house record. Thirty. #76
+Twenty. Thirty. #76
 She had never in her life let a silence alone, and she was sitting on that one with her whole weight, like a suitcase. #431
 Forty-five. I could hear the solder cooling in the back of the transmitter. #77
 Fifty. Inside the Nanny something clicked, and an arm began to move out over the one about the lighthouse. #78
@@ -132,6 +132,12 @@ Examiner: You swam like an otter. I had you down for the county. When I had to g
 Postmistress: You posted yourself. You'd got the right stamps on, so I had to. I took you round to Mrs Oda's in the bag, and she refused delivery. #97
 Noemi had given up on the cards. She was working the switchboard with both hands and a knee, stacking them up like aeroplanes. #98
 I had bitten the dentist. I had been found in the organ. I'd had an imaginary dog, and had lost it, and made a dozen adults help me look. #99
+Guard: You used to come and tell me that it was somebody else's birthday, so I'd let you look at the pool. I never could see the connection, but I always did. #468
+Priest: You asked me whether the god had a back. I have thought about it a good deal. #469
+Foreman: Gate Two. Wet cement. Both hands and your face. #470
+Itsuki: Is it still there? #471
+Foreman: Keep a bucket on it. #472
+Conductor: It was me that said Free Wednesday. I panicked. We're a seventh down on the quarter, and I'd do it again. #473
 Some were hardly anything. A woman rang to say that I had once gone past her gate, hopping. She'd been saving that since the day of the meeting. #100
 One o'clock came, and we took the tides off the grey set with the other ear, and went on. #101
 Deckhand: You stowed away when you were six. You'd brought no food, so I gave you my lunch. You said that you'd do the same for me one day. #102
@@ -320,7 +326,7 @@ Noemi (tearful): Who's the horse? #236
   Noemi (sad): Go on. Quickly. #245
   Itsuki: Sayo. It's always been Sayo. #246
 * [+5] "Sayo." #247
-  I didn't put anything round it. I had lied for her when she wanted a lie, and she'd have known if I had taken even a breath to enjoy being trusted. #248
+  I didn't put anything round it. She had asked me once before, not meaning it, and it would have been an insult to check. #248
   Noemi (sad): Thank you. #249
 @end
 @music low-quarter
@@ -480,7 +486,7 @@ It was in round, sloping writing, and she had signed it with her whole name. #36
 @bg pier overcast
 @music ferry-weather
 @ambience sea
-The last ferry was at four on Sunday. It was taking off the clinic's patients, the under-fives, one long envelope, and anybody else who liked. #369
+The last ferry was at four on Sunday. It was taking off the expectant mothers, the under-fives, one long envelope, and anybody else who liked. #369
 Hardly anybody liked. They had until noon on Tuesday, the Board said, and there were still wardrobes down there. #370
 The Director had spent the morning at Gate Nine, and then an hour in the chart room with the door shut. #371
 He had come out of the first with oil on his lapels, in two handfuls. #445

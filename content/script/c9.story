@@ -1,4 +1,4 @@
-@ids 569
+@ids 578
 @title Siren #1
 @recap The surge came twelve hours early, with the Low Quarter full of people and the power out. Itsuki went down to knock on the doors, and left Noemi alone with the lever. #2
 
@@ -172,6 +172,9 @@ Then she picked the smaller coat up off the floor. It was yellow too, and still 
 She very nearly had. #546
 Noemi (tearful): I do want it back. I'm saying so now, so that there's no confusion. It's a loan. #136
 @sfx door
+@hide noemi
+@bg wall-walk storm
+@weather storm
 I took the stairs four at a time. At the corner by the water tank I stopped, and swung the torch round toward the tower. #137
 I wasn't waiting to be called back. I wasn't changing hands, either. #138
 You just want to see it, that's all, with them in it. I must remember to tell her, I thought. #139
@@ -245,7 +248,7 @@ I reached up behind my ear, and pressed the bead. #145
 @depth 3
   @bg sea-tram trench
   @music trench
-  There was no storm. The stars were all in their places, above and below. She was kneeling on the back seat, eleven years old, in my one sock. #189
+  There was no storm. The stars were all in their places, above and below. She was kneeling on the back seat, eleven years old, with one boot on. #189
   Far out on the water a torch was going down a hill. It didn't dip. It went in long, stupid bounds, four stairs at a time. #190
   Noemi (sad): It's a different one. #191
   Itsuki: That's me. #192
@@ -257,7 +260,7 @@ I reached up behind my ear, and pressed the bead. #145
   Itsuki: I'd have been furious if you had called. I was busy. #198
   Noemi (tearful): He was just having a look. #199
   Itsuki: It works, too. It's like a drink of water. #200
-  She thought about it. While she was thinking she got older, not all at once, but like a room getting light. Her foot filled up my sock. #201
+  She thought about it. While she was thinking she got older, not all at once, but like a room getting light. Her hands came out of the ends of her sleeves. #201
   Noemi (sad): I've been down here the whole time, you know. She goes up and does the voices, and I watch the torch. Somebody had to, in case it turned round. #202
   Itsuki: It did turn round. #203
   Noemi (sad): Yes. I suppose it did. Every time. #204
@@ -272,6 +275,7 @@ I reached up behind my ear, and pressed the bead. #145
 @weather storm
 @ambience storm
 @music off
+@hide all
 I saw the next part from both ends. I was in Dairy Street, with my arm up. #211
 And I was on a lead roof, with a shop ticket whipping my neck, and the canvas going away over the sea like a bat. #547
 She looked all the way round first, at every gate, one to twelve. #212
@@ -320,6 +324,15 @@ The torch was full in her face. I saw what it took. It was a good deal more than
 Nagi: THREE HUNDRED AND SIX! And you make seven! ONE! TWO! GET ALONG, TAMURA! #243
 Noemi: That was the truth. You want to be careful, it's habit-forming. Eleven thirty-six. Chapel Row. #244
 @sfx knock
+Noemi: Number two's the Widow. She won't come without the cardigan, and it's airing on the back of the door. #570
+Itsuki: I've got him, madam. He's over my arm. #571
+Woman: Mind his buttons! #572
+Noemi: Four is Bad Knee. Don't offer him a hand, he'll go back to bed to spite you. Tell him that it's a race. #573
+Itsuki: Mr Goto! The Widow's got ten metres on you! #574
+Examiner: Has she, by God? #575
+Noemi: Six is empty. Eight's got her brother staying, to help dig, and he won't answer. Listen at the letter box. #576
+Itsuki: There's somebody breathing. #577
+Man: I'm coming, Itsuki. I'm only looking for my rake. #578
 Behind me the lamps were coming on, and joining up, and flowing toward the embankment. Ahead it was still dark, and downhill. #245
 Something heavy fell on me, like a wet mattress. Then another. It was the tops of the waves, coming over the wall from thirty metres away. #246
 The street had begun to run. It was over my ankles, and it was pulling. #247
@@ -610,7 +623,7 @@ Noemi: Here goes, then. Here it all goes. #407
   Noemi (surprised): What's this? #460
   Noemi (surprised): It's batteries. #461
   Itsuki: Sorry I was so long. There was a queue. #462
-  It took her a second. It was the very first one she ever told me, or near enough, and she had thought I wasn't keeping them then. #463
+  It took her a second. They were the little thin ones. She tipped them out into her palm, and stirred them with a finger. #463
   Noemi (tearful): You said you'd only be five minutes. Your dinner's ruined. #464
   @cg all-clear #465
   The sun came up out of the sea, on the other side of the wall, where it belongs. All twelve gates went pink. Somewhere below us a tram was thinking about it. #466
@@ -646,6 +659,7 @@ Noemi: Here goes, then. Here it all goes. #407
   @bg black
   @music off
   @ambience off
+  @hide noemi
   I say that I remember. I should explain about that. #491
   @date 3 September
   @bg pier noon
