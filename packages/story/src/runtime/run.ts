@@ -32,12 +32,14 @@ export interface Run {
   isFinished: boolean;
 }
 
-export function getRunFlags(run: Run): Flags {
+type RunPicks = Pick<Run, 'entryFlags' | 'picks'>;
+
+export function getRunFlags(run: RunPicks): Flags {
   return run.picks.reduce((flags, pick) => applyFlagDelta(flags, pick.flagDelta), run.entryFlags);
 }
 
 /** Returns the entry flags of the chapter that follows `run`. */
-export function getExitFlags(run: Run): Flags {
+export function getExitFlags(run: RunPicks): Flags {
   const { [SYNCHRO_BONUS_FLAG]: synchroBonus, ...flags } = getRunFlags(run);
   return flags;
 }
