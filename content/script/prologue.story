@@ -381,9 +381,8 @@ Sayo (sad): You may still decline. I am obliged to say so. I am saying so. #312
   Eleven things I'd been fairly all right at, and I had left each one at about this point. I thought about pottery, and got in. #314
 @elif came_water
   The largest amount available, I'd told the deckhand. This was forty centimetres. I could hardly go home and say it had been too few. #315
-@else
-  I've always volunteered a moment before thinking. It saves no end of thinking. #316
 @end
+I've always volunteered a moment before thinking. It saves no end of thinking. #316
 Itsuki: Go on, then. Quickly, while I'm stupid. #317
 @hide all
 @sfx dive

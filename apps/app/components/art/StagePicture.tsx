@@ -1,0 +1,64 @@
+import type { Stage } from '@tidelock/story/runtime';
+import { View } from 'react-native';
+import { Artwork } from './Artwork';
+import { getBodyFrame, getFaceFrame } from './sprite-layout';
+
+/** By sprite count, from one. */
+const SCALE_PER_POINT = [1 / 760, 1 / 960, 1 / 1200];
+
+interface StagePictureProps {
+  stage: Stage;
+  size: number;
+  /** Above 1, shows more of each sprite. */
+  distance?: number;
+  transitionMs?: number;
+  /** Called once for each of `countStageImages(stage)` images. */
+  onImageLoad?: () => void;
+}
+
+function getSceneryPath({ cgId, background, farSide }: Stage): string | null {
+  if (cgId) return `thumbnails/picture-${cgId}`;
+  return background && `${farSide ? 'moonlit' : 'thumbnails'}/background-${background}`;
+}
+
+const listShownSprites = ({ cgId, sprites }: Stage) => (cgId ? [] : sprites);
+
+export const countStageImages = (stage: Stage) =>
+  (getSceneryPath(stage) ? 1 : 0) + 2 * listShownSprites(stage).length;
+
+/** A still, square picture of a stage. The far side uses its two-tone copies of the art. */
+export function StagePicture({
+  stage,
+  size,
+  distance = 1,
+  transitionMs,
+  onImageLoad,
+}: StagePictureProps) {
+  const sprites = listShownSprites(stage);
+  const sceneryPath = getSceneryPath(stage);
+  const directory = stage.farSide ? 'moonlit' : 'sprites';
+  const scale = (size * (SCALE_PER_POINT[sprites.length - 1] ?? 0)) / distance;
+  const imageProps = { transition: transitionMs, onLoad: onImageLoad };
+  return (
+    <View className="overflow-hidden bg-abyss" style={{ width: size, height: size }}>
+      {sceneryPath && <Artwork path={sceneryPath} {...imageProps} />}
+      {sprites.map(({ character, outfit, expression }, index) => (
+        <View
+          key={character}
+          style={getBodyFrame({
+            x: (size * (index + 0.7)) / (sprites.length + 0.4),
+            eyeY: size * 0.4,
+            scale,
+          })}
+        >
+          <Artwork path={`${directory}/${character}-${outfit}`} {...imageProps} />
+          <Artwork
+            path={`${directory}/${character}-${expression}`}
+            style={getFaceFrame(scale)}
+            {...imageProps}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { CHOICE_GUARD_MS } from '@tidelock/shared';
+import { selectionAsync } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { cuePlayer } from '../../audio/cue-player';
+import { useInputGuard } from '../../hooks/use-input-guard';
+import { useKeys } from '../../hooks/use-keys';
+import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
+import { useChapterText } from '../../hooks/use-story-text';
+import { selectOptions, type OfferedOption } from '../../store/reader/selectors';
+import { pickOption } from '../../store/reader/step-thunks';
+import { Moon } from '../art/Moon';
+import { AppText } from '../ui/AppText';
+import { Entrance } from '../ui/Entrance';
+import { Pill } from '../ui/Pill';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+const OPTION_SIZES = { S: 15, M: 16, L: 18 };
+
+function OptionButton({ option, ...props }: TouchableProps & { option: OfferedOption }) {
+  const { t } = useTranslation();
+  const { text, locale } = useChapterText()(option.textKey);
+  const size = useAppSelector((state) => OPTION_SIZES[state.settings.textSize]);
+  const { secretId, wasPicked, isRecordedPick } = option;
+  const plainSurface = `min-h-[50px] bg-cabin ${wasPicked ? 'border-urchin/70' : 'border-silt/50'}`;
+
+  return (
+    <Touchable
+      testID="choice"
+      className={`flex-row items-center gap-3 rounded-xl border py-2 pl-5 pr-3 ${secretId ? 'min-h-[68px] border-moon bg-moonPool' : plainSurface}`}
+      {...props}
+    >
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        {secretId && (
+          <AppText variant="overline" color="moon" className="w-full">
+            {t('common.farSide')}
+          </AppText>
+        )}
+        <AppText
+          locale={locale}
+          size={secretId ? size + 1 : size}
+          variant={secretId ? 'aside' : 'body'}
+          color={secretId ? 'moonText' : 'foam'}
+          className="shrink"
+        >
+          {text}
+        </AppText>
+        {wasPicked && (
+          <Pill
+            icon="checkmark"
+            color={isRecordedPick ? 'coralText' : 'urchinText'}
+            label={t(isRecordedPick ? 'reader.recordedPick' : 'reader.pickedBefore')}
+          />
+        )}
+      </View>
+      {secretId && <Moon size={40} phase={0.45} />}
+    </Touchable>
+  );
+}
+
+/** Mount it anew for each choice: the guard against a stray tap starts on mount. */
+export function ChoiceList() {
+  const dispatch = useAppDispatch();
+  const options = useAppSelector(selectOptions);
+  const acceptsInput = useInputGuard(CHOICE_GUARD_MS);
+
+  function choose({ serial }: OfferedOption) {
+    if (!acceptsInput) return;
+    dispatch(pickOption(serial));
+    cuePlayer.play('interface/choose');
+    void selectionAsync();
+  }
+  useKeys(Object.fromEntries(options.map((option, index) => [index + 1, () => choose(option)])));
+
+  return (
+    <ScrollView className="mt-3 grow-0" bounces={false} persistentScrollbar>
+      <Entrance durationMs={CHOICE_GUARD_MS} style={{ gap: 8 }}>
+        {options.map((option) => (
+          <OptionButton
+            key={option.id}
+            option={option}
+            disabled={!acceptsInput}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </Entrance>
+    </ScrollView>
+  );
+}

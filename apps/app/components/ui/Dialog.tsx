@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { AppText } from './AppText';
+import { CenteredOverlay } from './Overlay';
+
+interface DialogAction extends Pick<ActionButtonProps, 'label' | 'variant'> {
+  onPress?: () => unknown;
+}
+
+interface DialogProps {
+  title: string;
+  body: string;
+  confirm: DialogAction;
+  /** Defaults to Cancel; null leaves it out. */
+  decline?: DialogAction | null;
+  /** Called before either action. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({ title, body, confirm, decline, onClose, children }: DialogProps) {
+  const { t } = useTranslation();
+  const actions =
+    decline === null
+      ? [confirm]
+      : [{ label: t('common.cancel'), variant: 'outline' as const, ...decline }, confirm];
+  return (
+    <CenteredOverlay label={title} onClose={onClose}>
+      <ScrollView contentContainerClassName="gap-2 p-5">
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText color="mist" className="mb-1">
+          {body}
+        </AppText>
+        {children}
+      </ScrollView>
+      <View className="flex-row flex-wrap gap-2.5 border-t border-rail px-5 py-4">
+        {actions.map(({ onPress, ...action }) => (
+          <ActionButton
+            key={action.label}
+            {...action}
+            className="min-w-[45%] max-w-full grow"
+            onPress={() => {
+              onClose();
+              onPress?.();
+            }}
+          />
+        ))}
+      </View>
+    </CenteredOverlay>
+  );
+}

@@ -1,0 +1,55 @@
+import {
+  CATALOG_KEYS,
+  getChapterNumber,
+  getRouteId,
+  HEROINE_BY_ROUTE,
+  type ChapterId,
+  type RouteId,
+} from '@tidelock/story/runtime';
+import { useTranslation } from 'react-i18next';
+import { selectHasOpenedChapter } from '../store/profile/selectors';
+import { lookUpText } from '../store/story/localized-text';
+import { useAppSelector } from './use-store';
+
+export function useChapterText() {
+  const table = useAppSelector((state) => state.story.chapterText);
+  return (key: string) => lookUpText(table, key);
+}
+
+export function useMenuText() {
+  const table = useAppSelector((state) => state.story.menuText);
+  return (key: string) => lookUpText(table, key).text;
+}
+
+export function useHeroineName() {
+  const getMenuText = useMenuText();
+  return (routeId: RouteId | null) =>
+    routeId ? getMenuText(CATALOG_KEYS.speaker(HEROINE_BY_ROUTE[routeId])) : '';
+}
+
+export const joinLabels = (...labels: (string | number | null | false | undefined)[]) =>
+  labels.filter(Boolean).join(' · ');
+
+/** The only source of chapter titles, so that an unopened chapter's title is never shown. */
+export function useChapterLabels(chapterId: ChapterId) {
+  const { t } = useTranslation();
+  const title = useAppSelector((state) =>
+    selectHasOpenedChapter(state, chapterId)
+      ? lookUpText(state.story.menuText, state.story.index.chapters[chapterId].titleKey).text
+      : null,
+  );
+  const heroineName = useHeroineName()(getRouteId(chapterId));
+  const number = getChapterNumber(chapterId);
+  const ordinal = number === 0 ? t('common.prologue') : t('common.chapter', { number });
+  const position = joinLabels(heroineName, ordinal);
+  return {
+    title,
+    heroineName,
+    /** "Chapter 3" */
+    ordinal,
+    /** "Koharu · Chapter 3" */
+    position,
+    /** "Koharu · 3 · Salvage Rights", or `position` while the title is hidden. */
+    full: title ? joinLabels(heroineName, number || ordinal, title) : position,
+  };
+}

@@ -1,0 +1,71 @@
+import { planNextChapter, type Reading } from '@tidelock/shared';
+import {
+  getChosenRouteId,
+  getFirstChapterId,
+  getNextChapterId,
+  getRouteId,
+  getRunFlags,
+} from '@tidelock/story/runtime';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../components/ui/ActionButton';
+import { AppText } from '../components/ui/AppText';
+import { ChapterPage } from '../components/unlock/ChapterPage';
+import { ClosenessSummary } from '../components/unlock/ClosenessSummary';
+import { EndingHint } from '../components/unlock/EndingHint';
+import { useOpenReading } from '../hooks/use-open-reading';
+import { useAppDispatch, useAppSelector } from '../hooks/use-store';
+import { useChapterLabels } from '../hooks/use-story-text';
+import { adoptReplay } from '../store/reader/open-thunks';
+
+function ReplayOffer() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <View className="gap-1.5 rounded-2xl border border-urchin/50 bg-hull p-4">
+      <AppText variant="subheading">{t('chapterEnd.replayTitle')}</AppText>
+      <AppText variant="caption" color="mist" className="mb-1">
+        {t('chapterEnd.replayBody')}
+      </AppText>
+      <ActionButton
+        variant="secondary"
+        icon="bookmark"
+        label={t('chapterEnd.adopt')}
+        onPress={() => dispatch(adoptReplay())}
+      />
+    </View>
+  );
+}
+
+function FinishedChapter({ reading }: { reading: Reading }) {
+  const { t } = useTranslation();
+  const { openPlanned } = useOpenReading();
+  const { run } = reading;
+  const routeId = getRouteId(run.chapterId) ?? getChosenRouteId(getRunFlags(run));
+  const nextId =
+    run.chapterId === 'prologue'
+      ? routeId && getFirstChapterId(routeId)
+      : getNextChapterId(run.chapterId);
+  const next = nextId && {
+    chapterId: nextId,
+    label: t('chapterEnd.next'),
+    onOpen: () => openPlanned((data) => planNextChapter(data, reading, nextId)),
+  };
+  return (
+    <ChapterPage
+      leavesToTitle
+      chapterId={run.chapterId}
+      overline={t('chapterEnd.complete', { chapter: useChapterLabels(run.chapterId).ordinal })}
+      next={next}
+    >
+      {routeId && <ClosenessSummary result={run} routeId={routeId} />}
+      {reading.isReplay && <ReplayOffer />}
+      {!next && <EndingHint routeId={routeId} />}
+    </ChapterPage>
+  );
+}
+
+export function ChapterEndScreen() {
+  const reading = useAppSelector((state) => state.reader.reading);
+  return reading?.run.isFinished ? <FinishedChapter reading={reading} /> : null;
+}

@@ -1,0 +1,1 @@
+module.exports = require('@tidelock/app/metro.base')(__dirname);
