@@ -1,4 +1,4 @@
-@ids 556
+@ids 557
 @title A Hand's Breadth #1
 @recap Worn out, Koharu ticked a check that she had not made, and Gate Nine ran loose and stopped a hand's breadth from her. They had their first real fight, and now the water has stopped going down. #2
 
@@ -390,6 +390,7 @@ I sat over six and a half metres of water for five hours, and was as happy as I'
 I thought that I was giving her something. I kept imagining how it would be when she woke up, all rested, and what she might mend. #241
 Around three she said, quite distinctly, "Give it back, it's my turn," and laughed. #242
 Around four a mullet jumped, and I glared at it. #243
+It didn't do it again. #557
 @bg low-quarter dusk
 @music off
 @ambience cicadas

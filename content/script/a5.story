@@ -1,4 +1,4 @@
-@ids 505
+@ids 506
 @title Small Repairs #1
 @recap On fireworks night they stole Gate Nine's log, which had fused into a brick, and found Sayo's watch on the archive floor. Koharu took off a glove to mend it, and at dawn the first roof broke the surface. #2
 
@@ -479,7 +479,8 @@ We got to the top of the shrine steps in time for the very last one, which was a
 Koharu (neutral): Was that them? #362
 Itsuki: That was them. #363
 Koharu (smile): Very nice. Same again next year. #364
-She heard herself, and began hauling tools out of her sash and counting them on to the wall. I had a ticket for the first of September. We'd never mentioned it. #365
+Itsuki: I'll book. #506
+We both heard it. She began hauling tools out of her sash and counting them on to the wall. I had a ticket for the first of September. We'd never mentioned it. #365
 From up there you could see the crowd draining out of the quay, and the lanterns going off up the side streets in twos and threes. #366
 One light was going the wrong way. #367
 It was a small, white, well-focused one, and it was moving along the gutter behind the Institute, very slowly, at knee height. #368

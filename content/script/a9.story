@@ -1,4 +1,4 @@
-@ids 520
+@ids 526
 @title Gate Nine #1
 @recap The surge came twelve hours early, with the families still in the Low Quarter and the pawl still bolted. Itsuki went down the valve pit, and Koharu took hold of the crank again. #2
 
@@ -629,7 +629,15 @@ The ferries started again on Thursday. My father was on the first one, having be
 They had measured me, for the Board. Ninety-seven point three. I was all there, whoever's it was. #445
 Nobody said that I had to go. The foreman had left her hat lying about in a marked manner. #446
 But I'd been to the crank room twice, and both times it had been like visiting a hospital. #447
-She came down to the pier at five to two, walking like a deckchair. #448
+The whole town happened to be on the pier. I was given a squid, and this time I had somewhere to put it. #521
+Mr Tamura said that it wasn't the syrup, he was just upset. #522
+Oda (sad): Rule three. #523
+Itsuki: I never found out what that was. #524
+Oda (sad): No. You're breaking it now. Do your coat up. #525
+@hide oda
+@sfx spoon
+Pinch had put the deckhand's spoon in my shoe. Then he went and sat down at the end of the pier, facing the mainland, so as to be in good time. #526
+Koharu came down at five to two, walking like a deckchair. #448
 Koharu (neutral): I've done your bag. It doesn't lean now. #449
 Itsuki: I'd got to like it. #450
 Koharu (neutral): And the bike's in the hold. Mrs Oda says it's a loan, for fifty years. And here's your list back. I dried it. #451
