@@ -1,4 +1,4 @@
-@ids 496
+@ids 497
 @title Requests #1
 @recap The song requests are a code: the Low Quarter's families saw Koharu open the gate, and secretly buy the parts for her pump. At the drill, Itsuki found that Noemi's siren is a tape, because she cannot touch the lever. #2
 
@@ -440,7 +440,7 @@ Noemi (neutral): I'm cold. #478
 Oda (angry): It's thirty-four degrees in the porch! #479
 Noemi (neutral): I'm not in the porch. #480
 @hide oda
-She didn't eat the cucumber. She put a slice over each eye, and sat there, and I noticed that she hadn't touched her tea either, or the glass of water beside it. #481
+She didn't eat the cucumber. She put a slice over each eye, and I noticed that she hadn't touched her tea either, or the glass of water beside it. #481
 Itsuki: When did you last drink something? #482
 Noemi (neutral): I never do, before a drill. It only comes up again. #483
 Itsuki: You get nervous? You talk to the whole, you talk to forty people every night. #484
@@ -455,6 +455,7 @@ Itsuki: I'm waiting for the right moment. #495
 Noemi (neutral): That's what you said about the shelves. Your dinner's gone quite black, you know. I've been using it as a doorstop. #496
 Noemi (smile): Bring me back a description. #489
 I did go. I'd like that to be taken into account. I walked all the way round there, on the soft tar, and there is a bolt. #490
+It is about as big as a dinner plate, and has been painted. A man on the gate crew asked if he could help me, and I said that I was on leave. #497
 I looked at it until ten past one. I kept thinking about that glass of water. #491
 
 == the-drill

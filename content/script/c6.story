@@ -283,7 +283,7 @@ Noemi (sad): And I told him something. I can see my mouth going. There's no soun
 Noemi (tearful): But I know what I was like. I'd had a wolf that week already. It'll have been something really good. #214
 Noemi (tearful): And he looked out of the window. He could see that it was holding as well as I could. And he got his torch. #215
 Noemi (tearful): Because a keeper goes and looks. #216
-Noemi (sad): I watched it all the way down the hill. He stopped at the water tank, and it swung round toward me. I think he was waiting for me to call him back. #493
+Noemi (sad): I watched it all the way down the hill. He stopped at the water tank, and it swung round toward me. He was giving me a chance to own up. #493
 Noemi (sad): Or he was changing hands. I do them on alternate nights. #494
 Noemi (sad): He went down into the lowest place on the island, in the worst storm for nineteen years, and got everybody out of bed, sooner than tell me I was a liar. #217
 Noemi (sad): And then the Spanner opened the gate. I've only known that since April. I suppose she heard the siren, and lost her head. So that's mine too. #218

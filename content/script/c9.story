@@ -1,4 +1,4 @@
-@ids 578
+@ids 589
 @title Siren #1
 @recap The surge came twelve hours early, with the Low Quarter full of people and the power out. Itsuki went down to knock on the doors, and left Noemi alone with the lever. #2
 
@@ -176,7 +176,7 @@ Noemi (tearful): I do want it back. I'm saying so now, so that there's no confus
 @bg wall-walk storm
 @weather storm
 I took the stairs four at a time. At the corner by the water tank I stopped, and swung the torch round toward the tower. #137
-I wasn't waiting to be called back. I wasn't changing hands, either. #138
+I wasn't waiting for anyone to say anything. I wasn't changing hands, either. #138
 You just want to see it, that's all, with them in it. I must remember to tell her, I thought. #139
 
 == the-lever
@@ -606,6 +606,11 @@ Noemi: Here goes, then. Here it all goes. #407
   There's a school on Okinose, it turns out, with a gap in the register just my size. My father has been looking at a boat. We got the putty out with a spoon. #444
   I'm not much of a diver now. I have to hunt about for the ticket like anybody else, and last week I was four centimetres out. #445
   I've never enjoyed anything so much. #560
+  Mrs Oda has ironed all the photographs. The crease won't come out, so I have a white line down one side of me in every shop on the island. #579
+  Oda: It's slimming. Shoes. #580
+  Itsuki: I'm still livid, you know. #581
+  Oda: I know you are. You can be livid and lay the table. There's mushrooms in it, and you can pick them out yourself. #582
+  I pay on the tram now. The conductor had to be given a moment, the first time, and then he told me that I was ten short. #583
   The pumps are going again. They say the spring, this time, and that the piano may dry. #446
   On the last Tuesday of the month we stayed up after the show, to oil the lever. She does it with a rag. #447
   The big coat was downstairs, on the nail. She wears her own now, and is gradually getting the pockets up to strength. #448
@@ -680,7 +685,13 @@ Noemi: Here goes, then. Here it all goes. #407
   Noemi (sad): I took it. I didn't mean to, but I did. I wanted to say so myself, the right way round. #502
   Itsuki: You could tell it to me. #503
   Noemi (sad): I could. I'm very good. You'd be in love with me by Sunday, and you would never know if it was you or the way I told it. #504
-  Noemi (smile): So I'm going to do something that I've never tried. It's a very good ferry. #505
+  Itsuki: Don't I get asked? #584
+  Noemi (surprised): Oh. That's stayed in, has it? #585
+  Noemi (sad): Yes. You do. It's yours, and it's in a box, and you can have it whenever you say. Today, if you like. Would you like it today? #586
+  I thought about it honestly. It would have been like putting on a dead man's warm shoes. #587
+  Itsuki: Not today. #588
+  Noemi (tearful): No. That's what he'd have said. That's what you would, I mean. Well done. #589
+  Noemi (smile): Then I'm going to do something that I've never tried. It's a very good ferry. #505
   She held out a sleeve, and I shook it. There was a hand in there. It held on quite hard, and then I felt it open, one finger after another, all the way. #506
   @sfx ferry-horn
   I looked back from the rail. She had both arms out from her sides, with the fingers spread, like someone drying her nails. #507
