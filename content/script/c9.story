@@ -611,7 +611,7 @@ Noemi: Here goes, then. Here it all goes. #407
   Itsuki: I'm still livid, you know. #581
   Oda: I know you are. You can be livid and lay the table. There's mushrooms in it, and you can pick them out yourself. #582
   I pay on the tram now. The conductor had to be given a moment, the first time, and then he told me that I was ten short. #583
-  The pumps are going again. They say the spring, this time, and that the piano may dry. #446
+  The pumps are going again. They say the spring, this time, and that the piano may dry. Nobody is hoping so. #446
   On the last Tuesday of the month we stayed up after the show, to oil the lever. She does it with a rag. #447
   The big coat was downstairs, on the nail. She wears her own now, and is gradually getting the pockets up to strength. #448
   Noemi (neutral): I've been going through the accounts. You haven't been paid since August. #449
