@@ -1,0 +1,19 @@
+import type { IdentityProof } from '@tidelock/shared';
+
+export interface VerifiedIdentity {
+  /** The provider's permanent id for the user. Never an email address. */
+  subject: string;
+  refreshToken?: string;
+}
+
+export interface IdentityProvider {
+  /** Rejects with `invalid_identity` or `provider_unavailable`. */
+  verifyProof(proof: IdentityProof, nowMs: number): Promise<VerifiedIdentity>;
+  revokeRefreshToken?(refreshToken: string, nowMs: number): Promise<void>;
+}
+
+export interface StoredAccount {
+  id: string;
+  provider: IdentityProof['provider'];
+  refreshToken: string | null;
+}
