@@ -1,4 +1,4 @@
-@ids 513
+@ids 520
 @title Hold This #1
 @recap Koharu took Itsuki on as a clamp, and mended his bicycle instead of apologising. After their first dive he followed her to a shed on the embankment, where she means to drain the Low Quarter by herself. #2
 
@@ -25,7 +25,7 @@ Koharu (smile): Disposal. #16
 Itsuki: I think it's just an expression. #17
 Koharu (smile): Three years I've been putting in for a second vice. Three years! And they send me one that does its own stairs. #18
 She swallowed the last of a rice ball, found some chalk behind her ear, and wrote five words up the wall, starting at the skirting. #19
-Koharu (neutral): Weight. Clamp. Lamp. Mate. Fitter. That's the trade. Yesterday you were a Weight, and I'll be honest, you were a kilo short. #20
+Koharu (neutral): Weight. Clamp. Lamp. Mate. Fitter. That's the ranks, bottom to top. Yesterday you were a Weight, and I'll be honest, you were a kilo short. #20
 Itsuki: What are you? #21
 She pointed at the ceiling. #22
 Itsuki: How long does it take to get to Fitter? #23
@@ -72,7 +72,7 @@ Koharu (neutral): Two's "you there?" And you do two back, for "still here". You 
 Itsuki: What if I don't? #61
 Koharu (neutral): Then I come and get you, and you'd better be dead. #62
 She said it cheerfully, hunting for the chalk. Then she drew a small arrow on the wall, a little way below Clamp, and wrote MAINLAND beside it. #63
-I have had school reports that I looked at less. #64
+I looked at that arrow a good deal, between pipes. #64
 
 == four-metres
 @date 3 July
@@ -82,8 +82,8 @@ I have had school reports that I looked at less. #64
 The swimming test was on Friday at ten: twenty-five metres of harbour. I've been told that I did four, and that some of them were horizontal. #65
 Mr Goto got me out with a boathook, through the waistband, in front of most of the town. None of them made a sound. One person did. #66
 Koharu (laugh): Four! I've dropped spanners that got further! Oh, do the arms again. Mainland, do the thing with the arms! #67
-I'd have liked to. I had a remark ready, too. But my jaw had locked, and I was lying on the stones with both hands round a mooring ring, and I couldn't stop. #68
-I don't know what I couldn't stop. It wasn't crying. It was more like something a fridge does. #69
+I'd have liked to. I had a remark ready, too. But my jaw had locked, and I was lying on the stones with both hands round a mooring ring, shaking. #68
+I was out of the water, and I knew I was. I couldn't get the news to my hands. #69
 @music off
 @show koharu surprised
 I watched her see it. The laugh stayed on her face for a second with nobody behind it. #70
@@ -112,10 +112,10 @@ She had picked up a file and was looking round for something that needed filing.
   Koharu (surprised): Honest honest? #90
   Itsuki: I've been pitied by a whole harbour. I could do with a change. #91
   Koharu (smile): It's a disgrace. It looks chewed. It's got five holes and the flange has four, and I was watching, and I don't know when you did it. #92
-  It went down like hot soup. She seemed better for it, too. #93
+  It warmed me more than the towel had. She seemed better for it, too. #93
 * [-2] "You laughed. You might at least say sorry." #94
   Koharu (sad): I might. #95
-  She stood there with the file. I saw her throat move, as though the word were a fishbone, and had been in there for years. #96
+  She stood there with the file. I saw her throat move. She really was trying, and the word would not come up. #96
   Koharu (angry): You've put five holes in that. It's a four-hole flange. #97
 * [0] "It probably was funny, from the side." #98
   Koharu (neutral): It was, a bit. Up to the ring. #99
@@ -178,7 +178,7 @@ Itsuki: Just a minute! #140
 I tried my knuckle on it, which made no more noise than a moth. The crab had gone under a cable tray. I lay down and went in after him as far as the hips. #141
 Tink, tink. #142
 Tink, tink. Tink, tink. Tink-tink-tink-tink-tink— #143
-Then it stopped, and I remember thinking, good, she's got bored. #144
+Then it stopped. Good, I thought, she's got bored. #144
 The nearest way in was the door at Gate Eight, two hundred metres back. There was also a ventilator directly above me, with a steel cover, held by six bolts. #145
 @sfx clank
 @shake
@@ -237,20 +237,20 @@ The prefabs stand in rows behind the high street. They were put up for the Low Q
 Koharu (neutral): Row A, Tamura, dripping tap. Row B, Nagi, freezer door. Old Hirano's wireless. Then gutters. #183
 Itsuki: Did they ring you? #184
 Koharu (neutral): They never ring. You have to go round and listen. #185
-She went in at each door without knocking, like a draught. People lifted their feet for her and went on with their breakfast. #186
+She went in at each door without knocking. People lifted their feet for her and went on with their breakfast. #186
 Tamura: Koharu, it hardly drips at all. I'd grown fond of it. Won't you have a little ice? Won't you take something for the part? #187
 Koharu (neutral): Had it lying about. Mainland, hold the ballcock. #188
 Nagi: There's nothing the matter with that freezer! She did it last week! She's done it so often it's a different freezer! #189
 Koharu (angry): It was humming flat. #190
 Nagi: Take a bream, you wretched child! #191
 Koharu (neutral): Just eaten. #192
-I kept a tally. By noon we had been in nineteen homes and she'd refused two bream, a melon, eight cups of tea and a kitten. #193
+I kept a tally. By noon we had been in twenty-two homes and she'd refused two bream, a melon, eight cups of tea and a kitten. #193
 The rest of the town she charged. I saw her take three hundred off the postmistress for looking at a hinge. #194
 Itsuki: Why are the prefabs free? #195
 Koharu (neutral): Bulk discount. Last one. Wipe your feet, and don't be interesting, or we'll never get out. #196
 @sfx door
 @music bathhouse-rules
-The last one had a tram driver's cap on the peg, and a table laid under the awning. Nothing in it needed mending. The door shut behind us like a bank vault's. #197
+The last one was her own. It had a tram driver's cap on the peg, and a table laid under the awning. The door shut behind us without the smallest sound. #197
 Misaki: You've brought somebody! Papa, she's brought somebody, put your shirt on. And this must be... #198
 Her mother had a ladle in her hand. It tipped slowly forward and poured miso soup on her slipper. #199
 Koharu (neutral): Mainland. He's my clamp. #200
@@ -258,13 +258,13 @@ Isobe: Pleased to meet you. For the first time. Isn't he tall, Mother? For a str
 Misaki: Sit there, dear. No, there, you like to be on the end. Because of your elbow. Anybody would. #202
 There were four stools. I took the end one, her parents took two more, and Koharu picked up her bowl and went and stood by the water butt. #203
 Nobody remarked on it. Her stool had a cushion, with a pattern of goldfish, as plump as the day it was made. #204
-Isobe: We'd a proper table in the old house. Zelkova. You could have landed a helicopter on it. I expect it's still there, it'd never have gone through the door. #205
+Isobe: We'd a proper table in the old house. Zelkova, sat ten. I expect it's still down there, it'd never have gone through the door. #205
 Misaki: Papa. #206
 Isobe: I'm only saying it was a good table. I'm not saying I miss it. This one folds. #207
 Over by the water butt the chopsticks had speeded up. #208
 Misaki: There's a seat here, Haru, if your legs are tired. #209
 Koharu (neutral): Goes down quicker this way. #210
-Her mother nodded, as you do at a bus timetable that you know by heart. Then all three of them, for some reason, looked at me. #211
+Her mother nodded. She had obviously asked at every meal for years. Then all three of them, for some reason, looked at me. #211
 @choice #212
 * [-2] Pat the cushion. "Come on. Your mum's made all this." #213
   Koharu (angry): I know who made it. #214
@@ -278,20 +278,21 @@ Her mother nodded, as you do at a bus timetable that you know by heart. Then all
 * [+5] Eat fast. "Gutters next, is it?" #222
   Koharu (surprised): Rows C to F. #223
   Itsuki: Then I'll need seconds, Mrs Isobe, if it can be made to travel. So will the management. #224
-  Her mother was up like a shot, pressing rice into triangles. Six went into the toolbox. Koharu, who took nothing from anybody, could hardly search a colleague. #225
+  Her mother was already pressing rice into triangles. Six went into the toolbox. Koharu, who took nothing from anybody, could hardly search a colleague. #225
   Koharu (blush): They'll taste of grease. #226
   She ate four of them, up a ladder. #227
 @end
 @bg high-street sunset
 @music okinose-morning
-We finished at seven. I'd run about fifteen kilometres behind a bicycle, and I went the last stretch like a pair of compasses. #228
+We finished at seven. I'd run about fifteen kilometres behind a bicycle, and I did the last stretch without bending my knees. #228
 Koharu (neutral): What's wrong with your feet? #229
 Itsuki: Nothing. I think one of them's burst. #230
 Koharu (angry): Why didn't you say? Haven't you got a bike? #231
 Itsuki: There's one in Mrs Oda's yard. There's a bush growing through it. #232
 Koharu (neutral): Hm. #233
-Itsuki: You've been very quiet about Friday, by the way. Everyone else has told me about an uncle who couldn't swim either. #234
+Itsuki: You've been very quiet about Friday's swim, by the way. Everyone else has told me about an uncle who sank. #234
 Koharu (sad): What about Friday? Nothing about Friday. #235
+She had turned red, and was picking at the tape on her handlebar. It had been two days since she laughed, and I seemed to be the only one who'd got over it. #514
 Koharu (neutral): Which side of the yard? #236
 
 == the-bicycle
@@ -303,7 +304,7 @@ Oda (angry): Rule seventeen. No grinding of metal in the yard at three in the mo
 Itsuki: I was asleep. #238
 Oda (neutral): I didn't say it was you. I'm telling you the rule. Go and look, and take that crab off my step. #239
 The bush was stacked by the wall in lengths, tied with wire. Where it had been stood a black roadster with the sun running round its rims. #240
-It had new tyres and a new chain. The saddle had been fed something. When I lifted the back wheel and turned the pedal, it made a noise like a contented clock. #241
+It had new tyres and a new chain. The saddle had been fed something. I lifted the back wheel and turned the pedal, and it was still spinning after breakfast. #241
 Oda (sad): My husband bought that the year we married. It never went as well as that. Nor did he. #242
 Itsuki: Did you see who it was? #243
 Oda (neutral): I saw a pair of goggles and I heard some language. It might have been anyone. #244
@@ -337,7 +338,7 @@ Koharu (neutral): Probably couldn't stand looking at it. Probably nothing to do 
   Koharu (angry): If you pay for it, it's only a bike! Then I've got to go and do something else! #267
   She heard that, and went and put her head in a cupboard. #268
 @end
-I reached over and took the leaf out of her goggles. She looked at it like a barrister who has been let down by a witness. #269
+I reached over and took the leaf out of her goggles, and laid it on the bench between us. #269
 Koharu (angry): Fine. Five hours. There was a nest in the saddlebag and I had to rehouse it. #270
 Itsuki: Can I ask one technical question? How did you know to swap the brakes? #271
 Koharu (neutral): I didn't swap the brakes. #272
@@ -364,6 +365,7 @@ Koharu (neutral): Then get it out of my workshop. #289
 @music hold-this
 Itsuki: It hasn't got a bell, I noticed. #290
 Koharu (angry): It's had five hours! I tried three bells and they were all wrong for it. You'll get a bell when I find the bell. Till then, shout. #291
+@hide koharu
 I put it in the notebook that night as Odd Thing thirty-one. It was the first on the list that had frightened somebody other than me. #292
 
 == star-festival
@@ -400,7 +402,7 @@ We worked our way along the grove, changing bulbs. I read as we went. Good marks
 The last bamboo stood by itself behind the water trough, where the lanterns hardly reached. It had one strip on it. All the others in the grove were coloured. #317
 @music the-quiet
 @sfx paper
-This was white, and written in square capitals, like a label on a fuse box. There was no name. #318
+This was white, and written in square capitals. There was no name. #318
 @near wish
 LET HIM GO HOME BEFORE THE TIDE. #319
 Koharu (neutral): Bulb. Mainland. Bulb. What've you found, something mucky? #320
@@ -419,10 +421,10 @@ It was wet right through, so it had been there since before the festival opened.
   He was going to think that somebody hated him. She turned that over, and saw that it might work, and felt sick. #331
   @show noemi tearful
   And there was the Spanner, coming down the ladder with her chin out, getting between him and a piece of paper. #332
-  She didn't even know why she was doing it. She just went and stood there, like a cow going to its own stall. #333
+  She didn't even know why she was doing it. She just went and stood there, where she had presumably always stood. #333
   "Good," Noemi told the drum, not on any frequency. "Bite whoever wrote it." #334
 @end
-I'd had a week of free squid. It's odd how one strip of paper can get underneath all that and lift it, so that you wonder what the squid was for. #335
+I'd had a week of free squid, and had begun to think that I was liked. Now I went back over all those kind faces, wondering which of them wanted me gone. #335
 Koharu (angry): That's Hatori. Square letters, no manners. He's been trying to post you home since you got here. #336
 Itsuki: Would he ask the stars? He'd send them a memo. #337
 Koharu (angry): That is a memo. And which tide? We get two a day. If you're going to threaten my clamp, put a date on it. #338
@@ -446,7 +448,7 @@ Koharu (neutral): Well? It's your curse. Do you want to go home? #340
 * [+5 far wish lend] "Don't cut it. Can we get it out of the rain?" #356
   Koharu (surprised): It wants you deported. #357
   Itsuki: It says "home". If you hated someone you'd just say "away". #358
-  She read it again with her lips moving. Then she cut the side out of a bulb carton, and wired it over the strip like a little porch. #359
+  She read it again with her lips moving. Then she cut the side out of a bulb carton, and wired it over the strip for a roof. #359
   Koharu (blush): You're soft, you are. You're practically cork. #360
   Behind the drum tower, some tarpaulin sniffed. #361
 @end
@@ -469,17 +471,17 @@ Koharu (angry): Write something down. Go on. Capitals. #371
 Hatori (neutral): To what end? #372
 Koharu (neutral): Pen test. I'm servicing all the pens. #373
 @sfx paper
-He wrote THIS PEN IS SATISFACTORY on the corner of his clipboard. It sloped like a fence in a gale. There wasn't a square letter in it. #374
+He wrote THIS PEN IS SATISFACTORY on the corner of his clipboard. It all sloped hard to the right. There wasn't a square letter in it. #374
 Koharu (neutral): He's disguising it. #375
 Hatori (neutral): When I wish for a thing, Isobe, I sign it, and keep a copy. Why do you ask? #376
 Itsuki: It's only that somebody agrees with you. #377
 Hatori (sad): Do they? I should like to meet them. We might have lunch. #378
-He looked at me for a moment over the clipboard. I'd been disliked by teachers, and I knew what it looked like, and it was annoying that this didn't. #379
+He looked at me for a moment over the clipboard. I've been disliked by teachers, and I know the expression. He only looked worried. #379
 Hatori (neutral): Your left shoe has no lace in it. See that it is remedied. There are a great many steps on this island. #380
 @hide hatori
 Koharu (angry): It's him. Did you see him not do it? That takes practice. #381
 Itsuki: He seemed a bit lonely. #382
-Koharu (neutral): So's a conger eel. Come here, let's see that clip. Who's put this on? It's on like an earring. #383
+Koharu (neutral): So's a conger eel. Come here, let's see that clip. Who's put this on? It's not an earring. #383
 She took the tether off me, blew in it, and seated it again with her thumb. Then she ran the whole cord through her fingers, right back to the wall. #384
 Technician: It was inspected this morning, Miss Isobe. #385
 Koharu (neutral): Not by anyone who has to train up another one. #386
@@ -503,7 +505,7 @@ Koharu (smile): Well, that's all right, then. One of us has seen to it. #392
   Inside was a kitchen full of morning, and also of water. The curtains stood out from the rail. A shoal of sardines was going round the lampshade. #395
   I breathed, by mistake. It went in and out like ordinary air with a better opinion of itself. #396
   Koharu (neutral): Shut the door, you're letting the mackerel out. #397
-  She was on her back under the sink, with her hair drifting about her like weed. #398
+  She was on her back under the sink, with her ponytail drifting straight up. #398
   Itsuki: What are you doing? #399
   Koharu (angry): There's a leak. #400
   I looked round the kitchen. An eel was coming out of the toaster. #401
@@ -524,7 +526,7 @@ Koharu (smile): Well, that's all right, then. One of us has seen to it. #392
 @depth 2
   @bg sea-house shelf
   @music shelf
-  Inside was a drowned kitchen, green as a bottle, with sardines asleep in the plate rack. A grouper the size of a sofa sat at the head of the table. #416
+  Inside was a drowned green kitchen, with sardines asleep in the plate rack. A grouper the size of a sofa sat at the head of the table. #416
   Koharu (surprised): How'd you get in this far? Divers stop on the mat. The last one did the whole summer from the mat. #417
   Itsuki: It was open. Who's that? #418
   Koharu (neutral): The Landlord. Don't catch his eye. Well, you're here now, you can carry something. #419
@@ -534,7 +536,7 @@ Koharu (smile): Well, that's all right, then. One of us has seen to it. #392
   Koharu (neutral): Jobs. #423
   Itsuki: People have asked you to mend these? #424
   Koharu (sad): They mention them. They don't know they're doing it. You're under their sink and they say, we used to have a lovely clock. #425
-  She took down the lovely clock. It came apart softly in her gloves, like cake, and she put the crumbs back on the rack and straightened the label. #426
+  She took down the lovely clock. It came apart softly in her gloves, and she put the crumbs back on the rack and straightened the label. #426
   Koharu (neutral): That one's waiting for a part. #427
   Itsuki: How far back does it go? #428
   Koharu (neutral): Hundred and thirty-one houses. It's fine. It's all in order, I know where everything is. #429
@@ -550,11 +552,11 @@ Koharu (smile): Well, that's all right, then. One of us has seen to it. #392
   @bg sea-house trench
   @music trench
   The mat gave way. I went down through a kitchen, and the same kitchen darker, and came to rest in a third, where the only light was from the fish. #438
-  A vast grouper hung over the table like a thundercloud. Beneath him someone had turned a child's bicycle upside down on a newspaper. #439
+  A vast grouper hung over the table. Beneath him someone had turned a child's bicycle upside down on a newspaper. #439
   Koharu (surprised): Nobody comes down here. I don't come down here. #440
   Itsuki: You're here now. #441
   Koharu (sad): I'm only with them. #442
-  She meant her hands. They were working on the bicycle, quick and happy, while she kept her face turned to the wall like someone holding a dog's lead. #443
+  She meant her hands. They were working on the bicycle, quick and happy, while she kept her face turned to the wall. #443
   They crossed the cables over. They bent the left lever in. They spun the wheel, and then undid it all and began again. #444
   Itsuki: Whose is it? #445
   Koharu (neutral): Nobody's. Mine was red. #446
@@ -562,7 +564,7 @@ Koharu (smile): Well, that's all right, then. One of us has seen to it. #392
   It waited. Then it let go, and the half sank to the floor. There was a drift of them there, up to the skirting board. #448
   Koharu (sad): They do that all day. They leave room on benches. They hold doors after I've gone through. #449
   Koharu (sad): They keep putting spanners down on thin air, just here, about pocket high. I've lost dozens. I thought I had something wrong with my brain. #450
-  Itsuki: And then last Wednesday one didn't drop. #451
+  Itsuki: And then last Wednesday one didn't drop. It landed in my shirt. #451
   Koharu (tearful): Don't. I haven't noticed that. I've been really careful. #452
   The hand had found another cracker. Snap. Out it came, patiently, for what must have been the ten thousandth time. #453
   I had to stoop. It was soy flavour, and perfectly dry. #454
@@ -594,7 +596,7 @@ Koharu (smile): Straight home, Director. #468
 @bg high-street night
 @music three-burglars
 @ambience crickets
-The prefabs are left out of the Institute gate. She turned right. #469
+The way to the prefabs is to the left of the Institute gate. She turned right. #469
 I only went after her to give back the spanner. I'd like that understood. It's just that the bicycle was so quiet, and had no bell, and I didn't like to shout. #470
 She stopped behind the tram shed and came out with a sack. She stopped at the school incinerator, and came out with a longer sack. #471
 @bg low-quarter night
@@ -621,7 +623,7 @@ Koharu (angry): Six days! Six days ago you didn't know an inlet from your ear! T
 On the wall behind her was a street map, drawn from memory on the backs of twelve memos. Every house had a number, and nearly every number had a name. #486
 Net Lane. Cockle Street. School Steps. I looked at the map, and at the pipe, and out of the door at all that level darkness. #487
 @music low-quarter
-Itsuki: You're going to drain it. #488
+Itsuki: You're going to drain the Low Quarter. #488
 Koharu (neutral): Don't be stupid. It's half a million tonnes. #489
 Itsuki: You've worked out the tonnes. #490
 Koharu (sad): The Board sent a man, the first winter. He said it could be done in a month with proper pumps. Then he said what it'd cost, and they got the plaque. #491
@@ -630,12 +632,14 @@ Itsuki: How long have you been building this? #493
 Koharu (neutral): Four years in October. The first one blew up. The first two. #494
 Itsuki: Then why is it Pump One? #495
 Koharu (angry): Because they don't count if they blow up! #496
-Itsuki: Did nobody hear them go? #510
-Koharu (neutral): I do the risky bits during thunderstorms. The second one's flywheel is on the school roof. They think it's a meteorite, they've had a man over. #511
-Itsuki: And you've still got both eyebrows. #512
-Koharu (neutral): These are my third pair. #513
+Four years ago she had been fourteen. There was a box by the vice, worn hollow on top, that she must have had to stand on. #515
+I'd gone closer to the map. One house had been rubbed out and redrawn until the paper was furry. #516
+Koharu (sad): That's ours. I can't get the step right. I thought it was two steps, and then I dreamt it was one. #517
+Itsuki: Your mother would know. #518
+Koharu (sad): Yes, she would. #519
+Koharu (neutral): Don't lean on it. Nobody's ever seen that. I don't know if it stands being looked at. #520
 Itsuki: Who else is in on it? #497
-She looked at me as though I'd asked who else was in her socks. #498
+She didn't seem to understand the question. There was one jam jar on the shelf, and one pair of chopsticks. #498
 Itsuki: But they'd help. The whole of the prefabs would come. Your father would bring the tram. #499
 Koharu (angry): No. They're not to lift a finger. They're not to know till it's dry and swept and they can walk in and put the kettle on. #500
 Itsuki: Why does it have to be you? It was a gate that failed. You were eleven. #501
