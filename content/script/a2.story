@@ -1,4 +1,4 @@
-@ids 584
+@ids 594
 @title Nineteen Minutes #1
 @recap Blackmailed into night work, Itsuki cut the gasket that let Pump One start, and the whole town went dark. Koharu sat still for nineteen minutes under the stars, and means to own up to a welder. #2
 
@@ -16,14 +16,14 @@ Itsuki: How did you find out the ship? #7
 Koharu (neutral): Postmistress. I didn't even ask. I said good morning and it came out with the change. #8
 Itsuki: So this is blackmail. #9
 Koharu (angry): It's a bracket. You've got something of mine, I've got something of yours, and it holds the two of us at a right angle. #10
-She had obviously rehearsed. She was leaning on the bench with her ankles crossed, like a gangster in a film, and there was a prompt written on her cuff. #11
+She had obviously rehearsed. She was leaning on the bench with her ankles crossed, and there was a prompt written on her cuff. #11
 The awkward part was that I'd lain awake until two composing a speech, in which I asked to be allowed to help. #12
 Koharu (neutral): Terms. One, you never saw any pump. Two, since you've seen it, there's a gearbox that takes two to lift. #13
 Koharu (neutral): Three, ten at night till midnight, six nights a week, on top of days. Four, you hate it. #14
 Itsuki: That's a term? #15
 Koharu (neutral): You're there against your will. You get nothing out of it. Nobody's doing anybody any favours, and nobody has to be grateful after. #16
 Itsuki: And if I'd been going to offer anyway? #17
-Koharu (angry): Then it's off. I don't take help. I'll do the gearbox with a lever and a dead cow, like the pyramids. #18
+Koharu (angry): Then it's off. I don't take help. I'll do the gearbox with a lever, if it takes till Christmas. #18
 She meant it. She'd had that gearbox on the floor since March, I found out later, and had been walking round it. #19
 @choice #20
 * [0] "Can I think it over?" #21
@@ -53,8 +53,8 @@ Itsuki: She died when I was two. It's all right. I'm told we got on. #43
 Koharu said nothing at all. She looked at me, and at the bench, and then she took my wristwatch off me and put a new pin in the strap. #44
 Itsuki: That was fine as it was. #45
 Koharu (sad): It was going. #46
-I started a new list that evening, on the page after Odd Things. I called it Repairs, and ruled it in two columns, like a phrase book. #47
-On the left I put "bag strap", "bicycle" and "watch pin". On the right I put what they meant. #48
+I started a new list that evening, on the page after Odd Things. I called it Repairs, and ruled it in two columns. #47
+On the left I put "bag strap", "bicycle" and "watch pin". On the right I put what they meant. So far they all meant "sorry". #48
 Koharu (neutral): We'll want a name for it, for in front of people. I can't go shouting "pump" across the high street. #49
 @choice #50
 * [set a2_code_aunt] "Your aunt. We're visiting your aunt." #51
@@ -79,7 +79,7 @@ Itsuki: There aren't any wasps. #62
 Koharu (angry): Toward where I SAID there were wasps! #63
 @sfx clank
 The gearbox weighed as much as both of us and had corners where other things have handles. It took three nights to get it a metre off the floor. #64
-On Friday, at twenty past eleven, it dropped over its four studs with a sound like a full stop. #65
+On Friday, an hour into the shift, it dropped over its four studs. #65
 Koharu (surprised): It's on. #66
 Itsuki: So's my sleeve. #67
 Koharu (laugh): It's on! Four months I've been barking my shins on you, you fat pig! Who's on the floor now? Eh? Who's on the floor? #68
@@ -110,7 +110,7 @@ Itsuki: Maybe it was mostly empty. #91
 Koharu (sad): Maybe. Only I know the back window sticks, and you've to lift it and push. And there's a way on to the wash-house roof from our landing. #92
 Koharu (neutral): Why would I know how to get into some man's house? #93
 Itsuki: Were you a burglar? #94
-Koharu (neutral): I've wondered. I don't remember a lot about being a kid. It's like a comic somebody's cut the coupons out of. #95
+Koharu (neutral): I've wondered. I don't remember a lot about being a kid. I've got school, and having my hair washed. All the playing out's gone. #95
 Itsuki: I remember heaps. I just seem to have spent all of it alone, showing off. #96
 Koharu (smile): Who to? #97
 Itsuki: That's never been clear. #98
@@ -132,14 +132,14 @@ Koharu (angry): Course I'm not cut, it's cowhide! #111
 She looked at the glass, and I saw that she had no more idea than I did what had just happened. #112
 Itsuki: There might be some in the glove. #564
 Koharu (angry): Then it can keep the rest company. #565
-I fetched the dustpan and swept round her boots. She lifted one, and then the other, like a horse. #566
+I fetched the dustpan and swept round her boots. She lifted one, and then the other. #566
 Koharu (neutral): That was a faulty jar. #567
-Itsuki: I thought so when I saw it. It's a faulty joke, too. I'm withdrawing it until I've got the part. #568
+Itsuki: I thought so when I saw it. It's a faulty joke, too. I'm withdrawing it until I've got the missing part. #568
 Koharu (surprised): What part? #569
 Itsuki: The end. I shouldn't have had it on the road. #570
 Koharu (neutral): No, you shouldn't. Tie a label on it. Who told it you, anyway? They want reporting. #571
-Itsuki: Nobody, that I know of. I had a fever when I was eleven, and when I came round it was just there, like a sock in a hotel drawer. #572
-Itsuki: I tried it on my father once. He said it needed work. #573
+Itsuki: Nobody, that I know of. I had a fever when I was eleven, and when I came round it was just there. #572
+Itsuki: I tried it on my father once. He went and stood in the garden. #573
 Koharu (neutral): Sensible man. It could be anything, that's what gets me. A bank. A dentist's. He's stuck there in the doorway with all his legs. #574
 Itsuki: I'm sure he's all right. #575
 Koharu (angry): You don't know that. #576
@@ -148,6 +148,7 @@ Koharu (sad): When you do get the end, I want it. First. Before you go telling i
 Koharu (neutral): Ten to twelve. Go on, or you'll break rule one. #128
 Itsuki: What about you? #129
 Koharu (neutral): I'll just do up these four nuts. #130
+@hide koharu
 When I passed the end of the embankment at half past five next morning, the light was still showing under the door. #131
 
 == the-stick
@@ -196,7 +197,7 @@ Itsuki: Can't I? #165
 She gave one pull on the left oar. The corner slid by underneath us. The fig was a bundle of black sticks, but the bottle ends winked up green and brown. #166
 Itsuki: It must be on your map. #167
 Koharu (neutral): Must be. #168
-It wasn't. I checked that night, and from the thumbprint on that corner of the map, so had she. #169
+It wasn't. I had known what was round a corner in a town where I'd never been. I checked the map that night, and from the thumbprint on it, so had she. #169
 Koharu (neutral): You've been looking in the water for four minutes, by the way. #170
 Itsuki: I wish you hadn't said that. #171
 Koharu (neutral): Don't grab the sides! Grab the rail! That's what it's there for, it's had coats on it! #172
@@ -212,14 +213,20 @@ By my third dive I had stopped being sick beforehand, and had begun to nod to th
 Koharu (neutral): Meter's where it always is. Mind the ceiling, I've got it off. #175
 Itsuki: Still looking for the leak? #176
 Koharu (angry): It's moved. #177
-I shifted the octopus and read the dials. On the way out I noticed something on the draining board that hadn't been there on Thursday. #178
-It was a milk tooth, with a length of cotton tied round it. The other end of the cotton was tied to a small red bicycle. #179
+I shifted the octopus and read the dials. On the way out I trod on something, just inside the door, that hadn't been there when I came in. #178
+It was a milk tooth, with a length of cotton tied round it. #179
+Koharu (surprised): What've you got? Is that off the ceiling? #585
+Itsuki: I think I may have brought it in on my shoe. #586
+She came down the stepladder and hauled in the cotton, hand over hand. Out of the passage, ringing its bell, came a small red bicycle. #587
+Koharu (smile): That's mine! That's my Comet! I'd forgotten I ever went anywhere on it. #588
+She turned the tooth over, looking for the damage, and then stood it on the windowsill in an egg cup. #589
+Koharu (blush): If you tread in any more, I don't mind. #590
 @sfx splash
 @bg sounder-hall lit
 @music spoon-thief
 @ambience hum
 @hide all
-Daigo (sad): And he's out in six minutes, hardly damp. It's a different sport. Manabe did forty minutes in a library this morning and was asked to leave. #180
+Daigo (sad): And he's out in six minutes, hardly damp. It's a different sport. Manabe did an hour in a library this morning and was asked to leave. #180
 Itsuki: How's the other one? #181
 Daigo (sad): I'm on a tram. I don't know where it's going. She keeps coming round and telling me it's the wrong ticket. #182
 Koharu (laugh): Ha! #183
@@ -244,8 +251,6 @@ Sayo (neutral): You signed out sixty metres of heavy cable on Saturday. Under "p
   Koharu (neutral): Choir practice. #198
   Sayo (neutral): It is rated at four hundred volts. #199
   Koharu (neutral): It's a modern piece. #200
-  Sayo (neutral): It is rated at four hundred volts. #202
-  Koharu (neutral): Then it'll do. #203
 @end
 Sayo (neutral): I do not care what it is for. I ask only because the island's supply is not large. Do you expect to be using a great deal of it on any particular evening? #204
 Koharu (angry): No. Do you? #205
@@ -262,7 +267,8 @@ Koharu (neutral): Me and Tokiwa? We were in the same class. Her and me and Urabe
 Itsuki: What happened? #215
 Koharu (neutral): Nothing. It's like when you find three bolts in a drawer, all the same size. They must have come off something. #216
 She wrung out her ponytail and went to see about a squeak. #217
-I did look for the one about running downhill, that night. I couldn't lay my hand on it. But I was very tired, and there were plenty of others. #218
+@hide koharu
+I did look for my memory of running downhill, that night. It wasn't there. But I was very tired, and there were plenty of others. #218
 
 == rule-one
 @date 14 July
@@ -271,7 +277,7 @@ I did look for the one about running downhill, that night. I couldn't lay my han
 @ambience crickets
 On Tuesday we lost track of time inside the casing, and I came in through the bathhouse door at ten to two with my shoes in my hand. #219
 @sfx door
-The light went on. She was sitting behind the counter in a hairnet, like a judge who lives over the court. #220
+The light went on. She was sitting behind the counter in a hairnet. #220
 Oda (angry): Rule one. #221
 Itsuki: I know. I'm sorry. I was— #222
 @if a2_code_aunt
@@ -280,10 +286,9 @@ Itsuki: I know. I'm sorry. I was— #222
 @elif a2_code_choir
   Itsuki: Choir practice ran over. #225
   Oda (neutral): Did it. You've got some of the descant in your hair. #226
-  Oda (neutral): Were you. From underneath a lorry, by the state of you. #228
 @end
 Oda (angry): You're not going up my stairs like that. Hands. On the counter. Other side. #229
-She went at them with a nailbrush and something out of a tin. It was like being groomed by a cheese grater. #230
+She went at them with a nailbrush and something out of a tin that was meant for floors. #230
 Oda (neutral): Blister. Burn. What's this one? #231
 Itsuki: Wok. #232
 Oda (neutral): Two weeks ago you had hands like a bishop. Is she feeding you? #233
@@ -322,7 +327,7 @@ Oda (sad): And rule one's two o'clock, from now on. It always was. You misheard.
 @ambience crickets
 @sfx tram-bell
 On Wednesday we had the cover off the motor, and its insides laid out on newspaper, when we heard a tram. #261
-Koharu (surprised): There isn't a tram. It's eleven o'clock. There hasn't been a tram down this end for seven years. #262
+Koharu (surprised): There isn't a tram. It's gone half past ten. There hasn't been a tram down this end for seven years. #262
 Itsuki: It's stopping. #263
 Koharu (surprised): It's Dad. He takes it for a run when he can't sleep. He's never come this far! Get out there! Head him off! #264
 Itsuki: With what? #265
@@ -336,7 +341,7 @@ Itsuki: It's a common make. #269
 Isobe: With the vice. And there's yours, leaning on it. #270
 Itsuki: Yes. #271
 Isobe: And you've lost some buttons, and you're all out of breath. #272
-I'd been holding up an armature. I saw the whole thing assemble itself behind his face, and I saw that I could have that, or I could have him look in the shed. #273
+I'd been holding up an armature. I saw what he was beginning to think, and I could either let him think it or let him look in the shed. #273
 Itsuki: We come here to be alone, Mr Isobe. #274
 @sfx clank
 Inside, something heavy rolled off a bench. #275
@@ -345,9 +350,9 @@ Itsuki: You stop noticing. #277
 Isobe: Well. Well, well. Her mother and I used to go to the net store. You do stop noticing. #278
 @music nineteen-minutes
 He sat down on the step of the tram and moved over, so I had to sit too. He'd brought a flask. He was looking at the water, at one particular bit of it. #279
-Isobe: I ought to ask you your prospects, but I'll be honest, I'm just pleased it's a person. #280
+Isobe: I ought to ask you your prospects. I'll be honest, I'm just pleased she's got somebody. She's never brought a friend home. #280
 Itsuki: It's very early days. #281
-Isobe: She was a lazy little thing, you know. You won't credit it. We used to have to tip the futon. She'd lie on that wall all afternoon like a seal, giving orders. #282
+Isobe: She was a lazy little thing, you know. You won't credit it. We used to have to tip the futon. She'd lie on that wall all afternoon, giving orders. #282
 Itsuki: Koharu? #283
 Isobe: Always had the ideas, and always got somebody else to carry them. And laugh! You could hear her at the depot. #284
 Isobe: Then we had the water, and she hurt her hands. On a fence, she said. Six weeks in bandages. And the day they came off she asked for a screwdriver. #285
@@ -355,7 +360,8 @@ He poured some tea into the lid of the flask, and gave it to me, and then had no
 Isobe: It's a wonderful thing, never to have a door that squeaks. People envy us. Only you do sometimes wish you could hear her come in. #287
 Itsuki: Have you told her that? #288
 Isobe: I started to, once. She reconditioned my razor. #289
-Isobe: I go along, and I come back. That's what I'm good at. I thought if I kept to the timetable she'd know where to find me. #290
+Isobe: I don't know what's the matter with her, and I'm her dad. #594
+Isobe: So I go along, and I come back. I thought if I kept to the timetable she'd know where to find me. #290
 He stood up and brushed down his pyjamas. On the top step he paused, and lifted his nose. #291
 Isobe: Funny. Warm shellac. I could have sworn that was old Number Two. #292
 Itsuki: It's my hair oil. #293
@@ -370,7 +376,7 @@ Itsuki: You said you didn't care what. #298
 Koharu (angry): I meant say there'd been a murder! He'll tell Mum! She'll start airing things! #299
 Itsuki: How much did you hear? #300
 Koharu (sad): Nothing. It's a thick door. #301
-It was made of tea chests. She crouched down over the newspaper, found the third brush, and gave it a tap. It slid home as sweetly as a drawer. #302
+It was made of tea chests. She crouched down over the newspaper, found the third brush, and gave it a tap. It slid home. #302
 Mrs Isobe told me afterwards that their front door began to squeak that very week, and that nobody could account for it. #303
 
 == number-fourteen
@@ -378,7 +384,7 @@ Mrs Isobe told me afterwards that their front door began to squeak that very wee
 @bg pump-house night
 @music hold-this
 @ambience crickets
-I left it on top of the torque wrench. She ate her way down to the wrench, two nights running, without appearing to notice. #304
+I left Mrs Oda's lunch box on top of the torque wrench. Koharu ate her way down to the wrench, two nights running, without appearing to notice. #304
 By Thursday there was one job left. The big pipe had to be joined to the casing, at a flange as wide as a bicycle wheel, with twelve bolts. #305
 Koharu (neutral): And this is what goes in between. Wash your hands. No, don't touch it, just wash them near it. #306
 She drew it out from behind the map: a single sheet of rubberised cork, a metre square, in tissue paper. #307
@@ -395,8 +401,8 @@ Koharu (sad): They go tight. When I've done a lot. It's just the skin, it's not 
 Itsuki: Then we'll do it on Sunday. #317
 Koharu (angry): It's got to be tomorrow. No moon, and the tide's going out, so nobody'll see the outfall. It's a month till I get that again. #318
 She picked the hammer up between her wrists. I watched her seriously consider it. #319
-Then she put it down, and looked at the wall, and spoke in the voice of someone reading out a ransom note. #320
-Koharu (neutral): What number are you up to? #321
+Then she put it down, and addressed the wall. #320
+Koharu (neutral): Your gaskets. What number are you up to? #321
 Itsuki: Thirteen. #322
 Koharu (neutral): What was wrong with thirteen? #323
 Itsuki: You said it looked like a map of somewhere. #324
@@ -412,7 +418,7 @@ Five weeks' wages lay on the flange, looking very clean. #326
   Koharu (surprised): I'd be doing it, really. #334
   Itsuki: Obviously. I haven't the training. #335
   Koharu (neutral): You'd be a sort of handle. #336
-  She came round and stood at my shoulder, and laid her ear almost on the cork, like someone cracking a safe. #337
+  She came round and stood at my shoulder, and laid her ear almost on the cork. #337
 * [0] "I'll ruin it. You know I will." #338
   Koharu (neutral): Probably. #339
   Itsuki: And then you'll kill me. #340
@@ -451,7 +457,7 @@ In the morning, the arrow on the crank room wall had been rubbed out and drawn a
 @bg pump-house night
 @music three-burglars
 @ambience crickets
-Friday night was as black as the inside of a boot. We met at nine, by separate routes, and she made me give the password although she could see me. #364
+There was no moon on Friday. We met at nine, by separate routes, and she made me give the password although she could see me. #364
 Koharu (neutral): Checklist. I say it, you look at it, you say it back. You don't say it back because you remember it. You look. #365
 Itsuki: Is all this necessary? You built it. #366
 Koharu (angry): That's when it's necessary. Nobody ever got killed by a machine they didn't trust. Foot valve. #367
@@ -475,7 +481,7 @@ Itsuki: You've had it out twice. #382
 Koharu (neutral): It's a bit warm for pumping. Water's thicker when it's warm. Or thinner. One of them. #383
 Itsuki: Koharu. #384
 Koharu (sad): Four years it's been going to work. It's been lovely. Every night I've come in here and it's been going to work. #385
-She had her hand a few centimetres from the handle, and she was watching it narrowly, as you might a dog that had once bitten a child. #386
+She had her hand a few centimetres from the handle. It was the hand that she was watching. #386
 Koharu (sad): I don't like big switches. Levers, handles. Anything where you do one thing and then it's all happened. #387
 @choice #388
 * [0] "It'll work. I know it will." #389
@@ -502,8 +508,8 @@ Koharu (neutral): Stand behind something. #407
 @ambience pump
 @music tub-race
 @shake
-The motor groaned like a cow in a shed. The gearbox took it up. Dust came down from every rafter in ruled lines. #408
-Then the big pipe kicked, and gulped, and went cold, and from the far side of the sea wall came a noise like a lorry tipping gravel that didn't stop. #409
+The motor groaned. The gearbox took it up. Dust came down from every rafter in ruled lines. #408
+Then the big pipe kicked, and gulped, and went cold, and on the far side of the sea wall something began to roar. #409
 Koharu (surprised): That's water. #410
 Itsuki: The gasket's dry! Look at it! It's bone dry! #411
 Koharu (laugh): That's Net Lane! That's Net Lane going over the wall! Go on, get out! Go on, you great wet lump, go home! #412
@@ -549,19 +555,19 @@ Itsuki: That's the Milky Way. #439
 Koharu: Get off. #440
 Itsuki: You must have seen it. You live on an island. #441
 Koharu: There's floodlights on the wall. And I'm generally looking at something. #442
-I lowered myself on to the stone a toolbox's width away, like a man getting into a bath with a deer. #443
+I lowered myself on to the stone a toolbox's width away, very slowly, so as not to remind her that she was sitting. #443
 Koharu: Is it always on? #444
 Itsuki: All the time. #445
 Koharu: Who looks after it? #446
 Itsuki: Nobody. It just goes round. #447
 Koharu: It must be in a shocking state. #448
 @if a1_wish_sit
-  Ten days, it had taken them. I looked for the weaver and the cowherd, one on each bank, and gave them a small nod. #449
+  I had wished to see her sit down, and it had taken them ten days. I found the weaver and the cowherd, one on each bank, and gave them a small nod. #449
 @else
   I'd known her for seventeen days, and it was the first time I had seen her with a lap. #450
 @end
 Below us the Low Quarter had caught the whole thing and was holding it perfectly still. The telephone poles stood up to their necks in stars. #451
-Koharu: That's the river, then. That she can't get across. #452
+Koharu: That's the river, then. From the Star Festival. That the weaver can't get across. #452
 Itsuki: That's her, the bright one. He's over there. #453
 Koharu: Oh. That is quite far. I thought it'd be more of a ditch. #454
 Koharu: I take it back about the rope. #455
@@ -575,15 +581,15 @@ All over the dark town, doors were opening. You could hear people come out grumb
 Koharu: My legs feel peculiar. They're sort of fizzing. #457
 Itsuki: That's rest. #458
 Koharu: I don't like it. #459
-But she didn't get up. A minute went by, and another, and I felt her getting ready to say something, as you feel a kettle before it sings. #460
+But she didn't get up. A minute went by, and another. Twice she took a breath to say something, and the third time she used it. #460
 Koharu: If I stop, I can hear it. That's all it is. It's not that I'm hard-working. #461
 Itsuki: Hear what? #462
-Koharu: It came down Net Lane about as fast as you'd walk. You'd think it would roar. It was more like furniture being moved. #463
+Koharu: The flood. It came down Net Lane about as fast as you'd walk. You'd think it would roar. It was more like furniture being moved. #463
 Itsuki: You saw it? I thought everyone was up on the embankment. #464
 Koharu: I had a good view. #465
 @choice #466
 * [+5] "Can you hear it now?" #467
-  She listened. She did it thoroughly, the way she'd listen to a bearing. #468
+  She listened, thoroughly, with her head on one side. #468
   Koharu: A bit. Further off. There's you breathing through your nose on top of it. #469
   Itsuki: I can stop. #470
   Koharu: No, leave it running. #471
@@ -606,6 +612,8 @@ Itsuki: No. #486
 Koharu: And it's all still up there. All that, with bits coming off, and nobody's even sorry. #487
 Her shoulder had arrived against mine. I think it was only that she had no practice at sitting, and didn't know you're supposed to do it by yourself. #488
 I held still. I held with my skeleton. It's the best piece of clamping I have ever done, and there was no light to see it by. #489
+I had stopped looking at the sky some time before. There was just enough of it to make out her nose by, and one wet eyelash. #592
+Three thousand people were sitting in the dark, and I hoped with all my heart that nobody would fix it. #593
 Koharu: How long's it been? #490
 Itsuki: Seventeen minutes. #491
 Koharu: It might be longer than twenty. It's a warm night. It might be twenty-five. #492
@@ -616,7 +624,7 @@ Itsuki: It might. #493
 @bg wall-walk night
 @music off
 It was nineteen. The floodlights banged on all round the Ring, one after another, and the sky went back to being a lid. #494
-From the town came a sound I'd never heard before, which was three thousand people saying "oh" in the wrong tone of voice for a repair. #495
+From the town came a long, disappointed "oh". #495
 Koharu (blush): That was a fall. Earlier. I fell on that wall and I was winded. #496
 Itsuki: The wall fell. You went with it. #497
 Koharu (neutral): Put that in your list. #498
@@ -628,7 +636,7 @@ Koharu (neutral): Put that in your list. #498
 @ambience crickets
 We went back to view the body. She threw the switch open, felt the motor, and pulled out the fuse to show me what a blown one looked like. #499
 Koharu (surprised): Huh. #500
-The little wire ran from one end to the other, as bright as a pin. #501
+The little wire ran from one end to the other, bright and unbroken. #501
 Itsuki: You said that would go before anything else did. #502
 Koharu (neutral): Must be a dud. Stuck on. #503
 @near blackout
@@ -677,19 +685,18 @@ Koharu (neutral): You're not in this, by the way. You were in bed. You've never 
 * [+5] "I suppose I'm forced to do half." #541
   Koharu (surprised): I just said you're not in it. #542
   Itsuki: It's out of my hands. There's a radiogram. #543
-  She felt her top pocket, slowly, like someone who has been left a house. #544
+  She felt her top pocket, slowly. #544
   Koharu (smile): So there is. You poor devil. #545
 * [-2] "I'll say it was me. They'd forgive me anything." #546
   Koharu (angry): They would, too. They'd give you a squid. #547
   Itsuki: So it makes sense. #548
   Koharu (angry): It's MINE. I did it and I'm having it. Get your own. #549
-  I'd seen people less fierce about a handbag. #550
 * [+5 far blackout] Put Sayo's coin in for her. Press the hot milk. #551
   The can dropped. I wrapped her fingers round it, because they didn't seem to be taking instructions. #552
   Itsuki: Whatever it was, I'm glad you got out of the bath. #553
   Sayo (tearful): That is... Thank you. It was deeper than I had allowed for. #554
   Koharu (neutral): And your buttons are out by one. Stand still. Honestly, the pair of you. #555
-  She did them up again from the bottom. Sayo looked straight ahead throughout, like someone being decorated for the wrong battle. #556
+  She did them up again from the bottom. Sayo looked straight ahead throughout, and her chin was not quite steady. #556
 @end
 @hide sayo
 @music hold-this
@@ -698,5 +705,6 @@ Koharu (neutral): It wants a soft starter, that's all. Bring it in gently. I can
 Itsuki: You're going to run it again? #559
 Koharu (smile): Eight seconds, Mainland. I did the sum on the way down the steps. That's four hundred litres. #560
 Koharu (laugh): There's two baths less of it than there was this morning! #561
+@hide koharu
 She rode off to get a good night's worry in before the trial. I heard her go all the way up Row A, and it was a moment before I worked out what was different. #562
 The saddle was squeaking. It had never been sat on before. #563
