@@ -1,4 +1,4 @@
-@ids 530
+@ids 542
 @title Salvage Rights #1
 @recap They won the tub race for a trophy that turned out to be plaster, and then the very parts they needed began washing up in fish crates. Koharu woke the drowned bell by accident, and has decided to keep it ringing. #2
 
@@ -19,7 +19,7 @@ Oda (neutral): You've been dropping it for an hour, with soap. #11
 @hide oda
 She went off to count the milk. Koharu worked her way along the tiles until we were scrubbing the same one. #12
 @music three-burglars
-Koharu (neutral): I had the lid off this morning. Don't look round. The woks have gone. #13
+Koharu (neutral): I had the lid off the pump this morning. Don't look round. You know I made the impeller out of woks? They've gone. #13
 Itsuki: Gone where? #14
 Koharu (sad): Sort of inward. It looks like a cabbage. Eight seconds, and it's folded every blade. #15
 Itsuki: Can you make another? #16
@@ -29,7 +29,7 @@ Koharu (neutral): After the cork? I've got the money for your radiogram. #19
 Itsuki: So that's that. #20
 Koharu (smile): Go and look at the calendar. By the milk fridge. Casually. #21
 I went and had a casual look. It was the Fishermen's Co-operative calendar, and July was a photograph of two wet men holding up a trophy. #22
-It stood on a black plinth. It was golden brown, about as big as a dinner plate, with six curved blades like a stiff sort of flower. #23
+It stood on a black plinth. It was golden brown, with six curved blades. It was an impeller. #23
 Itsuki: That's never. #24
 Koharu (smile): The Harbourmaster's Cup. Came out of the first pump they ever had here. Six-inch. I've been to the prize-giving with callipers up my sleeve. #25
 Itsuki: You want to steal it. #26
@@ -89,7 +89,7 @@ Koharu (neutral): I'm not going to teach you to swim. Swimming's just showing of
 Itsuki: I managed it on the third. #71
 Koharu (neutral): You had to work at it. I was watching. You climbed down. #72
 She took a bar of soap from one pocket and an empty bottle from the other, and let go of both. #73
-Koharu (neutral): Soap. Bottle. You think you're soap. You've got six litres of nothing in your chest, you're a bottle. All you've got to do is keep the cork in. #74
+Koharu (neutral): Soap sinks. Bottle floats. You think you're soap, but you've got six litres of air in your chest. You're a bottle. Just keep the cork in. #74
 Itsuki: I lie in the Sounder twice a week. I don't know why that's all right and this isn't. #75
 Koharu (neutral): That's got a cradle. You trust the cradle. So I'm the cradle. Turn round, sit down, and go over backwards. #76
 Itsuki: Your gloves will get wet. #77
@@ -104,7 +104,7 @@ Itsuki: You actually stopped. #84
 Koharu (surprised): You said stop. One knock, whoever says it. Did you think I was going to tell you it's for your own good? #85
 Itsuki: That's how it's usually done. #86
 Koharu (neutral): Well, it's a rotten way to test anything. You'd only find out where it breaks. Again when you like. #87
-The second time was five seconds. The third was four. The sixth time I got as far as noticing that my feet had come up by themselves, like two strangers. #88
+The second time was five seconds. The third was four. The sixth time I got as far as noticing that my feet had come up by themselves. #88
 Koharu (neutral): What's it like? When it comes on? I can't fix it if I don't know the noise it makes. #89
 Itsuki: It's the ceiling. I keep thinking the ceiling's going to come down. That there's only a little bit of air, and it's getting thinner, like a slice of ham. #90
 Koharu (neutral): It's five metres up. #91
@@ -133,7 +133,7 @@ The place between my shoulders went cool. Nothing else happened. It went on not 
 I was lying on the water, with my head in one leather hand, going up a little when I breathed in. #113
 Koharu (smile): There you are. Bottle. #114
 Itsuki: Don't let go of the top end. #115
-Koharu (neutral): Wasn't going to. You've got a bit that sticks up back here, did you know? Even wet. It's like a fuse. #116
+Koharu (neutral): Wasn't going to. You've got a bit that sticks up back here, did you know? Even wet. #116
 Itsuki: You've found it? I've been looking for years. #117
 Koharu (surprised): It's just here. It's where it's always... #118
 Her thumb had gone straight to it and was flattening it down, with a sort of double stroke. It sprang up. She did it again. #119
@@ -150,7 +150,7 @@ Itsuki: So that's what it is. #123
 @ambience crowd
 Sea Day was bright and blowy. Fourteen tubs were knocking together at the foot of the harbour steps, and the whole town had come to see them go down. #124
 @if a3_tub_welder
-  We were booed all the way along the quay. Koharu took it like a visiting queen. #125
+  We were booed all the way along the quay. Koharu bowed to both sides. #125
 @elif a3_tub_rule
   Mrs Oda had read the name on our bow, if a tub has a bow, and was telling people that she had nothing to do with us, from the best seat. #126
 @elif a3_tub_land
@@ -183,24 +183,24 @@ About a third of each hole came in over my side. I put it back. #148
 Koharu (angry): Faster! Don't look at it, you're not choosing a melon! Scoop and chuck! #149
 We were sixth at the first buoy. The postmistress and the priest had locked together and were slowly revolving. The school staff went under in a body, singing. #150
 Koharu (neutral): Lean! #151
-I leaned. My ear touched the harbour. We went round the buoy like a coin round a plate, and came out fourth. #152
+I leaned. My ear touched the harbour. We went round the buoy on our rim, and came out fourth. #152
 Noemi: A whale has been sighted, and disqualified. #153
 Fisherman: Oi, Mainland! Your shoelace is undone! #154
 Itsuki: Thank you, it's meant to— #155
 Koharu (angry): THAT'S A NAGI! #156
 It cost us half a bucket. #157
-The brothers went by with their shoulders going like one animal, and Koharu said something that made a mother on the quay cover a pram. #158
+The brothers went by, shoulder to shoulder, and Koharu said something that made a mother on the quay cover a pram. #158
 At the second buoy we were third. And out in front, a long way off to the left where nobody else had gone, was Sayo, hardly paddling at all. #159
 Koharu (surprised): She's found a current! There's no current there! She's gone and worked one out! #160
 Itsuki: Can we get in it? #161
 Koharu (angry): I'm not using her current! #162
 Itsuki: It's ninety thousand yen! #163
 Koharu (angry): I'll use the EDGE of it! #164
-It was like stepping on a moving pavement. We came up on the Nagis hand over hand. #165
+The edge of it was plenty. We came up on the Nagis hand over hand. #165
 I'd found a rhythm by then, and the saucepan had stopped touching wood at all. #166
 @sfx splash
 Ahead of us, Sayo arrived at the last buoy at precisely the time she had predicted, and was met by a wave that she hadn't. #167
-It filled her tub to the brim, like tea. She sank to the armpits, still holding the chart. #168
+It filled her tub exactly to the brim. She sank to the armpits, still holding the chart. #168
 Koharu (laugh): Ha! Round that off! #169
 So it was us and the brothers, rim to rim, with sixty metres to go. That was when I noticed that I was bailing as fast as ever and the water was winning. #170
 There was a bung in the bottom of Mrs Oda's tub. Or there had been. It had six coats of wax on it, and it was floating past my knee. #171
@@ -224,14 +224,14 @@ Koharu (sad): Steps are just there. I can have you on them in ten seconds. Say s
   Koharu (laugh): Oh, you beauty! You gasket! Hold that! #188
 @end
 @shake
-I have never seen anything like the next fifty metres, and I saw them backwards. The paddle bent. She was making a noise like a saw going through a nail. #189
+I saw the next fifty metres backwards. The paddle bent. She was screaming on every stroke. #189
 We had two fingers of tub left above the water. #190
 The sea was round my ribs, inside and out, and I remember thinking quite calmly that the ceiling was a long way up. #191
 Examiner: Isobe! By a handle! #192
 Crowd: Hooooo! #193
 Noemi: And the Archbishop wins it. What a day for the Church. #194
 @sfx splash
-A metre past the line she stood up to scream, and we went down like a lift. #195
+A metre past the line she stood up to cheer, and the tub went out from under us. #195
 I kept the cork in. I went over backwards and looked at the bunting, and my feet came up. #196
 When the boathook arrived, I was able to tell it that I was all right, thanks. #197
 @music okinose-morning
@@ -254,17 +254,35 @@ Examiner: Thank you. #211
 Koharu (laugh): I haven't finished! HA! #212
 Her father was at the back, on the roof of the tram, with his cap off. He had stopped it in the middle of the street, with passengers in it, to listen. #213
 
+== the-steps
+@date 20 July
+@bg quay sunset
+@music nineteen-minutes
+@ambience sea
+It took until evening for the tide to give us back the tub. I waited for it on the harbour steps, and Koharu stood over me, eating a corn cob. #531
+Koharu (neutral): You've got your feet in it, you know. #532
+Itsuki: They were wet anyway. Can I ask you something? You took your paddle out. #533
+Koharu (angry): I was changing grip. #534
+Itsuki: You'd wanted that cup for four years. You were sixty metres off, and you were going to put me on the steps. #535
+She went along a whole row of the corn before she answered. #536
+Koharu (sad): You had the face on. From the swim test. I laughed at that face once. #537
+Koharu (blush): I looked round, and I didn't want the cup any more. It came back after. It was only a second or two. #538
+Nobody had ever preferred me to anything. I had no remark for it, and I remember how odd that felt, going to the drawer and finding it empty. #539
+Itsuki: Thank you. #540
+Koharu (blush): Well. Don't tell the Nagis. #541
+She snapped the cob, and held half of it out sideways without looking. It was the half with the corn still on. #542
+
 == the-cup
 @date 20 July
 @bg pump-house night
 @music hold-this
 @ambience crickets
-She carried it through the town on her head. She took it to show the Nagis twice, in case they'd missed any of it. #214
+She carried the cup through the town on her head. She took it to show the Nagis twice, in case they'd missed any of it. #214
 It was ten at night before we could get it to the shed, in the lost property, under the umbrella. #215
 Koharu (laugh): "By a handle!" Did you see the big one's face? He'd got his speech in his hat! #216
 Itsuki: I've got a perfectly circular bruise. #217
 Koharu (smile): You'll be able to show your grandchildren. Lamp. Let's have her off this plinth. #218
-She had laid out a clean cloth. She'd already built the soft starter, out of a dustbin, and it stood by with its lid off like a waiter. #219
+She had laid out a clean cloth. She'd already built the soft starter, out of a dustbin, and it stood by with its lid off. #219
 Koharu (smile): Look at the curve on that. They knew how to cast, then. Somebody did that with a bit of sand and his thumb. #220
 Koharu (neutral): She's light, mind. I thought that this morning. I thought, that's the plinth being heavy, making her seem light. #221
 Itsuki: Does that work? #222
@@ -273,14 +291,14 @@ Koharu (neutral): Course it does. Hold her steady. I'll just ring her, you can t
 She took the spanner out of my pocket, to the end of its cord, and gave one blade a tap. #224
 It said "tock". #225
 Koharu (neutral): That's the varnish. #226
-She tapped it again. The tip of the blade dropped on to the cloth. It was white inside, like a biscuit. #227
+She tapped it again. The tip of the blade dropped on to the cloth. It was white inside. It was plaster. #227
 There was a slip of paper stuck under the plinth. I'd have given a lot to have been holding the lamp somewhere else. #228
 @sfx paper
 Koharu (neutral): "Replica. Original sold to pay for bunting." #229
 Koharu (neutral): That's thirty years ago, that date. That's before I was born. #230
 Itsuki: Koharu. #231
 Koharu (neutral): It's very well done. They've even put in the wear. #232
-I was ready for it to clear the ferry. I had worked out which way I would duck. #233
+I thought of the runner-up's ham, and worked out which way I would duck. #233
 She got out the glue. She stuck the tip back on, and held it for the full two minutes, and mixed a little brown paint with a little gold. #234
 @music low-quarter
 Koharu (sad): I put you in the harbour for that. #235
@@ -300,7 +318,7 @@ Koharu (sad): It's a cement mixer, Mainland. It's a cement mixer and some woks. 
   Itsuki: Then your sum's wrong, and it didn't pump anything. #249
   Koharu (angry): My sum's not WRONG. It shifted four hundred litres at six metres' head, on WOKS, which is more than the Board's done in seven... #250
   Koharu (blush): Oh, shut up. #251
-  Itsuki: Dens don't have a head. #252
+  Itsuki: That's a lot of water, for a den. #252
 * [-2] "I get paid on Friday. You can have all of it." #253
   Koharu (angry): And then I'd owe you. #254
   Itsuki: It would be a present. #255
@@ -318,7 +336,7 @@ Koharu (neutral): I don't know how people can listen to this. #263
 Itsuki: Shall I turn it off? #264
 Koharu (neutral): No. I like to know she's up there. #265
 Itsuki: You never speak to her. #266
-Koharu (sad): It was her grandad, Mainland. The one on the plaque. What would I say? #267
+Koharu (sad): It was her grandad, Mainland. The one who drowned that night. What would I say? #267
 Koharu (neutral): I do her aerial when she's asleep. #268
 
 == flotsam
@@ -375,7 +393,7 @@ She said it to the nut. Through the window I could see a long way down the emban
 @farside crates oda
   @bg low-quarter noon
   @show oda neutral
-  The pram had last held a baby forty years ago. It pulled to the left, and twelve kilos of bronze had done it no good at all. #306
+  The pram had last held a baby who was now the postmistress. It pulled to the left, and twelve kilos of bronze had done it no good at all. #306
   Fumi Oda had meant to be home by now. She'd only stopped behind the signal box to get a stone out of her sandal, for two hours. #307
   The seaweed had been Tamura's idea. He had wanted a starfish as well, and been voted down. #308
   They'd tried it the ordinary way, in the early years. Cakes. A cardigan. Nagi had once simply picked the child up and held her. #309
@@ -395,7 +413,7 @@ The empty crate was sitting by the door. She'd forgotten about kindling. #317
   Koharu (surprised): What lid? #320
   Itsuki: If a thing's running and you don't know why. #321
   Koharu (smile): Who told you that? That's very sound. #322
-  She gave the nut a last quarter turn. I'd seen her look at me with approval before, but this was more as if I had stepped round something on the floor. #323
+  She gave the nut a last quarter turn, and I saw how frightened she had been that I'd go on asking. #323
 * [-2] "I'm going to go and ask Mrs Nagi." #324
   Koharu (angry): And say what? Did you lose an impeller near our secret pump? #325
   Itsuki: I'd be subtle. #326
@@ -417,7 +435,7 @@ The empty crate was sitting by the door. She'd forgotten about kindling. #317
 @ambience pump
 That night she lowered the plates into the dustbin a centimetre at a time, and I stood on the roof and watched the town. #339
 The street lamps didn't so much as blink. #340
-Under my feet Pump One cleared its throat, took hold, and settled down to a steady thud, like a big dog wagging on a floor. #341
+Under my feet Pump One cleared her throat, took hold, and settled down to a steady thud. #341
 By dawn there was a wet line on the Stick, and under the line there were three centimetres of plank that I had last seen in the shed. #342
 
 == the-inspector
@@ -458,15 +476,15 @@ Hatori (neutral): It was a dry sort of rain. Amagai, in you go. #352
   Itsuki: They've got tails. #364
   Koharu (angry): Whose head is this? #365
   She had made a few other adjustments. The crowd went back for miles. Sayo, going down at the last buoy, called out, "Isobe, you were right about everything." #366
-  I looked for myself, expecting a sandbag. I was there all right, a grain of rice with a tuft, bailing away like mad. #367
-  She hadn't improved me at all. She had got the way my tongue sticks out. She'd got a plaster on my left thumb that I had forgotten about myself. #368
+  I looked for myself, expecting a sandbag. I was there all right, a grain of rice with a tuft, bailing away. #367
+  She hadn't improved me at all. She had got how my tongue sticks out. She'd got a cut on my left thumb that I had forgotten about myself. #368
   Itsuki: You've left me as I was. #369
   Koharu (neutral): Haven't got round to you. #370
   Itsuki: You were facing the other way. How do you know about my tongue? #371
   Koharu (blush): It's a shiny paddle. Shush, it's the finish. #372
   The walnut crossed the line by several lengths. The Landlord, at the head of the table, slowly raised a card with a 6 on it. #373
   Koharu (angry): He's never satisfied. #374
-  Itsuki: Does it go on to the part with the plaster? #375
+  Itsuki: Does it go on to the part where we tap the cup? #375
   Koharu (smile): No. I've cut it off there and put a hem on it. You can, you know, with some of them. #376
   She glanced at the rug under the table, just for an instant, and then stirred the bowl with her finger and lined the shells up again. #377
 @depth 2
@@ -498,7 +516,7 @@ Hatori (neutral): It was a dry sort of rain. Amagai, in you go. #352
 @depth 3
   @bg sea-house trench
   @music trench
-  I went down through the kitchen floor like a lift, and the house came with me and got darker. When it stopped, the thudding had stopped too. #401
+  I went down through the kitchen floor, and the house came with me and got darker. When it stopped, the thudding had stopped too. #401
   She was standing at the window in the fish-light. Outside was Net Lane, and it was dry. #402
   Koharu (neutral): It's finished. This is the day after. I come and have a look at it sometimes, when I'm not paying attention. #403
   It was beautifully done. The steps were scrubbed, and there was smoke from every chimney. Mrs Oda was shaking a mat. Mr Hirano sat under his plum tree. #404
@@ -516,7 +534,7 @@ Hatori (neutral): It was a dry sort of rain. Amagai, in you go. #352
   Koharu (neutral): Fat. I wanted to be a great fat woman who owned a crane. #416
   Itsuki: You could still do that. #417
   Koharu (sad): I can't see it. I've tried. It gets as far as this and then it's just the end of the roll. #418
-  Koharu (tearful): When that thing turned out to be plaster, there was a bit of me was glad. I thought, that's fourteen more months I'm for. #419
+  Koharu (tearful): When that cup turned out to be plaster, there was a bit of me was glad. I thought, that's fourteen more months there's a use for me. #419
   I looked up and down the lane for somewhere to put her. In the end I breathed on the window and drew it there with my finger: a jib, a cable, a hook. #420
   Koharu (neutral): That'd fall over. You've got no counterweight. #421
   I added a small figure hanging off the back, with a tuft. #422
@@ -541,7 +559,7 @@ He had snapped his pencil. He put both halves in his breast pocket, and showed t
 @bg pump-house night
 @music hold-this
 @ambience pump
-The fog came on Friday, as ordered. By eleven at night it had filled the window, and was working on the keyhole. #432
+The fog came on Friday, as ordered. By the start of our shift it had filled the window, and was working on the keyhole. #432
 Koharu (neutral): What we want is a float switch. Right out at the deep end. Then if the level does anything funny she shuts herself off, and I could go to the toilet. #433
 Itsuki: That's three hundred metres of wire. #434
 Koharu (smile): It would be, for an amateur. Move that crate. #435
@@ -585,13 +603,13 @@ Itsuki: What were you doing, with your arms? #466
 Koharu (angry): Getting a shock. That's what it looks like. Do you think anyone heard? #467
 I opened the door. All up the hill, one after another, smears of yellow were coming out in the fog. #468
 @music the-quiet
-Koharu (sad): It rang that night. It's the last thing anybody heard, before the water. It needs a key, and there was only him had one. #469
+Koharu (sad): It rang that night. It's the last thing anybody heard, before the water. Old Mr Urabe rang it, and it's never rung since. #469
 Itsuki: Noemi's grandfather. #470
 Koharu (sad): She'll have had her headphones on. She'll have been getting her records out. She won't have heard. Put it on, Mainland. She'll be doing the horse. #471
 @sfx radio-tune
 @ambience static
 I pointed the needle at the tower. Midnight came, and there was no signature tune. You could hear the room. #472
-When she did speak I didn't know her at first. She sounded wide awake, and about eleven. #473
+When she did speak I didn't know her at first. She sounded wide awake, and very young. #473
 @quote
 Noemi: I heard you, Grandpa. Same time next week? #474
 Koharu reached over and pushed the knitting needle down into the radio, slowly, until it clicked. #475
@@ -616,14 +634,14 @@ Koharu (neutral): She came to school the week after, in that coat. It trailed on
 Koharu (sad): And I sat behind her. Seven years, with my hands under the desk. #488
 The boot came down off the step. She walked back along the embankment, not fast, until we were over the place where the wardrobe was tied. #489
 Koharu (neutral): How far would you say that mast is? #490
-Itsuki: You said three hundred metres. #491
+Itsuki: Three hundred metres. #491
 Koharu (neutral): Eight minutes, with rags round the oars. There's a ladder up it. The striker's on the outside, you could work it with a finger. #492
 Itsuki: Koharu. #493
 Koharu (neutral): You'd have to get the spacing right. It's a bit quicker than you think. Nine, and then stop dead, like a wire going. #494
 Itsuki: You'd be pretending to be her dead grandfather. #495
 Koharu (angry): I know what I'd be doing! #496
 Koharu (sad): She's going to be at that window next Friday whatever I do. That's done, I've done that. All I get to pick is whether she stands there and nothing happens. #497
-Koharu (tearful): She's knocked, Mainland. She's done two knocks. #498
+Koharu (tearful): She's knocked, Mainland. She's done two knocks. You always do two back. #498
 The fog dripped off the wires. She was waiting for me to tell her it was wrong, and she had her answer ready, and I don't think she believed in it. #499
 @choice #500
 * [-2] "It's a lie, and it'll hurt her worse in the end." #501
@@ -639,7 +657,7 @@ The fog dripped off the wires. She was waiting for me to tell her it was wrong, 
   She looked round at me. It was what she would have asked. #511
   Koharu (neutral): When the water's too low to row. Middle of August, about. Then I'll get down to that hut on foot, and see if there's anything real to give her. #512
   Itsuki: And if there isn't? #513
-  Koharu (sad): Then I go up them steps and say pair seven. You can hold me to it. #514
+  Koharu (sad): Then I go up them steps and say it was only me and pair seven. You can hold me to it. #514
   Itsuki: I'll write it down. #515
 @end
 She climbed down to the wardrobe and began tearing her rag into strips, and binding them round the rowlocks, a week early. #516
@@ -656,4 +674,5 @@ Koharu (neutral): So that's baths at five, gates at six, dives Mondays and Thurs
 Itsuki: When do you sleep? #525
 Koharu (smile): I've been meaning to look into that. #526
 She yawned so widely that I heard her jaw crack, and tied up the boat with a knot that I'd never seen her use before. #527
-When she had gone up the steps I went back and looked at it. It was a granny. #528
+@hide koharu
+When she had gone up the steps I went back and looked at it. It was a granny knot, and it came undone in my hand. #528
