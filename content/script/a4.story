@@ -1,4 +1,4 @@
-@ids 557
+@ids 568
 @title A Hand's Breadth #1
 @recap Worn out, Koharu ticked a check that she had not made, and Gate Nine ran loose and stopped a hand's breadth from her. They had their first real fight, and now the water has stopped going down. #2
 
@@ -18,7 +18,7 @@ Koharu (surprised): Foot valve! #10
 Itsuki: You were asleep. #11
 Koharu (angry): I was letting it soak. #12
 Itsuki: You were two metres up on a wet ladder. #13
-Koharu (neutral): It's where I'm least likely to be disturbed. What's the Stick say? #14
+Koharu (neutral): It's where I'm least likely to be disturbed. How far's the water down? What's the Stick say? #14
 Itsuki: Twenty-six. #15
 Koharu (smile): Twenty-six centimetres! In five nights! That's a shin! There's a shin's worth of everybody's house that wasn't there last week! #16
 Itsuki: It's still under water. #17
@@ -111,10 +111,10 @@ We had ten minutes in hand, so we queued for ice. In front of us, in thirty-five
 @music slack-water
 Noemi (smile): Good afternoon, Okinose. It's the Spanner, out in daylight, with a gentleman. We go over live. #83
 Koharu (sad): Urabe. #84
-Noemi (smile): I'm having a large one. I'm having two flavours. I've been up since eleven, I don't know what's come over me. I washed a window. #85
+Noemi (smile): I'm having a large one. I'm having two flavours. I've been up since ten, I don't know what's come over me. I washed a window. #85
 Itsuki: Which window? #86
 Noemi (neutral): Oh, the one on the crossing side. It's just that it was hard to hear through. #87
-I'd never seen her with any colour in her face. It made her look like her own younger sister. #88
+I'd never seen her with any colour in her face. Four days of believing in that bell had done it, and Koharu could hardly look at her. #88
 Koharu (sad): You want to be careful, leaning out of that. The catch is rotten. #89
 Noemi (surprised): How do you know I lean? #90
 Koharu (neutral): Everybody leans. I'll come and put a bar across. #91
@@ -135,23 +135,23 @@ Noemi (sad): Are you? I never thought of that. #97
 @hide all
 @music nineteen-minutes
 @ambience hum
-The cinema was as cool as the underside of a pillow. We had it to ourselves. She stood at the end of the row for a bit. #101
+The cinema was wonderfully cold, and we had it to ourselves. She stood at the end of the row for a bit. #101
 Itsuki: They won't start it until you're sitting. It's a fire regulation. #102
 Koharu: I'm only going to perch. #103
 The seat tipped, and swallowed her. The lights went down. I heard her breathing begin to lengthen, and I lay back and admired myself. #104
 @if a4_film_moss
-  It was spring. A voice like warm milk said that the moss was in no hurry. #105
+  It was spring. A soft, slow voice said that the moss was in no hurry. #105
 @elif a4_film_duke
   The Duke came into a room, looked at a letter, and went out again. A clock was heard. #106
 @end
-Something came down on the armrest next to my hand. It was leather. It lay there with its little finger just touching mine, like a boat against a quay. #108
+Something came down on the armrest next to my hand. It was leather. It lay there with its little finger just touching mine. #108
 Koharu: Is this what you do? For the story? #109
 Itsuki: I believe so. #110
 Koharu: There's nobody here to see it. #111
 Itsuki: There's the projectionist. #112
 Koharu: True. #113
 The finger hooked over. I couldn't feel anything but seam, and I stopped following the film altogether. #114
-Her head was going. It came down toward my shoulder by little jerks, like a jack being lowered. Five centimetres. Three. #115
+Her head was going. It came down toward my shoulder by little jerks. Five centimetres. Three. #115
 Koharu: ...'s that noise? #116
 Itsuki: It's the soundtrack. #117
 Koharu: 's a fan belt. #118
@@ -199,7 +199,7 @@ Koharu (angry): Wet that towel. Neck and armpits. Then get Kuroda, and don't sto
 @music low-quarter
 @ambience hum
 The clinic has one room. They put him on a trolley by the window, since the bed behind the curtain was taken, and ran two bags of water into him. #489
-Kuroda: He'll do. He was about as moist as a cracker. At his age they forget to be thirsty. #490
+Kuroda: Heatstroke. He'll do, but another hour and he wouldn't have. At his age they forget to be thirsty. #490
 Koharu (sad): It's that roof. It's a single skin. I've been meaning to line it since May. #491
 Kuroda: It's being eighty-four, Isobe. I don't believe you can get the part. #492
 Hirano: Is that the girl? I was just at home. It was lovely and cool. #493
@@ -207,8 +207,8 @@ Koharu (sad): You were in Row C. #494
 Hirano: No, no. Under the tree. It takes all the sun off the back step, you know, from two o'clock. I never needed a fan in my life. #495
 Hirano: My wife put it in. It was a stone out of her lunch. Fifty-one years, and we never had a plum off it you could eat. #496
 Itsuki: Sour? #497
-Hirano: Like biting a battery. She pickled them every June, out of spite. I've one jar left. #498
-Hirano: I have one on her birthday, and it takes me till Christmas to get my face back. #499
+Hirano: Shocking. She pickled them every June, all the same. She's been gone nine years, and I've one jar left. #498
+Hirano: I have one on her birthday. #499
 Hirano: Would it be in leaf, do you think? Just now? #500
 It had been under the sea for seven years. He had mended nets all his life, and knew as well as anyone what salt water does. #501
 Koharu (neutral): I should think it's resting. #502
@@ -218,9 +218,9 @@ He went to sleep, with no trouble at all, in the middle of patting her glove. #5
 @bg high-street noon
 @ambience cicadas
 Outside she stood at the bicycle rack, doing sums on the saddle with a wet finger. They dried as fast as she wrote them. #506
-Koharu (sad): His yard's at four metres twenty. Five a night. That's the middle of October. #507
+Koharu (sad): His yard's four metres twenty down. Five centimetres a night. That's the middle of October. #507
 Itsuki: That's not long. #508
-Koharu (angry): You heard him. He's counting plums. #509
+Koharu (angry): You heard him. He's counting plums. He doesn't think he'll last. #509
 Itsuki: Koharu, the tree's dead. You know it is. You'll be showing him a stick. #510
 Koharu (sad): I know what I'll be showing him. He wants to sit on his step and see it's dead for himself. You can't do that off somebody telling you. #511
 Koharu (neutral): And he'd not have been in a tin box. He'd have been in the shade from two o'clock. #512
@@ -237,14 +237,14 @@ Koharu (neutral): I'll line that roof tonight, before the pump. There's a gap be
 * [-2] "You can't blame yourself for the weather." #523
   Koharu (angry): I'm not blaming myself for the weather. I'm blaming myself for the roof. #524
   Itsuki: You didn't put him under it. #525
-  She looked at me for so long that a drip ran off her chin and dried on the way down. #526
+  She opened her mouth, and for a second I thought that she was going to contradict me. #526
   Koharu (sad): Stick to gaskets, Mainland. #527
 * [0] "At least have some water. You heard the doctor." #528
   Koharu (neutral): I'm not thirsty. #529
   Itsuki: That's what he said. #530
   She drank from the clinic's hose, to shut me up, and then noticed that its nozzle dripped. We were another quarter of an hour. #531
 @end
-I'd thought of the pump as something that she was doing too fast. It hadn't struck me until then that she was in a race, or who with. #532
+We still had five fans to deliver. She went back in first and stood one by the trolley, and aimed it at him, and then a little lower. #532
 
 == twelve-items
 @date 30 July
@@ -265,10 +265,10 @@ Koharu (neutral): Along to Eight, down the stairs, back along the footing. Six m
 @bg crank-room day
 @music hold-this
 @ambience cicadas
-The list for the drill hung by the door, on a board worn pale at the corners. It had twelve items, and three years of her ticks, each like a small tent peg. #154
+The list for the drill hung by the door, on a board worn pale at the corners. It had twelve items, and three years of her ticks. #154
 Koharu (neutral): One to eleven, done. Twelve's the brake pin. Come here, I'll show you, you'll like this. It's stupid. #155
 She lifted a floor plate. Down among a lot of black levers was a steel peg, no bigger than a carrot. #156
-Koharu (neutral): Lever pulls the rod, rod pulls the brake. That's what joins them. All that pig, and it comes down to this. #157
+Koharu (neutral): Lever pulls the rod, rod pulls the brake, and that pin joins them. No pin, no brake. #157
 Itsuki: It's got a bit of a waist. #158
 Koharu (surprised): So it has. Who told you to notice that? That's worn half a millimetre. #159
 Koharu (neutral): It'd do another ten years. Still. I'll have it out tomorrow and turn a new one, and pop a bit of dowel in to keep the holes lined up meanwhile. #160
@@ -294,30 +294,30 @@ Koharu (neutral): No. #178
 Itsuki: I know the checklist. I know what all the noises are. You could sleep on the floor right next to it, and I'd kick you if it so much as coughed. #179
 Koharu (neutral): It's not that you couldn't. #180
 Itsuki: Then what? #181
-She had taken down the full jar, and was wiping it. She did that most days. The washers shifted inside with a sound like a long way off on a beach. #182
+She had taken down the full jar, and was wiping it. She did that most days. The washers shifted inside. #182
 Koharu (sad): It wouldn't count. If I was asleep, it'd just be water going down. Anybody could have done it. #183
 Itsuki: Does it matter to Mr Hirano who was awake? #184
 Koharu (neutral): It's not his jar. #185
 Itsuki: How many are in there? #186
 Koharu (neutral): Rule three. #187
 Itsuki: It's four hundred and twelve, isn't it? It's on the plaque. "Four hundred and twelve souls were led to safety." #188
-Koharu (sad): One goes across when I'm square with somebody. That's all. It's just a way of keeping track. #189
-I looked at the other jar. You could have read a newspaper through it. #190
-Itsuki: You've done Mrs Nagi's freezer nineteen times. #191
+Koharu (sad): One washer each. When I've paid somebody back, theirs goes across to the other jar. That's all. It's just a way of keeping track. #189
+I looked at the other jar. In seven years, not one had gone across. #190
+Itsuki: You've done Mrs Nagi's freezer two dozen times. #191
 Koharu (neutral): She had a house, Mainland. #192
-She put it back on its ring in the dust, and turned it until the label faced the wall. #193
+Itsuki: But why is it you that owes her one? #558
+She put the jar back on its ring in the dust, and turned it until the label faced the wall. #193
 
-Itsuki: Your mother stopped me outside the school yesterday. #533
-Koharu (angry): What's she been saying? #534
-Itsuki: She wanted to know what you look like these days. She's only been getting the back of you, going out. #535
-Koharu (neutral): I leave her notes. #536
-Itsuki: She showed me one. It said "Fridge level now." #537
-Koharu (blush): Well, it is. #538
-Itsuki: She's been putting a grain of rice on your pillow, to see if it gets moved. It's been there since Sea Day. She says she's getting quite attached to it. #539
-Koharu (surprised): That's sly. That's a good test, that is. I must get it from her. #540
-Koharu (sad): I'll go in and move it. #541
-Itsuki: With your head? #542
-Koharu (neutral): After Saturday. Just let me get past the drill, and the first bell. Then I'll have a whole night, and you can come and watch, and bring the foreman. #543
+Itsuki: I've just as good as lied to the foreman. I'd like to know that it was worth it. #559
+Koharu (angry): I never asked you to. #560
+Itsuki: No. Your mother stopped me outside the school yesterday. She says your bed hasn't been slept in since Sea Day. She wasn't cross, she was frightened. #561
+Koharu (sad): I leave her notes. #562
+Itsuki: She showed me one. It said "Fridge level now." She keeps them in her purse. #563
+Koharu rubbed her eyes with the back of her wrist, and left a black bar across them. #564
+Itsuki: I'm frightened too, if it's any use. #565
+Koharu (surprised): What of? #566
+Itsuki: I don't know. You're going to stand in front of forty tonnes, and this morning you tried to unlock your bicycle with a sardine. #567
+Koharu (sad): Don't be frightened, it puts me off. Just let me get past the first bell, and the drill. Then I'll have a whole night, and you can bring the foreman. #543
 She went over to the lathe, and chose a length of steel bar from the rack, and measured it. Then she stood looking at the micrometer. #544
 Koharu (neutral): What did I just get? #545
 Itsuki: You didn't say. #546
@@ -336,7 +336,7 @@ She drove out the old pin, and tapped in the bit of wood, and let the floor plat
 @music nineteen-minutes
 @ambience crickets
 @sfx oars
-On Friday we put to sea at twenty to twelve, in a wardrobe, with blacked faces, under a moon like a searchlight. #194
+On Friday we went to ring the bell. We put out at twenty to twelve, in the wardrobe, in our darkest clothes, under an enormous moon. #194
 Koharu (angry): Look at it. Who ordered that? You could do embroidery. #195
 Itsuki: Will she see us? #196
 Koharu (neutral): Not if we keep in the shadow of the wall, and then go down the poles. The mast's got a big sign on it, we can get behind that. #197
@@ -346,7 +346,7 @@ I had on the waistcoat, but I'd noticed on the way down the steps that I hadn't 
 Koharu (neutral): This is Cockle Street we're over. School Steps. Now it drops away. Don't think about it. #201
 Itsuki: Seven metres. #202
 Koharu (smile): Six and a half. #203
-The mast came up out of its own reflection, with a yellow and black cross on it, and the bell on top like a hat. Straight below us was a small square roof. #204
+The mast came up out of its own reflection, with a yellow and black cross on it, and the bell on top. Straight below us was a small square roof. #204
 Itsuki: Is that the hut? #205
 Koharu (sad): That's the hut. Get your arms round. #206
 I embraced the mast. She stepped on my knee, my shoulder and my ear, and went up. #207
@@ -370,7 +370,7 @@ Koharu (sad): He used to give us barley sugar. He kept it in his hat, so it was 
 Itsuki: Why? #222
 Koharu (neutral): Well, there were three of us. #223
 She frowned, and I saw her go to pick that up and find it too heavy for the time of night. #224
-Koharu (neutral): I've got to get back and do that pin. It's all turned, it's on the bench. It only wants putting in. Then the pump. #225
+Koharu (neutral): I've got to get back and do that brake pin. It's all turned, it's on the bench. It only wants putting in. Then the pump. #225
 Itsuki: She'll be on the air in two minutes. Then we can go. #226
 Koharu (neutral): It's not bad in here, is it? It's got a nice motion. It smells of mothballs. #227
 Koharu (neutral): I'm going to shut my eyes, for the glare. Give me ten minutes. Ten, Mainland, and then kick me. I mean it. #228
@@ -378,7 +378,7 @@ Itsuki: Ten minutes. #229
 Koharu (neutral): Say it back properly. #230
 Itsuki: I'll wake you at ten past twelve. #231
 @hide koharu
-She was gone before I got to "past". She went all at once, like a shelf coming down, with her cheek on my foot. #232
+She was gone before I got to "past". She went all at once, with her cheek on my foot. #232
 At ten past twelve I looked at her. #233
 I had never seen her face with nobody driving it. There was a line between the eyebrows that I'd assumed was structural, and it had gone. #234
 Her hands had come open. They lay on her chest, palms up, with the moon on the buckles. #235
@@ -404,7 +404,7 @@ Itsuki: Twenty to six. #249
 I'd expected shouting, and had been rather looking forward to it. #250
 Koharu (sad): I said it back. I made you say it back. #251
 @sfx oars
-She cast off and took the oars. We were forty minutes late for the baths, so Mrs Oda gave us the drains, and that made us late for Gate One. #252
+She cast off and took the oars. We were nearly an hour late for the baths, so Mrs Oda gave us the drains, and that made us late for Gate One. #252
 There were twelve gates to get ready by two o'clock. She ran between them. She didn't ask me to hold anything all morning. #253
 
 == the-drill
@@ -414,8 +414,9 @@ There were twelve gates to get ready by two o'clock. She ran between them. She d
 @ambience cicadas
 We got to Nine at eight minutes to two. It was thirty-six degrees. The foreman was in the doorway with her hand out for the list. #254
 Koharu (neutral): Done, done, done, done. Did that Thursday. Done. #255
-The pencil went down the column like a sewing machine. I was getting the scraper out of the rack, with my back to the bench. #256
+The pencil raced down the column. I was getting the scraper out of the rack, with my back to the bench. #256
 Koharu (neutral): Twelve, brake pin, new one. I turned it yesterday. Lovely fit. #257
+She didn't lift the floor plate. #568
 Tick. #258
 @hide koharu
 @bg wall-walk noon
@@ -432,12 +433,12 @@ Tink, tink, said the pipe beside me. It was the first thing she had said to me s
 @sfx pinch
 @show pinch smile
 Pinch came out of the crank room to show me something that he'd found. He had been a good deal in my bad books, and was trying to branch out from spoons. #266
-It was very bright and new, about the size of a carrot. #267
+It was a steel pin, very bright and new, about the size of a carrot. #267
 @music off
 Itsuki: Where did you get that? #268
 Pinch (neutral): Click. #269
 Itsuki: Did you take it out of the floor? Pinch. Or was it on the bench? #270
-It had never had any grease on it. #271
+It had never had any grease on it. It had never been put in. Forty tonnes were hanging over her on a bit of wood. #271
 @hide pinch
 @sfx clank
 I hit the pipe once. As I did, there was a small dry snap from inside the wall. It was just the noise you'd expect from a bit of dowel. #272
@@ -447,7 +448,7 @@ I hit the pipe once. As I did, there was a small dry snap from inside the wall. 
 Hatori: Nine is loose. Clear the track. #273
 It started so slowly. She had all the time in the world. I saw her look up, and put down the scraper, and step toward the side. #274
 I saw her boot go down between the sill plate and the rail, and I saw her give it an ordinary little tug. #275
-Everybody was running toward Gate Eight and the stairs. Six minutes. #276
+Everybody was running toward Gate Eight and the stairs. That way took six minutes. #276
 I went the other way. #277
 I didn't decide to. I went round the back of the plaque, where there's nothing but a tamarisk bush, and dived into the bush, and there was a hole behind it. #278
 @bg black
@@ -457,23 +458,23 @@ I remember being annoyed that somebody had lowered the roof. #280
 @bg wall-walk noon
 I came out of a drain in the gatepost, feet first, a metre from her. It had taken about nine seconds. #281
 Koharu (surprised): Where did you— Get OUT! Get out of the track! #282
-It filled the whole trench. It had weed on it, and a number. It was coming at about the pace of someone crossing a room to shake hands. #283
+The gate filled the whole trench. It had weed on it, and a number. It was coming at about the pace of someone crossing a room to shake hands. #283
 I got her round the middle and heaved, and she didn't budge. I went for the laces. She'd done them with one of her knots. #284
 Koharu (tearful): Stop! One knock! Mainland, I'm saying STOP, you've got to, it's the rule! #285
-She put both hands on my chest and threw me back into the drain like a sack. Then she turned round to it, and stood up straight, and did nothing at all. #286
+She put both hands on my chest and threw me back into the drain. Then she turned round to it, and stood up straight, and did nothing at all. #286
 @sfx gate-groan
 @shake
 @music off
 @ambience off
 @cg gate-stopped #287
-There was a note, so high that it was more like a taste. It came from the whole length of the track at once. #288
+There was a note, so high that I felt it in my fillings. It came from the whole length of the track at once. #288
 Some water slopped off the top of the leaf, and ran down her face. #289
 A barnacle dropped on her toecap. #290
 It had stopped. It was standing on a slope, with nothing holding it, and between the steel and the front of her overalls you could just have slid a hand. #291
 Koharu: ...Go on, then. #292
 It didn't. #293
 Itsuki: Your foot. Koharu. Take your foot out of the boot. #294
-I had to cut the laces with her own cutters. She came out like a cork, and we fell into the drain together. #295
+I had to cut the laces with her own cutters. Her foot came out, and we fell into the drain together. #295
 @sfx gate-groan
 @shake
 @cg off
@@ -532,7 +533,7 @@ Koharu (angry): It didn't slip. I ticked it and I hadn't looked. Write that down
 Foreman: Week off gates. #332
 Koharu (surprised): A WEEK? Is that all? #333
 Foreman: Isobe. #334
-I hadn't heard that one before. She put her hand on top of Koharu's head, pressed once, as if checking a melon, and followed the Director down the steps. #335
+I hadn't heard that one before. She put her hand on top of Koharu's head, pressed once, and followed the Director down the steps. #335
 @hide hatori
 That left the two of us, and one boot. #336
 @choice #337
@@ -552,7 +553,7 @@ That left the two of us, and one boot. #336
   Itsuki: You were exhausted. #351
   Koharu (angry): I've just had to fight the Director for that tick. It's the first thing I've ever been let keep. Don't you start. #352
 * [+5 far gate] Lay your palm on the wall, and say thank you. #353
-  There was a sensor just by my knee, a little grey stud like a shirt button. It was as warm as a forehead. #354
+  There was a sensor just by my knee, a little grey stud. It was as warm as a forehead. #354
   Itsuki: Thank you. Have a rest now. #355
   Koharu (surprised): Who are you talking to? #356
   Itsuki: The thermal expansion. #357
@@ -572,7 +573,7 @@ Itsuki: Quite nicely. #363
 Koharu (neutral): Pass us that bit of conduit. #364
 Itsuki: No. #365
 @music falling-glass
-I don't lose my temper. I'd always thought that I didn't have one, like some people don't have wisdom teeth. #366
+I don't lose my temper. I'd always thought that I had been issued without one. #366
 Itsuki: You were nearly a stain. Five hours ago. I've got your bootlace in my pocket. #367
 Koharu (angry): And whose fault's that? #368
 Itsuki: You said it was yours. You were very firm. #369
@@ -580,7 +581,7 @@ Koharu (angry): The tick's mine! I'd have had that pin in by half past twelve! I
 Koharu (angry): It's all in order in my head, one thing behind another, and you took five hours out of the middle and I dreamt I'd done it! #371
 Itsuki: You needed to sleep! #372
 Koharu (angry): I needed to be able to ask you something and have it happen! I've never asked anybody! That was the first time! Ten minutes! #373
-It went in up to the handle. So of course I looked round for something to hit back with, and I'm observant, so there was plenty. #374
+It hurt, because it was true. So of course I looked round for something to hit back with, and I'm observant, so there was plenty. #374
 Itsuki: You stopped pulling. #375
 Koharu (surprised): What? #376
 Itsuki: You threw me in the drain, and you had three seconds, and you stood there. You put your arms down. #377
@@ -588,7 +589,7 @@ Koharu (angry): It was stuck. #378
 Itsuki: You said, "Go on, then." #379
 Koharu (sad): I never. #380
 Itsuki: I was as near as I am now. You weren't even frightened. You looked like somebody whose bus has come. #381
-Koharu (angry): You've been here a month. You came over on a boat with two jumpers because you were bored of being average, and you think you can read me like a dial. #382
+Koharu (angry): You've been here a month. You came over on a boat with two jumpers because you were bored of being average, and you think you know me. #382
 Itsuki: I think you don't want it drained. I think you want it to kill you, and it's taking too long. #383
 Koharu (angry): At least I'm FOR something! What are you for? You hold things! You've never wanted anything in your life, you just stand next to people who do! #384
 Itsuki: That's right. #385
@@ -604,11 +605,11 @@ The empty jar hadn't been touched. #391
 Koharu (sad): Get out. #392
 Itsuki: I'll help you pick them— #393
 Koharu (sad): Don't touch them. #394
-She unbuttoned her top pocket, took out the radiogram, and tore it across twice. #395
+She unbuttoned her top pocket, took out the radiogram to my father, and tore it across twice. #395
 Koharu (neutral): There. I've got nothing on you. You don't have to come any more. #396
 @choice #397
 * [set a4_left_lace] Put her bootlace on the bench, and go. #398
-  It was in three pieces, with the knot still perfect. I laid them out straight, as you would for an inquest. #399
+  It was in three pieces, with the knot still perfect. I laid them out straight. #399
   She didn't look. She had got down on her hands and knees. #400
 * [set a4_left_lamp] Hang the lamp where she'll need it, and go. #401
   I put it on the low hook, and angled it along the floor so that the brass would show up. I did it as nastily as I could. #402
@@ -643,7 +644,7 @@ It's two and a half kilometres. I didn't suppose that it would carry. #419
 @sfx clank
 Tink, tink. #420
 I put my ear on it. It was still warm from the day. I could hear the sea, and a tap running somewhere, and my own blood. #421
-I'd got to fifty-eight when it came, as small as a watch. #422
+I'd counted to fifty-eight when it came, so faint that I got it mostly through my teeth. #422
 @sfx clank
 Tink, tink. #423
 I don't care if you're sulking or on fire, she'd said. I did it in six minutes, with no bell, shouting. #424
@@ -672,7 +673,7 @@ Itsuki: Let me go first. #432
 * [-2] "I only did it because I care about you." #444
   Koharu (angry): I know why you did it. Everybody who's ever gone round behind me has had a lovely reason. #445
   Itsuki: That's not fair. #446
-  Koharu (sad): No. But I can't put weight on it, Mainland. I can put weight on ten past twelve. #447
+  Koharu (sad): No. But I can't put weight on caring, Mainland. I can put weight on being woken when I said. #447
 @end
 She hitched the jar up, and looked at the sea. #448
 Koharu (sad): I don't want it to kill me. I've had a think, and I don't. It's only that when it came, I wasn't surprised. #449
@@ -696,18 +697,18 @@ Just inside, on the roof, somebody had drawn an arrow in wax crayon. It was the 
 Koharu (sad): That's my arrow. I do the head like that, with the bar across. #466
 Itsuki: Then you did know about it. #467
 Koharu (sad): I've never seen it before in my life. #468
-Neither of us said anything about the fig, or the brakes. #469
-It was like carrying a sheet of glass between us, and not looking at it so as not to walk into each other. #470
-Koharu (neutral): Lid on? #471
+The brakes on my bicycle. The fig tree. Now a tunnel that my body knew in the dark. Anyone would have said that I'd been here before, and I never had. #469
+I could see that she had got there too, and that she was no keener than I was to say it. #470
+Koharu (neutral): Lid on? No questions? #471
 Itsuki: For tonight. #472
 @bg low-quarter night
 @music low-quarter
 @ambience crickets
 I wheeled her home along the embankment on my luggage rack. At the top of our steps she had me stop, from habit, and put the torch on the Stick. #473
 Koharu (surprised): What did it say on Friday? #474
-Itsuki: Forty-seven. #475
+Itsuki: Forty-seven down. #475
 Koharu (sad): Read it now. #476
-Itsuki: Thirty-eight. But we only missed one night. It hasn't rained. #477
+Itsuki: Thirty-eight. It's come back up. But we only missed one night, and it hasn't rained. #477
 Koharu (sad): It's the big tides. It's getting back in. There's a drain open somewhere, under all that, and I've taken enough weight off for it to run. #478
 Koharu (neutral): Seven years I've been hearing a leak. #479
 Itsuki: Can we find it? #480
