@@ -1,4 +1,4 @@
-@ids 506
+@ids 521
 @title Small Repairs #1
 @recap On fireworks night they stole Gate Nine's log, which had fused into a brick, and found Sayo's watch on the archive floor. Koharu took off a glove to mend it, and at dawn the first roof broke the surface. #2
 
@@ -7,8 +7,8 @@
 @bg chart-room day
 @music significant-figures
 @ambience hum
-I said that before we took up crime we might try asking. Koharu said that was exactly the sort of thing that got people caught. #3
-But she'd been off gates for a day and a half, and had already rehung every door in Row A, so on Monday she came along on her crutch to watch me fail. #4
+We needed the drain plans, and they were in the Institute's archive. I said that before we took up crime we might try asking. #3
+Koharu said that was how people got caught. But she had already rehung every door in Row A, so on Monday she came along on her crutch to watch me fail. #4
 Hatori (neutral): Amagai. Isobe. If it is about the boot, there is a form. #5
 Itsuki: It's about Gate Nine's old log, sir. We'd like to borrow it. It's for my education. #6
 Hatori (surprised): Which volume? #7
@@ -43,7 +43,7 @@ Sayo (neutral): Shall you be at the fireworks on Saturday? For the whole time? #
 Koharu (neutral): Start to finish. You? #34
 Sayo (neutral): I never miss them. I understand that even the night guard goes up on the roof. #35
 Koharu (neutral): Does he? I wouldn't know. #36
-Sayo reached up to straighten a chart, and her cuff fell back. I've seen a dog look at a sausage on a high shelf, but never with such suffering as Koharu's. #37
+Sayo reached up to straighten a chart, and her cuff fell back from the stopped watch. Koharu gazed at it, and suffered. #37
 Koharu (sad): Is that still not going? #38
 Sayo (neutral): It is as I want it. #39
 Koharu (neutral): Only it'll be drying out. The oil goes to varnish. I wouldn't have to start it, I could just... #40
@@ -55,11 +55,11 @@ Sayo (angry): No, thank you. #41
 She kept it in as far as the street. #42
 Koharu (angry): That's a Marine Chronograph Eight! Twenty-three jewels! They made two hundred! And she's wearing it like a dead mouse! #43
 Itsuki: It's her mother's, isn't it? #44
-Koharu (sad): Seven years I've had to look at that. Every assembly. Ten past twelve, ten past twelve. It's like somebody stood on your foot. #45
+Koharu (sad): Seven years I've had to look at that. Every assembly. Ten past twelve, ten past twelve. And her mum asleep in the clinic the whole time. #45
 Koharu (neutral): Her mum used to let me listen to it. She'd hold her arm down and go on with her sums. It had a tick like a tiny little person being right. #46
 Itsuki: Sayo isn't in the jar, is she? She didn't live down there. #47
 Koharu (sad): No. But her mum was under because of the storm, and something went wrong at ten past twelve. That's a quarter of an hour after the water came in. #48
-Koharu (neutral): I don't know how it joins on. I just know the sort of thing that does. #49
+Koharu (neutral): I don't know how it joins on. I just expect it'll turn out to be my fault. #49
 She swung along for a few steps. She'd fitted the crutch with a spring, and a hook for the oil can. #50
 Koharu (neutral): Saturday, then. Half past eight, when they do the big ones. You don't have to come, it's prison if we're caught. #51
 @choice #52
@@ -104,7 +104,7 @@ I had never been left in charge of anything before. At school I'd once been give
 At twenty past two I was pouring some tea when I noticed that I'd put the jar down and was standing up. #81
 Nothing had happened. The needle was steady. But the thud had a sort of a lisp. #82
 It wasn't "wub" and it wasn't "ink". I went along the wall, and up my arm, and it wasn't anywhere. #83
-I put the lamp on the drive belt. Once in every turn, something flicked by like a tongue. #84
+I put the lamp on the drive belt. Once in every turn, a little tongue of loose rubber flicked by. #84
 @music falling-glass
 The rule was that I wasn't to stop her for anything short of fire, because she'd lose her prime, and that was ninety buckets. #85
 The belt flicked. It was a slightly longer tongue. #86
@@ -117,7 +117,7 @@ I shut the big valve first, to keep the water in the pipe. Nobody had told me to
 @music off
 Outside the window, a bush drew in its breath. #91
 I slackened the motor, and walked the old belt off. It came in two in my hands. The sea had sent us a spare on Sunday, and I put that on inside out. #92
-The bush made a very small noise, like a kettle in another house. #93
+The bush whimpered. #93
 I took it off and put it on the right way. I levered the motor back until the belt gave by about a thumb, and did up the bolts, and went round them again. #94
 Itsuki: Guard on. Rags out. Crab out. #95
 I opened the valve and lowered the plates into the dustbin. #96
@@ -150,14 +150,14 @@ She came in with gorse in her hair, and went straight to the belt, and pressed i
 Koharu (neutral): Twenty-six minutes. I'd have done it in eight. #117
 Itsuki: Why didn't you? #118
 Koharu (sad): It's Tuesday. #119
-Koharu (sad): I had to sit on them. My hands. I actually sat on them, they were going like ferrets. #120
+Koharu (sad): I had to sit on them. My hands. I actually sat on them. #120
 Itsuki: Was it awful? #121
 Koharu (neutral): It was at first. Then you did the thumb. And I thought, that's my thumb, that is. That's how I do it, and there it is on somebody else. #122
-Koharu (blush): It was like hearing your own voice on a tape, only not horrible. #123
+Koharu (blush): I've never been proud of anything I didn't make. I didn't know what it was. I thought it was the gorse. #123
 She lay down on the floor along the warm side of the casing, with her head on the bag of rags. #124
 Koharu (neutral): I'm not stopping. I'm just not going. Wake me at half past four. #125
 Itsuki: Half past four. #126
-At half past four she was smiling, with one foot twitching like a dog's. I kicked her in the ribs. #127
+At half past four she was smiling, with one foot twitching. I would have given a week's pay to leave her. I kicked her in the ribs. #127
 Koharu (smile): Ow. Oh, that's lovely. Bang on. #128
 The arrow moved up to Mate that day. She had to stand on a box. #129
 
@@ -174,15 +174,15 @@ Itsuki: When's your birthday? #134
 Daigo (laugh): February! That's what's so touching! #135
 @hide daigo
 Koharu came in without the crutch. She'd had three nights' sleep that week, and it had gone to her head. She had been seen looking at a flower. #136
-Koharu (smile): I got two more yesterday. They come up by themselves now, a day or so after, like splinters. #137
+Koharu (smile): I got two more yesterday. Memories, from when I was little. They come up by themselves now, a day or so after a dive. #137
 Itsuki: That kid again? #138
 Koharu (laugh): We put a crab in the ballot box! And there's one where he's stuck in the school railings, and I'm charging people to look. #139
 Itsuki: He seems to have had a hard life. #140
 Koharu (smile): He loved it. He'd do anything if you said he needn't. I can't think where he went. You'd think I'd have noticed, a thing that size. #141
-I was a little sick of that kid, to be honest. It's a poor thing to be jealous of a nine-year-old with no front. #142
+I was a little sick of that kid, to be honest. She could never see his face, and she still thought more of him than of anyone who had one. #142
 Koharu (neutral): What were you doing, at that age? Tell us one of yours. #143
 Itsuki: Well, there's a good one where I... #144
-I went to the place where I keep them. It was like putting your foot on a stair that's been moved. #145
+I went to the place where I keep them, and the good one wasn't there. #145
 Itsuki: There's one where I'm running along the top of something. #146
 Koharu (neutral): You've told me that one. #147
 Itsuki: It's the best one. Shall we get in? #148
@@ -209,7 +209,7 @@ Itsuki: It's the best one. Shall we get in? #148
   She took me through it. There was a stage involving magnets. At one point my radish was required to pass for a visiting professor. #160
   Itsuki: What's the egg? #161
   Koharu (sad): That's the book. #162
-  It was sitting by itself in the middle of the butter. Every other thing on the table was bobbing a little in the current, but the egg lay there like lead. #163
+  It was sitting by itself in the middle of the butter. Every other thing on the table was bobbing a little in the current, but the egg never stirred. #163
   Koharu (neutral): So we get up to it, and I get my clip out, and then there's a bit I haven't done, and then we're on a speedboat. #164
   Itsuki: What's the bit you haven't done? #165
   Koharu (neutral): Picking it up. #166
@@ -233,18 +233,18 @@ Itsuki: It's the best one. Shall we get in? #148
   Itsuki: You did that on Sea Day. #181
   Koharu (blush): I know. It just came out. I think it's growing back. #182
   I picked up the railings. They were warm, and there was a place on each where the paint had been rubbed off, by ears. #183
-  My own ears ached. It was the oddest thing, like passing a house where you used to live and seeing other curtains. #184
+  My own ears ached. I had the oddest wish to put the things in my pocket and take them home. #184
   Itsuki: Where are they coming from? #185
   Koharu (neutral): They're on the mat, after you've been. I thought you must be treading them in. #186
   Itsuki: Do you want more? #187
   Koharu (sad): I want the lot. I've never wanted anything that wasn't a part before. I lie there on Sunday night thinking, it's Monday tomorrow. #188
   Koharu (blush): And I can't tell if that's for them or for who brings them. It's all come in the same box. #189
   I put the railings back exactly where they had been. They did look well there. #190
-  On my way out I wiped my feet, for a long time, on purpose. #191
+  On my way out I wiped my feet, thoroughly, on purpose. #191
 @depth 3
   @bg sea-house trench
   @music trench
-  It was night in the kitchen, and the water was as thick as oil. She was sitting on the floor under the draining board, in a nightdress too young for her. #192
+  It was night in the kitchen, and the water was as thick as oil. She was sitting on the floor under the draining board, in her father's tram coat. #192
   On the other side of the room, on the table, under a meat cover, with a flat iron on top, were her gloves. They were moving about. #193
   Koharu (neutral): It's all right. They can't get out. #194
   I looked at her sleeves. She had them pulled down, and knotted at the ends. #195
@@ -262,7 +262,7 @@ Itsuki: It's the best one. Shall we get in? #148
   Itsuki: And they did my brakes. That's twice they've got loose that I know of. #207
   Koharu (sad): That's not a big enough sample. #208
   Itsuki: It's all one way, though. #209
-  I went over and crouched by the table. They came to the gauze at once, both of them, and pressed against it on my side, like something at a pet shop. #210
+  I went over and crouched by the table. They came to the gauze at once, both of them, and pressed against it on my side. #210
   Koharu (tearful): Don't encourage them. They're bad enough about you as it is. #211
   Itsuki: What do they want? #212
   Koharu (blush): They want to know what your hair feels like. They've only had it through leather. They go on and on. #213
@@ -276,6 +276,9 @@ I gave the technician his numbers: fine and dry till Monday. When I stood up, th
 Koharu (surprised): Whoa. You all right? #215
 Itsuki: Got up too fast. #216
 Across the hall, Sayo had looked up from her desk. She wrote something down, and then sat with the pen on the full stop until it made a blot. #217
+@hide all
+@bg itsuki-room night
+@ambience crickets
 That night I went through my childhood with a pencil. I made it thirty-three memories. #218
 I'd never counted before, so there was no reason to think that it used to be more. #219
 
@@ -286,7 +289,7 @@ I'd never counted before, so there was no reason to think that it used to be mor
 @ambience crickets
 @hide all
 @sfx oars
-The second Friday went off without a hitch, apart from the aerials. It was like rowing through a hairbrush. #220
+The second Friday's bell went off without a hitch, apart from the television aerials, which we now had to row between. #220
 @sfx crossing-bell
 She rang her nine, and the sleeve waved, and we lay behind the sign waiting for midnight. #221
 Koharu (neutral): I put that bar across her window. She made me a cup of tea. #222
@@ -294,13 +297,21 @@ Itsuki: Did you drink it? #223
 Koharu (sad): I had to, she was watching. She's got a chart up, Mainland. She's writing down how he sounds. Last week was "cheerful, bit out of breath". #224
 Itsuki: That was the ladder. #225
 Koharu (sad): She asked if I thought he minded. I said minded what, and she said oh, the weather. #226
-Koharu (neutral): She's got something of her own, you know. Under the coat. I always thought I was the only one on this island going round with a stone in my boot. #227
-Itsuki: You could compare stones. #228
+Koharu (neutral): She blames herself for something, you know. She keeps it under that coat. I always thought I was the only one. #227
+Itsuki: You could tell each other. #228
 Koharu (angry): You could row. #229
 I'd been hoping that she would say that. I had been practising in the bath. #230
 @sfx oars
 We changed places, which in a wardrobe is practically an engagement, and I took us home in a series of generous curves. #231
-Koharu (neutral): Pull with your left. Your other left. No, it IS your left, isn't it, that's the trouble. You're all on one side, like a plaice. #232
+She had nothing to do, so she lay back against the mirror and trailed one boot over the side. #507
+Koharu (neutral): What do you do at home? In the evenings? I've never asked. I've had you five weeks and I only know what you can lift. #508
+Itsuki: Homework. Then I make supper for one, and leave the radio on in the other room. #509
+Koharu (surprised): Every night? Who comes round? #510
+Itsuki: Nobody, much. I'm quite well liked. I don't think it's occurred to anyone that I go on after four o'clock. #511
+I had meant it to be funny. She didn't look for anything of mine to mend, either. She just went on looking at me. #512
+Koharu (sad): It's occurred to me. I wake up and think, he'll be doing his laces now. #513
+I missed the water altogether with one oar. #514
+Koharu (blush): Because of the rota. Pull with your right, you're taking us round in a ring. #232
 Itsuki: Is there anything you need me to know, for tomorrow? #233
 Koharu (blush): Yes. Mum's found out we're going to the fireworks. #234
 Itsuki: Does she suspect? #235
@@ -322,25 +333,27 @@ I waited at the end of Row A. From the Isobes' came the sounds of somebody being
 Koharu: It's got no POCKETS! What do people do? Mum, that's my liver! #244
 Misaki: Breathe out, dear. I've had this in tissue paper for four years, and you're going in it. #245
 @sfx door
-The door squeaked. Her mother came out backwards, like a man guiding a lorry. #246
+The door squeaked. Her mother came out backwards, beckoning. #246
 @music nineteen-minutes
 @show koharu blush
-It had been chosen by someone who'd spent a long time looking at her when she wasn't aware of it. #247
+The robe had been chosen by someone who'd spent years looking at her when she wasn't aware of it. #247
 Her hair was up, and had been washed until it was another colour. #248
 She had a neck. I'd known that she must have. #249
 At the ends of the sleeves were the gloves. She'd polished them. #250
-Koharu (angry): One word. Go on. I've got a hacksaw down my back. #251
-Misaki: Doesn't she look a picture? Doesn't she, Itsuki? Papa's had to go and lie down. #252
+Koharu (angry): Careful what you say. I've got a hacksaw down my back. #251
+Misaki: She's been to the mirror four times, Itsuki. She asked me if you liked this colour. #515
+Koharu (blush): No, come on, get the joke over. I've been an hour and a half in there. I know I look stupid. #252
 @choice #253
-* [0] "You look beautiful." #254
-  Koharu (blush): That's three words. I look like a parcel. #255
+* [+5] "I haven't got one. You look beautiful." #254
+  She waited for the rest of it. When she saw that there wasn't any, the red went right up into her hair. #255
   Misaki: Say thank you, Haru. #256
-  Koharu (angry): He's only saying what's in front of him. You don't thank a thermometer. #257
-* [+5] "Lovely work, Mrs Isobe. Both jobs." #258
-  Misaki: Both? Oh. Oh, you mean... well, the first one was eighteen years ago, and I had help. #259
-  She went pink, and tucked in an end that was already in. Koharu stood for it. She even bent her knees. #260
-  Koharu (blush): She did the hem by hand. It's twelve to the inch, look, you can't see them. #261
-  It was the first time I'd heard her boast about something that she had been given. #262
+  Koharu (blush): ...Thank you. Mum did the hem. It's all by hand, look, you can't see the stitches. #257
+  It was the first thing that I had ever seen her take without paying for it. #516
+* [0] "Very neat. Is that a new casing?" #258
+  Koharu (neutral): That's it. New casing, same old pump. #259
+  She laughed, since she had asked for it, and smoothed the front down, and didn't look in the window as we passed. #260
+  Misaki: Well, I think she's lovely. #261
+  So did I. It would have been just as quick to say. #262
 * [-2] "It's perfect. It's only a pity about the gloves." #263
   Mrs Isobe shut her eyes. #264
   Koharu (sad): Yes. It is. #265
@@ -381,7 +394,7 @@ Koharu (blush): I'm getting it off your ear. It's twenty past. Come on. #290
 @bg chart-room night
 @music three-burglars
 @ambience hum
-We went in by the side door, like milkmen. Overhead, through two floors, we could hear Mr Abe the guard going "Ooh." #291
+We went in by the side door. Overhead, through two floors, we could hear Mr Abe the guard going "Ooh." #291
 In the chart room Koharu knelt down in instalments and unrolled a strip of felt. She had made nine picks, out of umbrella ribs. Each had a turned handle. #292
 Koharu (smile): Five nights, these took. I built a copy of the lock to practise on. My best's four minutes ten. Lamp. #293
 Koharu (neutral): Now, you've got to be gentle. You've got to sort of let it confide in you. #294
@@ -398,7 +411,7 @@ I got her inside by the sash. #302
 @sfx firework
 There was one high window. A green flash came through it and showed us the room, and then a red one, in case we hadn't believed it. #303
 A whole stack had gone over. #304
-It lay against the next one with its shelves hanging out, and seven years of sealed evidence was spread across the floor like a beach. #305
+It lay against the next one with its shelves hanging out, and sealed evidence was spread all over the floor. #305
 Koharu (surprised): We haven't even started! #306
 Itsuki: Somebody's been here. #307
 Koharu (angry): Somebody's been here with their FEET. Look at that. It wasn't even screwed to the wall. I could cry. #308
@@ -426,7 +439,7 @@ We were halfway to the door when a white one went off, and something winked at h
 Koharu (neutral): Hang on. That's steel. That's good steel. #326
 Itsuki: It's quarter to nine. #327
 She was already flat on the floor with her arm in up to the shoulder. When she drew it out she didn't say anything. She just turned it to the window. #328
-The strap had torn away at the pin. It said ten past twelve. #329
+It was a steel watch. The strap had torn away at the pin. It said ten past twelve. #329
 Koharu (surprised): Tokiwa? TOKIWA did this? #330
 Itsuki: She did oil the hinges. #331
 Koharu (sad): She's never had it off. She has it on for swimming, in a bag. #332
@@ -434,8 +447,8 @@ Koharu (sad): She's never had it off. She has it on for swimming, in a bag. #332
 @music off
 Guard: Hello? Is somebody in the charts? Only I'm missing the ones that go wheee. #333
 A torch was coming across the outer room. #334
-Koharu looked at the watch, and at the place where it had been lying, in the middle of the wreckage, as good as signed. #335
-Then it went down the front of her robe, and she took me by the collar and put us both in the map cupboard. #336
+Koharu looked at the place where it had been lying. If the guard found it there, he would know exactly who had robbed the archive. #335
+Then it went up her sleeve, and she took me by the collar and put us both in the map cupboard. #336
 @bg black
 @hide all
 It had been designed for maps. I had a hacksaw against my shin and her hair in my mouth. The log was taking up about a third of the available room. #337
@@ -446,15 +459,15 @@ It had been designed for maps. I had a hacksaw against my shin and her hair in m
 @end
 Guard: Oh, my. Oh, my goodness. Oh, that'll be the bangs. They've shaken it right over. #340
 @sfx heartbeat
-She smelled of camphor, and soap, and just underneath, like a friend at a wedding, of gear oil. #341
-Somebody's heart was going like a pump with weed in it. We were too close together to tell whose. #342
+She smelled of camphor, and soap, and just underneath, to my relief, of gear oil. #341
+Somebody's heart was hammering. We were too close together to tell whose. #342
 The torch came along the bottom of the cupboard door, and stopped. I felt her stop breathing. #343
 I could feel her starting to shake, too, with the dark, or the smallness. #344
 Her hand was squashed against my chest. One finger moved. Tap, tap. #345
 @choice #346
 * [+5] Tap twice, on whatever you can reach. #347
   It was the back of her neck. #348
-  The shaking stopped. So did everything else. Her forehead came slowly down on my collarbone, and stayed there, like something being set down after a long carry. #349
+  The shaking stopped. So did everything else. Her forehead came slowly down on my collarbone, and stayed there. #349
   A little later she asked again, although I obviously hadn't gone anywhere. #350
 * [0] Whisper, "Don't worry. He's going." #351
   Guard: Who's that? Is that the pipes? #352
@@ -480,11 +493,11 @@ Koharu (neutral): Was that them? #362
 Itsuki: That was them. #363
 Koharu (smile): Very nice. Same again next year. #364
 Itsuki: I'll book. #506
-We both heard it. She began hauling tools out of her sash and counting them on to the wall. I had a ticket for the first of September. We'd never mentioned it. #365
+We both heard it. I had a ferry ticket for the first of September, and we'd never mentioned it. She began hauling tools out of her sash and counting them. #365
 From up there you could see the crowd draining out of the quay, and the lanterns going off up the side streets in twos and threes. #366
 One light was going the wrong way. #367
 It was a small, white, well-focused one, and it was moving along the gutter behind the Institute, very slowly, at knee height. #368
-Itsuki: Is that her? #369
+Itsuki: Is that Sayo? She's looking for it. #369
 Koharu (sad): She's doing it in strips. Look. She's gridded it. #370
 @music low-quarter
 The light got to the corner, moved over by its own width, and started back. It went up to the side door, where Mr Abe was now standing, and shrank away. #371
@@ -501,12 +514,12 @@ Koharu (sad): Glass is cracked, and the back's sprung. That's the shelf. There's
 Itsuki: Can't you just close it? #382
 Koharu (neutral): With that in it? It'd be a lump of rust by the end of the month. It's got to come all to bits, tonight, and be washed and oiled. #383
 Itsuki: Well, you've always wanted to. #384
-Koharu (angry): You're not listening. If I clean it, it'll GO. I can't put it back together seized. I wouldn't know how. It'd be like unboiling an egg. #385
+Koharu (angry): You're not listening. If I clean it, it'll GO. I can't put it back together seized. I wouldn't know how. #385
 She turned it on its edge, and showed me the little knob. It was standing out from the case by the thickness of a fingernail. #386
 Koharu (sad): See that? It never broke. That's pulled out. That's how you stop them, to set them. She did that herself, and it's stuck there. #387
 Koharu (sad): She was eleven, and she thought, right, that's enough time, I don't want any more. And she said to me on Monday, "It is as I want it." #388
 Koharu (sad): So I can leave it how she wants it, and it dies. Or I can go round behind her, with a lovely reason. #389
-Itsuki: Like me in the boat. #390
+Itsuki: As I did, when I let you sleep. #390
 Koharu (neutral): I wasn't going to say. #391
 Down on the kerb the pale patch had put its head on its knees. #392
 @choice #393
@@ -534,7 +547,7 @@ Koharu (neutral): And a bit of bread. It's for picking up the screws. Get a big 
 @music nineteen-minutes
 @ambience crickets
 She shut the window, put the crab outside, and tied her sleeves back with flex. #410
-Then she pulled a crate up to the bench and sat on it, without any fuss, like a professional. #411
+Then she pulled a crate up to the bench and sat on it. It didn't count, being work. #411
 @if a5_goldfish
   The Landlord's nephew was given the empty jar on the ledge, just for the night. It was the first thing that had ever been in it. #412
 @elif a5_mask
@@ -549,8 +562,8 @@ She laid the parts out on the handkerchief in the order that they came, and the 
 About midnight she got down to the screws that hold the balance. I had taken them for dust. #420
 The tweezers went in, and closed, and there was a tiny tick from the other side of the room. #421
 We found it after twenty-five minutes, with the bread. She tried again. Tick. #422
-That one took forty. #423
-Koharu (sad): I can't feel how hard I'm squeezing. #424
+That one took half an hour. #423
+Koharu (sad): It's the gloves. I can't feel how hard I'm squeezing. #424
 Itsuki: Could I do it? #425
 Koharu (neutral): In about three years. #426
 @music off
@@ -563,11 +576,11 @@ Itsuki: No. #432
 The buckle had been on its last hole for so long that she had to use pliers. She pulled the fingers, one at a time, starting with the little one. #433
 @music lanterns
 @cg watch-repair #434
-The back of it was just a girl's hand, very white, with a line at the wrist like the top of a sock. #435
+The back of it was just a hand, very white, with a line at the wrist where the sun stopped. #435
 Then she turned it over to pick up the tweezers. #436
-There weren't any lines on it. From the heel to the roots of the fingers it was all one piece, pink and tight and shiny, like the inside of a shell. #437
+The palm was one scar. It had no lines on it. From the heel to the roots of the fingers it was pink and tight and shiny, like the inside of a shell. #437
 Across the middle ran a ridge with a pattern in it. It was a diamond pattern, quite regular. #438
-I had seen it somewhere, on the grip of something, sticking out from a tarpaulin. #439
+I had seen it before. It was on the grip that stuck out from the tarpaulin, two metres behind her. It was the pattern of the crank. #439
 A fence, she'd told her father. #440
 She was waiting. She had her eyes on the watch, and the whole side of her face was listening to the lamp. #441
 I kept it on the balance. #442
@@ -586,13 +599,18 @@ Koharu: Don't talk, you're fogging the jewels. #505
 @show koharu neutral
 She washed every piece in a sake cup, and dried it on tissue, and poked out each jewel with a sharpened match. Seven years came off as a faint brown ring. #450
 I changed arms at two, and again at three. We didn't talk much. Once she said, "Look at that, they've polished the side nobody sees," and had to stop for a bit. #451
-The oil went on with the point of a pin. She did the stem last, where it had seized, and worked it in and out until it clicked like a tongue. #452
+I can give the time, because there was a clock on the wall. It was twenty-five past three, and she was frowning at a wheel, with a crumb on her lip. #517
+She was going to be up all night for a girl she hardly spoke to, who would never know. And I was in love with her. #518
+It didn't feel new. It felt as if it had been running for weeks, and somebody had just shut off the other noise. #519
+Koharu (neutral): Lamp's wobbling. #520
+Itsuki: Sorry. It's my arm. #521
+The oil went on with the point of a pin. She did the stem last, where it had seized, and worked it in and out until it clicked. #452
 At ten to five she lowered the balance in, on its hair, and felt about for the hole. #453
 @music off
 She hadn't even wound it. There was a little left in the spring, from the last person who had. #454
 @sfx watch-tick
 The wheel swung over, and came back, and swung over. #455
-Koharu (tearful): That's her mum's wind. That's from that morning. She'd have done it at breakfast. #456
+Koharu (tearful): Her mum wound that. That's from the morning of the storm. She'd have done it at breakfast. #456
 We listened to Reiko Tokiwa's breakfast go by, five ticks to the second. #457
 @music lanterns
 Koharu (sad): You saw the pattern. #458
@@ -612,7 +630,7 @@ Koharu (blush): No. It's a permanent fault. #467
 @music september
 @ambience hum
 Mr Abe had roped off the archive and gone to sleep against the rope. We stepped over him at twenty past five, with our sandals in our hands. #468
-Sayo's desk was as bare as an ice rink. Koharu set the watch by the hall clock, wound it, and put it in the exact centre. #469
+Sayo's desk was perfectly bare. Koharu set the watch by the hall clock, wound it, and put it in the exact centre. #469
 Then she moved it a bit, so it would look casual. #470
 @sfx watch-tick
 Itsuki: No note? #471
@@ -625,7 +643,7 @@ Koharu (surprised): I told you, she's not in the jar. #476
 Koharu (neutral): Huh. No. I didn't do it for that. I never thought about the jar once. #477
 Itsuki: What was it for, then? #478
 Koharu (neutral): It was a nice watch, and she was sat on a kerb. #479
-She seemed a bit shaken. She looked back from the door, twice, as if she had left the gas on. #480
+She seemed a bit shaken. She looked back from the door, twice. #480
 @bg low-quarter dusk
 @ambience cicadas
 We put the log in Mrs Nagi's freezer, under the squid. Koharu had a key. Then we went along the embankment to read the Stick, since we were up. #481
@@ -636,7 +654,7 @@ Itsuki: Koharu? That's twelve since yesterday. Do you want to write it, or shall
 @music off
 Koharu (surprised): There's a gull standing on the water. #486
 So there was, about a hundred metres out. It walked a few steps to the left, in a dead straight line, and turned round, and walked back. #487
-There was a thin dark stroke under its feet, like a ruled margin. As we looked, a ripple went by and left it a little thicker. It was green. #488
+There was a thin dark stroke under its feet. As we looked, a ripple went by and left it a little thicker. It was green. #488
 @music low-quarter
 Koharu (tearful): That's Tamura's. That's Tamura's ridge tiles. #489
 Itsuki: There's another. By the third pole. And there. #490
