@@ -1,4 +1,4 @@
-@ids 540
+@ids 544
 @title What the Water Kept #1
 @recap On her own roof, Koharu told Itsuki that she opened Gate Nine and has never known why. On lantern night Sayo confessed to forging his invitation, though she had read that diving would harm him. #2
 
@@ -8,7 +8,7 @@
 @bg low-quarter roofs
 @music off
 @ambience cicadas
-They got down from the tram one at a time, with their shopping baskets, and lined up along the edge of the embankment. #3
+The Low Quarter's families got down from the tram one at a time, with their shopping baskets, and lined up along the embankment to look at their roofs. #3
 There were about thirty of them. Somebody must have run back, because soon there were more coming along the rails, in slippers, doing up their belts. #4
 Koharu had put herself in front of the shed door with her arms out, in last night's festival robe. #5
 Behind her, something the size of a bus was going thud, thud, thud. #6
@@ -24,7 +24,7 @@ Isobe: I thought it was wasps. #14
 They weren't very good at being staggered. I put it down to the early hour. #15
 Koharu (sad): You weren't meant to see it like this. It's filthy. There's weed all over your tiles, Mr Tamura, I was going to do them first. #16
 Koharu (sad): It's not finished. It won't be finished till October. You're not to get your hopes up, and you're not to touch anything, and I'll pay for the electric. #17
-She had her chin up and her eyes nearly shut. I'd seen her stand like that once before, on the sill. #18
+She had her chin up and her eyes nearly shut. I'd seen her stand that way once before, with the gate coming. #18
 Mrs Oda had come through the crowd, at about the level of its elbows. She inspected the roofs, and the pipe, and the notice about the asbestos. #19
 Oda (angry): You've got oil on your mother's good cotton. #20
 Koharu (surprised): Yes. #21
@@ -43,7 +43,7 @@ The crowd parted again, from higher up. The Director had come out without his cl
 Hatori (neutral): To whom it may concern. I have been woken twice tonight, once about a shelf. Isobe, open that door. #29
 He was inside for ten minutes. We heard him go all the way round. #30
 At one point he said, "Is this a dustbin?" and a little later, quite softly, "Oh, that's neat." #31
-Hatori (neutral): It contravenes nineteen regulations. What does it deliver? #32
+Hatori (neutral): It contravenes twenty-three regulations. What does it deliver? #32
 Koharu (neutral): Fifty litres a second. #33
 Hatori (neutral): The Board's consultant said that nothing under four million could do it. I have his report. It has a ribbon. #34
 Koharu (angry): Are you shutting me down? #35
@@ -57,7 +57,7 @@ Koharu (sad): Thanks. No. I've got it in hand. #42
 She walked round the back of the shed. I found her with her forehead against the outlet pipe. #43
 @hide hatori
 @music low-quarter
-Koharu (tearful): Six. That's six-sevenths of it somebody else's. I'd be a seventh. #44
+Koharu (tearful): Six pumps. That's six-sevenths of it done by somebody else. I'd be a seventh. #44
 Itsuki: It would be dry in eighteen days. #45
 Koharu (tearful): I know what it'd be. I can do the sum, that's what's so rotten. I'm stood here wanting an old man to wait till October so it can be me. #46
 Koharu (sad): What sort of person's that? #47
@@ -66,7 +66,7 @@ Koharu (sad): What sort of person's that? #47
   Koharu (angry): Enough? Who's got the figure for enough? Show me where that's written! #50
   Itsuki: You could have a life. #51
   Koharu (angry): I've GOT one, it's in that shed! #52
-  She took the pumps, in the end, because of the wheelbarrow. But she took them like medicine, and I was the spoon. #53
+  She took the pumps, in the end, because of the wheelbarrow. But she didn't speak to me until dinner time. #53
 * [+5] "I bet they're in a shocking state." #54
   Her forehead came off the pipe. #55
   Koharu (neutral): They're in that cellar. It's damp, that cellar. #56
@@ -91,7 +91,7 @@ Hatori (sad): Very well. You may have Manabe. #68
 @bg pump-house day
 @music hold-this
 @ambience pump
-By Tuesday the embankment sounded like a giant's sewing circle, and the Stick had run out. We nailed another underneath it. #69
+By Tuesday there were seven pumps going on the embankment, and the Stick had run out. We nailed another underneath it. #69
 Daigo (laugh): And it's Manabe with the hose! He's got it over his shoulder, he's going for the wall, he doesn't know what it's for but look at the commitment! #70
 Koharu (angry): That's the one that's ON, Manabe! #71
 @sfx splash
@@ -118,7 +118,7 @@ Koharu (neutral): I had it down as ruined. I'd got it all planned, how she'd loo
 @sfx door
 @music bathhouse-rules
 At noon, somebody knocked on the shed, which no one had ever done. He'd ducked under the rope, and he had his cap in his hands. #91
-Isobe: I'm not helping. I only wondered if I might visit. #92
+Isobe: I'm not helping. I only wondered if I might see the motor. #92
 Koharu (surprised): Dad. #93
 Isobe: There she is. There's my old girl. They told me she'd gone for scrap. #94
 He went up to the motor and laid his palm on it, and stood with his head bowed, feeling it go round. #95
@@ -131,7 +131,7 @@ Koharu's hand had started creeping along the bench. It found a screwdriver, and 
 Isobe: There's nothing wrong with me, Haru. You did my glasses on Sunday. #102
 Koharu (tearful): Your cap badge is a bit... #103
 Isobe: It's not, love. #104
-It was terrible to watch. They were a metre apart, like two trams on the one line, and neither was built to go sideways. #105
+It was terrible to watch. She wanted to say sorry, and he had left her nothing to mend. #105
 @choice #106
 * [+5] "Isn't that third brush sticking again?" #107
   Koharu (angry): It is not, I did it this... #108
@@ -167,7 +167,7 @@ That evening there were two things left on the rails that nobody had claimed. Ko
 Koharu had climbed on the office, and was looking down Net Lane with her hand over her eyes. The even numbers were lower than the odd, and hadn't shown yet. #135
 Koharu (neutral): Thursday, I make it. About teatime. #136
 Itsuki: What is? #137
-Koharu (sad): Me telling you. #138
+Koharu (sad): Our roof. And me telling you about my hands. #138
 
 == the-rope
 @date 12 August
@@ -195,12 +195,10 @@ Koharu (angry): There's a ROTA? #154
 @music low-quarter
 She went down the steps three at a time and hauled her mother out by the braces. #155
 Then she stood her on the wall and started wringing out her cardigan, while she was still in it. #156
-Koharu (angry): Whose are these waders? #157
-Misaki: They're communal. #158
-Koharu (angry): They've got a hole in. You've been standing in a hole! What if you'd slipped? What if your hair had gone in? #159
+Koharu (angry): What if you'd slipped? What if your hair had gone in? #159
 Misaki: I've a net on, dear. I am a professional. #160
 Koharu (angry): And who's been polishing Six? #161
-Misaki: That's Mr Tamura. He isn't allowed near the water, he only adds to it. #162
+Misaki: That's Mr Tamura. He does so want to be useful. #162
 Koharu (neutral): And the hoses? #163
 Misaki: I couldn't say. I did notice your father's slippers were wet. #164
 Koharu (angry): I'll have the lot of you put on the mainland. I'll get a dog. #165
@@ -213,9 +211,13 @@ Koharu opened her mouth, and went on wringing. #171
 Misaki: It's my kitchen too, you know. I chose that lino. I'd like to be able to say I'd had a hand in getting it back, even if it was only a colander. #172
 Koharu (sad): You shouldn't have to. You didn't do anything. #173
 Misaki: No. I didn't, did I? I've thought that a good deal. #174
-Misaki: You came up on to this bank with your hands behind your back, and I was so glad to see you that I never asked. And then it was the next day, and I hadn't asked. #175
+Misaki: You came up on to this bank that night with your hands behind your back, and I was so glad to see you that I never asked. And then it was too late to. #175
 Koharu (tearful): It was a fence. #176
 Misaki: I know, dear. Nasty things. #177
+Misaki: I should have asked, Haru. You were a little girl, and I was frightened of what you'd say, and I let you go off by yourself with it. #541
+Koharu (tearful): You were all right. You did rice pudding. #542
+Misaki: I did a great deal of rice pudding. #543
+She had taken hold of one of the gloves, by the fingertips. Koharu looked the other way and let it be held. #544
 Misaki: I used to do your dressings, and you'd look at the wall and count. You always stopped at forty. #178
 Misaki: I've never been able to do forty of anything since. I make thirty-nine dumplings. #179
 The pumps went on. I'd lowered the lamp until it lit nothing but four boots. #180
@@ -234,9 +236,9 @@ Daigo (sad): I didn't follow all of that. Is it something to do with fencing? #1
 Itsuki: I think it's just families. #191
 Daigo (neutral): Can I give you a bit of analysis, from the stand? You keep pointing that lamp at her when there's nothing to mend. #192
 Itsuki: It's where she's looking. #193
-Daigo (neutral): No, mate. It's where you are. #194
-Daigo (laugh): And I don't want to call it too early, but when you're at the far pump, she blows that whistle at me about half as hard. She's listening for you. #195
-Itsuki: We're going home in nineteen days. #196
+Daigo (neutral): No. It's where you're looking. #194
+Daigo (laugh): And I don't want to call it too early, but she's asked me three times today where you'd got to. You were behind her for two of them. #195
+Itsuki: We're going home in three weeks. #196
 Daigo (sad): I am. I've got a place at a bank. I've been in two girls' heads all summer, and I don't think either of them could pick me out of a line. #197
 Daigo (neutral): It's all right. Somebody's got to come fourth. But if I'd got a bit of string in my buttonhole that somebody'd spliced for me, I'd not be counting days. #198
 Itsuki: You're wasted on a bank. #199
@@ -250,10 +252,10 @@ By morning the rope had advanced another four metres. Koharu stepped over it wit
 @ambience cicadas
 @sfx oars
 We dived on Thursday morning as usual. #202
-She got one about a kite, and I had to sit on the edge of the pool for a while, looking for my other sock, which I had on. #203
+She came up with a memory of a kite. I had to sit on the edge of the pool for a while, looking for my other sock, which I had on. #203
 At five she handed the whistle to Daigo and told him not to blow it, and we took the wardrobe down Net Lane. #204
 It was a real lane now, with sides. We rowed along at the level of the gutters. #205
-Everything was the same soft grey, and steaming, and the smell was like being hit with a wet dog. #206
+Everything was the same soft grey, and steaming, and it stank. #206
 Koharu (neutral): Eight. Ten, that's the Satos, they had a piano. Twelve. #207
 Itsuki: There are oysters on that chimney. #208
 Koharu (neutral): Don't tell Nagi. Ship your oars. #209
@@ -267,7 +269,7 @@ A plank had been laid across it, from sill to sill, and wired down. I could see 
 Itsuki: Is that one of yours? #217
 Koharu (sad): It's my wire. #218
 There was a length of string, too, going from one window to the other, with a tin can hanging off each end. #219
-We both had a good look at that, and put the lid on it. #220
+Some child in number sixteen had once been worth talking to at night. We both had a good look at that, and put the lid on it. #220
 Koharu (neutral): I thought I'd feel more. I thought it'd be like being stabbed. It's just a roof. It's smaller than the one I've got in my head. #221
 Itsuki: Yours has had a lot of extensions. #222
 Koharu (smile): Is it very bad, in there? You never say. #223
@@ -277,7 +279,7 @@ Koharu (blush): You want to get out more. #225
 Something turned over, down in the yard, and a slow boil came up and spread. It had been about as long as a sofa. #226
 Koharu (surprised): No. #227
 Itsuki: It can't be. #228
-Koharu (laugh): There IS one! There's really one! He's been in our kitchen the whole time! I must have been getting him off the sensors! #229
+Koharu (laugh): It's the grouper! There's really one! He's been in our kitchen the whole time! I must have been getting him off the sensors! #229
 Itsuki: What will happen to him when it's dry? #230
 Koharu (neutral): Oh, lord. I'll have to evict the Landlord. #231
 She laughed until she had to hold on to the aerial. It went on a bit too long, and I saw her notice that, and let it run down. #232
@@ -286,7 +288,7 @@ Itsuki: I'll want to after. #234
 Koharu (angry): You don't know that. Don't say things you haven't looked at. Eat your sandwich. #235
 It was egg. She had cut the crusts off mine, and ate them herself, standing on the ridge with her back to me. #236
 From there you looked straight up the lane, over the crossing, to the foot of the wall. #237
-I hadn't realised. Gate Nine stood at the end of her street like a doctor at the end of a bed. #238
+I hadn't realised. Gate Nine stood at the very end of her street. #238
 You could see the one window. #239
 Koharu (neutral): Finished? #240
 Itsuki: Yes. #241
@@ -302,7 +304,7 @@ Koharu (neutral): The gate didn't fail. It's a good gate. It's never failed in i
 Koharu (neutral): There's a sluice inside it, between the pit and the quarter. That's what the crank's for. If the sea's in the pit, and you wind that up, it all comes through. #245
 Koharu (neutral): It's forty turns. It's meant for two men. You can't do it by accident, or by leaning on it, or by messing about. #246
 @music lanterns
-Koharu (sad): I did it. #247
+Koharu (sad): I did it. I turned the crank. I let the sea in. #247
 A drip fell off the gutter of number twelve. #248
 Koharu (sad): Five to midnight. I had to jump to get it over the top, and hang on it coming down. I remember every one. I remember my hands going, at nine. #249
 Koharu (sad): It got slippy, so I wiped them on my shorts and went on. #250
@@ -312,7 +314,7 @@ Itsuki: Why? #253
 Koharu (tearful): Yes. That's the one. #254
 Koharu (tearful): There isn't a why. I've been through it more times than you've had breakfast. #255
 Koharu (tearful): I'm in the crank room, and I'm turning it, and I want it open more than I've ever wanted anything. #256
-Koharu (tearful): And where the reason goes, it's just smooth. It's not like forgetting. When you forget there's a hole. This is like my hand. #257
+Koharu (tearful): And where the reason goes, it's just smooth. When you forget a thing, there's a hole. This has healed over, like my hand. #257
 Itsuki: Was anyone with you? #258
 Koharu (sad): Tokiwa was about, somewhere. I think Urabe had been. I don't know what we were doing there. We weren't even friends. #259
 Koharu (sad): I used to make them up. I thought the wall was going to burst. A man made me. I tried one for a whole year where I'd been sleepwalking. #260
@@ -326,7 +328,7 @@ She nodded up the lane at the mast, without looking at it. #264
 Koharu (tearful): I killed Mr Urabe, and I put my mum's kitchen under the sea, and everybody's. For nothing. Because I felt like it. #265
 Koharu (sad): And then the Director stood up in the school hall and said it was metal fatigue. And they all turned round and were nice to me about my hands. #266
 Koharu (sad): I was going to own up when the bandages came off. Then I thought, I'll just get a few things mended first, so they'll have something to set against it. #267
-Koharu (neutral): That's it. That's the front of the book. You're the only one who knows, and you can take the boat. I'll get Manabe to fetch me. #268
+Koharu (neutral): That's it. That's what's in the front of that log. You're the only one who knows, and you can take the boat. I'll get Manabe to fetch me. #268
 The sun had got down behind the wall, and the whole quarter had gone the colour of a pigeon. She was sitting very straight. #269
 I had known most of it since the night of the watch. I'd had five days to get something ready, and I had, and it was no good at all. #270
 @choice #271
@@ -344,23 +346,23 @@ I had known most of it since the night of the watch. I'd had five days to get so
   Koharu (surprised): What? #283
   Itsuki: You did it. I'm not arguing. But you said they went at nine, and it's forty. #284
   Itsuki: If you found a shaft twisted like that, would you say there'd been no load on it? #285
-  Koharu (sad): I'd say I couldn't find the load. #286
-  Itsuki: That's all I'd put, then. Load not found. #287
-  She said it over to herself. It wasn't comfort, and she went all round it looking for some, and when she was sure, she kept it. #288
+  Koharu (sad): No. Something must have been pulling on it, hard. I'd say I couldn't find the load. #286
+  Itsuki: Nobody does that for nothing. You had a reason, and it's missing. That's all I'd put. Load not found. #287
+  She said it over to herself. She went all round it, checking for pity, and when she was sure that there wasn't any, she kept it. #288
 @end
 Koharu (sad): You've not taken the boat. #289
 Itsuki: It's got no steering. #290
 Koharu (angry): I'm serious. You should be looking at me different. Go on, have a proper go. #291
 I had a proper go. She'd got a smear of roof on her forehead, and her nose was running. #292
-Itsuki: It's no use. You'd already done it when I met you. It was you who'd done it that fell on me. #293
-Itsuki: It was you who'd done it in the tub, and up the mast. I haven't got any of the other one to compare. #294
+Itsuki: It's no use. You'd already done it when I met you. The girl who fell on me had done it. #293
+Itsuki: So had the one who held my head up in the bath. I've never met any other Koharu, and I don't want one. #294
 Koharu (tearful): That's a stupid argument. #295
 Itsuki: Is there another sandwich? #296
 Koharu (tearful): You can't want a SANDWICH. #297
 Itsuki: I said I would. I've looked, now. #298
 She got it out of the bucket. It took her a couple of tries to get the paper off, and then she held it out along the ridge at the full stretch of her arm. #299
 I had to move up to reach it. I didn't move back. #300
-She cried like something being dismantled, in stages, with long pauses while the next part was got at. #301
+She cried in stages, with long pauses while the next part was got at. #301
 I ate the sandwich. It seemed important to go right through to the end. #302
 @music nineteen-minutes
 When it was over there were bats out, hunting up and down Net Lane as if they'd never been away. #303
@@ -386,10 +388,10 @@ She went up. I held the boat against the mast, with one hand, while looking over
 @sfx crossing-bell
 She did eight, at the usual speed. Then she left a gap, and did the ninth by itself, and didn't stop it with her cuff. It took a long time to die. #316
 The sleeve, up on the tower, had started waving at the first stroke. It slowed down. It stayed out there, quite still, with the cuff hanging. #317
-Koharu (sad): Do you think she got it? #318
+Koharu (sad): That was goodbye. Do you think she got it? #318
 Itsuki: I think so. #319
 Koharu (sad): I didn't want him to just not turn up. #320
-We couldn't leave until she'd gone in, and she didn't go in. Midnight came, and I suppose forty people sat listening to a record go round. #321
+We couldn't leave until she'd gone in, and she didn't go in. Midnight came, and I suppose her listeners sat and heard a record go round. #321
 Koharu (neutral): Talk about something. Quietly. Not this. #322
 Itsuki: I had a radiogram from my father. #323
 Koharu (surprised): I never sent it! You saw me tear it up! #324
@@ -405,12 +407,12 @@ Koharu (neutral): Yes. You would. #333
 Itsuki: It's five years, I'm told. #334
 Koharu (blush): It's longer if you're left-handed. #335
 A little water went to and fro in the bottom of the boat. #336
-Koharu (neutral): There's a form. I happened to see one. It's a stupid form, it's only one side. #337
+Koharu (neutral): The gates take apprentices. There's a form. I happened to see one. It's a stupid form, it's only one side. #337
 Itsuki: Where did you happen to see it? #338
 Koharu (blush): In my top pocket. There was a space, after the radiogram. #339
 Itsuki: Koharu— #340
 Koharu (angry): Not now! Not over the hut, with her up there. And not the day after I've told you I'm a murderer, you'll be all soft, it wouldn't be a fair test. #341
-Koharu (neutral): Sunday. After the lanterns. I'll have had a wash. You can say what you were going to say on the wall that time, and I'll say if it's in stock. #342
+Koharu (neutral): Sunday. After the lanterns. I'll have had a wash. You told me on the wall you wanted something. You can say what, and I'll say if it's in stock. #342
 Itsuki: What time on Sunday? #343
 Koharu (blush): Half past eight. #344
 Itsuki: Half past eight. #345
@@ -446,13 +448,13 @@ Itsuki: She washed a window. #370
 Koharu (sad): And now she's got a clean window with nothing in it. That's what I do, you know. I've been thinking. I go round making things so they'll be missed. #371
 Itsuki: You said you'd look in the hut. #372
 Koharu (neutral): I did. What if there's nothing? What if it's just a hut, with a stool in it? What if there's scratches on the door? #373
-Itsuki: Then you go up the steps and say pair seven. #374
+Itsuki: Then you go up the steps and tell her who's been ringing. #374
 Koharu (sad): And the rest. She's first, before the others. She's not in the jar, he isn't either. I tried a washer for him once, and it looked so small I took it out. #375
 Itsuki: What did you use instead? #376
-She nodded back the way we had come, at the wall, and the tower with the 9 on it, and the hinge that you could have served soup in. #377
+She nodded back the way we had come, at Gate Nine. She had oiled its hinge every evening for years, and I had taken it for maintenance. It was his grave. #377
 Itsuki: Oh. #378
 Koharu (neutral): Got your end? To me. Mind the chimney, it's got somebody living in it. #379
-We slid the boat into Cockle Street. It floated for about ten metres, and sat down on something, and we had to get out and walk it home like a pony. #380
+We slid the boat into Cockle Street. It floated for about ten metres, and sat down on something, and we had to get out and lead it home. #380
 The water came up to my chest. It was pitch black, and full of fences. #381
 I was halfway to the steps before it struck me that I had got into it without mentioning it to myself. #382
 Koharu (smile): I wasn't going to say. #383
@@ -467,7 +469,7 @@ Koharu (smile): I'm not. I'm just walking along next to a man. #385
 I did go over it. #386
 I sat on the futon on Saturday night with the notebook, and went through her from end to end, and couldn't find anything that I'd have taken out. #387
 That took until ten. Then, since I had the pencil in my hand, I turned back a few pages. #388
-I had listed the thirty-three on the sixth of August, with a few words for each, so that I'd know them again. #389
+On the sixth of August I had listed my thirty-three childhood memories, with a few words for each, so that I'd know them again. #389
 "Number four: up a ladder with a kite." I shut my eyes and waited for the back of my head to come along. #390
 It's a strange thing to read a note in your own writing about something that never happened to you. #391
 Number four had gone. So had nine, and ten, and "railings", which I had underlined, as a particular favourite. #392
@@ -478,10 +480,10 @@ Itsuki: Nothing. Stocktaking. #395
 She'd had one about a kite, on Thursday. She had told it to me in the boat, with actions. #396
 I'm slow about myself, but I can see two things when they're put side by side. The tooth. The railings. The fig, the duct, the plank between the windows. #397
 It made no sense. I had grown up inland, with a green gate. #398
-But I didn't need to know how the pipe ran to see that one tank was going down and the other was going up. #399
+But I didn't need to know how the pipe ran. Every time we dived, some of my memories went, and the same ones turned up in her. #399
 @hide pinch
 And I thought about what was in mine. A boy on his own, doing pointless things, seen from behind. I'd never even liked him much. #400
-Then I thought about that honk. #401
+Then I thought about her in the boat, being the kite, laughing until she choked. They were the only things I'd ever known her to enjoy owning. #401
 @sfx knock
 @sfx door
 Oda (neutral): I've let down that robe. You'll not go to the lanterns showing your shins, it's disrespectful to the dead. What are you sitting in the dark for? #402
@@ -517,7 +519,7 @@ Twenty-one, at three or four a dive, and five dives left in the summer. It came 
 @outfit koharu festival
 @outfit sayo festival
 On the last night of the Festival of the Dead, they give everyone who's been visiting a lantern to go home by, and open Gate One to let them out. #424
-It was so still that the candles stood straight up. The whole town was on the quay, talking in the voice that people use for carrying soup. #425
+It was so still that the candles stood straight up. The whole town was on the quay, talking low. #425
 Koharu (blush): Don't look at the ear. It's gone red because it's clean. #426
 Itsuki: You've got the oil out of the hem. #427
 Koharu (neutral): Rice bran. What time is it? #428
@@ -540,7 +542,7 @@ Itsuki: You said half past. I've been in trouble for that before. #444
 Koharu (blush): I've made a rod for my own back, with you. #445
 @music off
 Sayo (neutral): Isobe. Amagai. I am sorry to interrupt. I have tried on four other occasions, and you were always under something. #446
-She was dressed for the festival as if for an operation. On her wrist, very faintly, something was being right five times a second. #447
+She was in festival clothes, very exactly put on. On her wrist, faintly, the watch was ticking. #447
 Koharu (smile): Tokiwa. Nice watch. #448
 Sayo (sad): Yes. It has been a great nuisance. I find that I cannot put things off in front of it. #449
 Sayo (neutral): I should like to say this to both of you, and I should like not to be helped. #450
@@ -577,7 +579,7 @@ Nobody near us moved. Sayo straightened up, and put her feet together again. #47
 Sayo (tearful): Yes. That is about what I made it. #472
 But Koharu wasn't looking at her. She was looking at her right hand, out at the end of her arm, with an expression that I hope never to see again. #473
 @hide koharu
-Then she went up the steps and through the crowd, like a dropped tool going through a greenhouse. #474
+Then she ran, up the steps and straight through the crowd. #474
 Sayo (sad): You will want to hit me as well. I can turn the other way, if you are left-handed. #475
 Itsuki: "Again"? You said never again. #476
 Sayo (sad): That part is not mine to tell, and I have only a quarter of it. Amagai, have you lost anything? #477
@@ -633,19 +635,19 @@ Itsuki: No headaches. #518
 Koharu (neutral): Pins and needles? #519
 Itsuki: No pins and needles. #520
 Koharu (sad): Anything gone? Anything you had when you got off that boat, that you haven't got now? #521
-She had hold of both my sleeves. She'd had a wash. She had a tooth, a kite and some railings, and they were all that she owned. #522
-If I said it, she would never go near the Sounder again, and she would put every one of them in a jar. #523
-I have gone over this more than anything else that summer, and I can't make it come out as a slip of the pencil. #524
+She had hold of both my sleeves. She'd had a wash. She had a tooth, a kite and some railings, and they were all the childhood that she owned. #522
+If I told her where they came from, she would never dive again, and every one of them would turn into a debt. #523
+So I lied to her. I have gone over it more than anything else that summer, and I can't make it come out as a slip of the pencil. #524
 Itsuki: Nothing gone. #525
 Koharu (sad): You've looked? #526
 Itsuki: I've looked. #527
 Tick. #528
 Koharu (tearful): Oh, thank God. Oh, that stupid, stupid girl, frightening people. #529
-She let go, and wiped her nose on four years of tissue paper. #530
+She let go, and wiped her nose on her mother's good sleeve. #530
 Koharu (neutral): We're not doing tomorrow's, all the same. Not till I've had that log open and seen what's what. It'll be ready Saturday. #531
 Itsuki: It's half past eight, by the way. #532
 Koharu (sad): I know. I heard it go. #533
 Koharu (sad): Not tonight, eh? I don't want it on the same day as that. It'll keep, won't it? #534
 Itsuki: It'll keep. #535
 We watched the lanterns go out to sea. There was one well ahead of the rest, making about two knots, and leaving a wake. #536
-I stood there beside her, smiling, and tried to think what colour the gate had been. #537
+I stood there beside her, smiling, and tried to think what colour my school gate had been. #537
