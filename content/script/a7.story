@@ -1,4 +1,4 @@
-@ids 498
+@ids 504
 @title Four Heights #1
 @recap Itsuki slept for three days, and woke to find his own name on Koharu's doorpost. The log says that she opened the gate to save him, but waited thirty minutes first, and she has taken back her spanner. #2
 
@@ -14,12 +14,12 @@ Oda (neutral): That's how it works. You do a thing, you're told what it costs, y
 Koharu (neutral): I could come in Wednesdays. #7
 Oda (angry): If I catch you so much as rinsing a bucket, I'll have the law on you. #8
 @hide oda
-Koharu (sad): I don't care for that. It's like a stair missing. Go on, then, last go. Face in. #9
+Koharu (sad): I don't care for that. I'd got used to it. Go on, then, last go at holding your breath. Face in. #9
 @sfx splash
-The column behind the buckets had reached the floor and started again. I said goodbye to Hokkaido for a minute and eighteen seconds. #10
+The column behind the buckets had reached the floor and started again. I said goodbye to the chip shaped like Hokkaido for a minute and eighteen seconds. #10
 Koharu (smile): Seventy-eight. From nine. If you were a pump I'd write to the papers. #11
-Itsuki: It's ten o'clock in four hours. #12
-Koharu (neutral): Is it? Shame about the cradle. #13
+Itsuki: We're down to dive at ten. #12
+Koharu (neutral): Are we? Shame about the cradle. #13
 Itsuki: What's wrong with the cradle? #14
 She took a small brass cog out of her pocket, showed it to me, and put it back. #15
 So Daigo did Monday's reading, and got "unsettled". #16
@@ -31,13 +31,13 @@ So Daigo did Monday's reading, and got "unsettled". #16
 @ambience cicadas
 On Tuesday she spent her dinner hour at the vice, making a comb out of a piece of propeller. #17
 I spent mine at the other end of the bench, with the apprenticeship form. #18
-Koharu (neutral): Thirty-two teeth. Hers only had twenty. Do you think she'll take that as a comment on her hair? #19
+Koharu (neutral): Thirty-two teeth. Tokiwa's old one only had twenty. Do you think she'll take that as a comment on her hair? #19
 Itsuki: I think she'll count them and be pleased. #20
 Koharu (angry): I'm still livid with her. This is only for the comb I knocked in the harbour. I'm not doing anything for the face. #21
 She had been polishing it for half an hour, with three grades of paste. #22
 Koharu (neutral): You're a long time over that. It's one side. #23
 Itsuki: I want to get it neat. #24
-I had done Name and Age. The next box was Schools Attended, With Dates, and I'd been looking at it since the second grade of paste. #25
+I had done Name and Age. The next box was Schools Attended, With Dates. I'd been looking at it since the second grade of paste, and I had no idea. #25
 Koharu (neutral): Give it here. What've you put for "Why do you wish to enter the trade?" "I was fallen on." #26
 Itsuki: It says to be brief. #27
 Koharu (smile): I put "Because". You've missed out your primary school. #28
@@ -58,7 +58,7 @@ Koharu (sad): You could drop this on her desk, when you're passing. She needn't 
   Itsuki: She didn't see who took the watch. She did see who hit her. #43
   Koharu (sad): I'd have to stand there while she opened it. #44
   Itsuki: I should think so. #45
-  She was gone for twenty minutes, and came back looking as if she had been through a mangle, and the better for it. #46
+  She was gone for twenty minutes, and came back red in the face and walking more easily. #46
   Koharu (neutral): She said, "Is this brass?" and I said, "Yes." I think we've cleared the air. #47
 * [0] "All right. I'll go after work." #48
   Koharu (neutral): Don't put it in the middle. Put it a bit to one side. #49
@@ -76,7 +76,7 @@ I folded the form in four, with the empty part inside. #55
 @music falling-glass
 @ambience pump
 @hide all
-On Wednesday the cicadas stopped. The sky had gone the colour of a tin tray, and the Director came along the embankment holding a barometer like a sick pet. #56
+On Wednesday the cicadas stopped. The sky had gone the colour of a tin tray, and the Director came along the embankment nursing a barometer. #56
 Hatori (neutral): To Isobe. There is rain coming. Manabe has been down twice, and can tell me only that it will be "a big one for the visitors". #57
 Hatori (neutral): If it is under a hundred millimetres, your pumps may stay where they are. If it is over, the bank will slip, and they'll go into the mud with it. #58
 Koharu (neutral): Then I'll move them. #59
@@ -98,15 +98,15 @@ Koharu (sad): I could have. I could run into something. #73
 Itsuki: It's six minutes. You went over me with a hose. #74
 Koharu (neutral): I know I did. You passed. So why do I feel like when there's a screw left over? #75
 She was turning the cog over and over on the bench. #76
-Koharu (sad): It's not even the pumps. That's what's so dirty. I nearly had his face last time. He was just starting to turn round. #77
+Koharu (sad): It's not even the pumps. That's what's so dirty. It's that kid. I nearly had his face last time, he was just starting to turn round. #77
 Koharu (sad): I want it so much I can't tell if I think it's safe. You'll have to say. I'm not fit to. #78
-I had seventeen left by then. They'd gone on slipping after Thursday, like sand after the spade's come out. #79
+I had seventeen memories left by then. They'd gone on slipping after Thursday, with no dive at all. #79
 @choice #80
 * [-2] "I'd give you anything. You know that." #81
-  Koharu (angry): That's not what I asked! I asked if it's safe, and you've answered like a song! #82
+  Koharu (angry): That's not what I asked! I asked if it's safe, and you've given me a song! #82
   Itsuki: It's safe. #83
   Koharu (sad): You should have said that first. #84
-  She looked at me for a long time. If the barometer had been a hair higher, I think that she'd have had it out of me. #85
+  She searched my face. If the barometer had been a hair higher, I think that she'd have had it out of me. #85
 * [+5] "One dive. Either of us knocks once, and it stops." #86
   Koharu (neutral): One. #87
   Itsuki: For the rain. Then the log, and then we'll see. #88
@@ -128,7 +128,7 @@ Koharu (neutral): Straight to the meter and straight out. Don't touch anything, 
 @ambience hum
 It was nearly half past ten before she ran out of things to check. The first drops were ticking on the roof of the hall. #98
 Sayo was at her desk, with a yellow bruise, and a new comb in her hair that had been machined from solid brass. She had put her pencil away. #99
-Sayo (sad): I have entered an objection. I am aware that it is like the fox writing to the council. #100
+Sayo (sad): I have entered an objection to this dive. I am aware that I am not well placed to. #100
 Koharu (neutral): Does that comb pull? #101
 Sayo (sad): It weighs two hundred grams. I shall wear it always. #102
 @hide sayo
@@ -173,7 +173,7 @@ Itsuki: It's in good condition. #107
   @bg sea-house shelf
   @music shelf
   The long passage had been cleared. #131
-  All the racks were pushed back against the walls, and down the middle she had laid something out on a dust sheet, in order, like a gearbox. #132
+  All the racks were pushed back against the walls, and down the middle she had laid something out on a dust sheet, in order of assembly. #132
   Koharu (neutral): Don't tread on him. I've nearly got the set. #133
   It was a boy. There was a pair of scabbed knees, and a way of going upstairs. #134
   There was a laugh, in three sections. She had tagged each part with the date it came. #135
@@ -214,8 +214,8 @@ Itsuki: It's in good condition. #107
   Itsuki: You can have the rest. There's only a few. Then you'd have him back. #167
   Koharu (angry): I don't WANT him back! #168
   It went all through the house. Somewhere below, plates slid in the rack. #169
-  Koharu (tearful): I thought I did. He's lovely, he's my best friend, and he's eleven. What am I going to do with him? I can't take him to the pictures. #170
-  Koharu (tearful): I want the one who shut the valve. He's not made of anything of mine. I never saw him before in my life. And I'm pulling out his floor to get at a kid. #171
+  Koharu (tearful): I thought I did. He's my best friend, and he's been gone seven years. He's never even seen my pump. #170
+  Koharu (tearful): I want the one who shut the valve. I never saw him before in my life. And I'm pulling out his floor to get at some old photos. #171
   Itsuki: Then let go of the can. #172
   Koharu (tearful): I can't. It's the hands. They had hold of something once and they've never had it explained to them. #173
   She lifted the other fist, and tried to bring it down on the banister, once. I saw how hard she tried. #174
@@ -231,11 +231,11 @@ I got to the cupboard under the stairs on my hands and knees. The octopus moved 
 Itsuki: Eighty-eight millimetres. Three days. The bank will hold. #177
 Technician: Thank you. And the tides? #178
 Itsuki: The what? #179
-Koharu was sitting up, streaming, with her face lit like a shop. #180
+Koharu was sitting up, streaming, with her whole face alight. #180
 Koharu (laugh): I've got him! He turned round! We're on the wall, and he's running on ahead, and he turns round to say come ON, and it's... #181
 @show koharu surprised
 Koharu (surprised): It's... #182
-She had a nice face, whoever she was. I thought I'd go over and ask what was the matter. #183
+She had a nice face, whoever she was. She was staring at mine. I thought I'd go over and ask what was the matter. #183
 @sfx heartbeat
 @shake
 @bg black
@@ -262,7 +262,7 @@ It began to get on my nerves. There was something that you were supposed to do. 
 Who had said that? She'd been looking for the chalk. It had been behind her ear, and I had seen it there, and not told her. #195
 I'd seen it from in front. That was odd. There was no back of anybody's head in the way. There was just an ear, quite close, with chalk on it. #196
 And next to that there was a nail, and a bun with sesame seeds. And a wardrobe. #197
-There was a tremendous amount of it, when you started looking. It wasn't under sheets at all. #198
+There was a tremendous amount of it, when you started looking. It was all from this summer, and it wasn't under sheets at all. #198
 Tink, tink. #199
 Oh, all right, I thought. #200
 @sfx knock
@@ -281,27 +281,27 @@ Koharu (tearful): What's a gasket for? #209
 Itsuki: Takes the difference. #210
 She put the spanner down on my shins, and walked to the corner of the room, and stood in it, facing inward, for about a minute. #211
 @sfx door
-Kuroda: Ah. Good. I was running out of things for her to mend. She's done my stethoscope, and now I can hear the people next door. #212
-Kuroda: Follow my finger. What's the date? No, that's not fair. Who's the Prime Minister? No, I don't know either. Tell me something that happened when you were eight. #213
+Kuroda: There you are. Lie still. You've been unconscious since Thursday, and she has been knocking on that rail for nearly all of it. #212
+Kuroda: Follow my finger. Good. Now tell me something that happened when you were eight. #213
 I had a look. #214
 Itsuki: Could I do twelve? #215
 Kuroda: Is there anything at all before that? #216
 Itsuki: There's a green gate. But I think I only remember having written it down. #217
 Kuroda: Hm. Well, you appear to be standing on something. I'd give a good deal to know what. #218
 Kuroda: That's twice I've had you on this trolley, and I don't do a third for anyone. #219
-She twitched the curtain straight on her way out. Behind it, someone was breathing, very slowly, like the sea on a flat day. #220
+She twitched the curtain straight on her way out. Behind it, Sayo's mother was breathing, very slowly. #220
 @echo gate reiko
   @show reiko sad
-  One point one metres, falling. It was hard to hear the room now. Since the first of August everything had been a long way off, like a wireless in another house. #221
+  One point one metres, falling. It was hard to hear the room now. Since the first of August everything had been a long way off. #221
   But she had got the knocking, through the floor. Two thousand one hundred and six pairs. She had counted, having nothing left to help with but that. #222
   So that was what she had bought: fifty-one kilos, on both feet, not giving up. She went over the figures again. It had been very reasonable. #223
 @end
 Koharu came out of the corner. She had dried her face, and put something else on it. #224
 @sfx paper
 Koharu (neutral): Crab brought me these. Friday. He's never given anybody anything. #225
-They had been folded very small, and smelled of spoons. Thirty-three lines, and twelve of them crossed out. I had dated the crossings-out, being me. #226
+It was the list of my memories, folded very small. Thirty-three lines, and twelve of them crossed out. I had dated the crossings-out, being me. #226
 Koharu (neutral): "Up a ladder with a kite." That's the fifteenth, that pencil. And I asked you on the sixteenth. #227
-Koharu (sad): You said it back. #228
+Koharu (sad): "Nothing gone." You knew I was taking them, and you looked at me and said it back. #228
 @choice #229
 * [0] "They were no use to me. You were so happy." #230
   Koharu (sad): I was. I was as happy as a pig. I'll always have that, now, won't I? Exactly how happy I was, and what it was. #231
@@ -331,23 +331,23 @@ Hatori (sad): To Amagai. Isobe has arrived at most of this with a crowbar, so I 
 Hatori (neutral): Item one. You were born in this room. You lived at sixteen, Net Lane, until you were eleven. #248
 Itsuki: The back window sticks. #249
 Hatori (neutral): I dare say. Item two. On the night of the storm you were drowned. Dr Kuroda restarted your heart, but you had been too long about it, and you did not come back. #250
-Hatori (sad): Item three. You had three friends. There was a way to fetch you, by means of the Sounder, and it cost them everything that they remembered of you. #251
+Hatori (sad): Item three. You had three friends: Isobe, Tokiwa and Urabe. The Sounder could fetch you back, at the cost of everything that they remembered of you. #251
 Hatori (sad): They were asked. I am told that Isobe did not let the question finish. #252
 Koharu (neutral): I don't remember that. #253
 Hatori (sad): No. That was the price. #254
-Hatori (neutral): Item four. What they gave, you have had the use of. When you dive, it goes home. Isobe has now had back very nearly all that can be shaken loose. #255
-Itsuki: That's why I could see the back of my head. #256
+Hatori (neutral): Item four. You have had the use of those memories. When you dive, they go home to the keel. Isobe has now had all that can be shaken loose. #255
+Itsuki: That's why I could see the back of my head. It was her view. #256
 Hatori (sad): You generally went first. #257
 It's a peculiar thing to be told. I kept waiting to feel that the floor had gone, and all I could think was that I hadn't been on my own. #258
 All those years, showing off to nobody. #259
 There had been someone just behind me the whole time, looking. That's what the picture was. #260
 Itsuki: And the squid? The free tram? Why didn't anybody say? #261
-Hatori (neutral): That is the town's affair, and I will leave the town to tell you or not. It was kindly meant. Most things are, I find. It is very wearing. #262
+Hatori (neutral): That is the town's affair, and I will leave the town to tell you or not. It was kindly meant. #262
 Itsuki: What happens if I dive again? #263
 Hatori (sad): What you have lost so far is pictures. There is also what they were hung on. If that goes back to her, I do not know whether there would be anyone left to ask. #264
 Hatori (neutral): I have told the Board that you are broken. They are sending a form. #265
 Koharu (angry): Tell him about the metal fatigue. #266
-Hatori (sad): I thought that you had forgotten, Isobe. I thought it had all gone together, what you did and whom you did it for. I was rather proud of that finding. #267
+Hatori (sad): I knew that you had turned the crank. I wrote that the gate failed because I thought you had forgotten it, along with him. #267
 Hatori (sad): I thought, there is one child at least who will never have to know. And then you took such an interest in hinges. #268
 Koharu (sad): Seven years. You could've just asked me. #269
 Hatori (sad): Yes. #270
@@ -358,7 +358,7 @@ Hatori (sad): You used to come to my window and ask if I had any jobs. I gave yo
 Hatori (sad): I only mention it in case you would like to have one. #275
 @hide hatori
 @sfx door
-I put it with the others. It looked a bit lonely, but it was from a good home. #276
+Somebody else had had to tell it to me, but it was a memory. I put it on the empty shelf. #276
 Itsuki: So I'm that kid. #277
 Koharu (neutral): You're that kid. #278
 Itsuki: I was jealous of him. #279
@@ -373,7 +373,7 @@ Koharu (sad): You charged a boy ten yen to look at your own tooth. You weren't a
 The bank had held. All seven pumps were hammering away in the wet, with a tram driver and a fishmonger going up and down between them, and no sign of any rope. #281
 She'd laid planks along Net Lane, on trestles, at the height of the bedroom windows. She went in front, and didn't tell me where to tread. #282
 Koharu (neutral): I came Saturday. Kuroda threw me out, so I left Manabe knocking and I came here. I thought I'd do some shovelling. #283
-Koharu (neutral): I'd got your face by then, but I thought I might have put it on by mistake. From seeing so much of it. #284
+Koharu (neutral): I'd seen that kid turn round by then, and he had your face. But I thought I might have put it on him by mistake. From seeing so much of it. #284
 We climbed in over her own sill. The room had a bed in it, made of mud, and a mud desk with a mud lamp. #285
 One strip of the floor had been scraped, leading to the door. #286
 Koharu (sad): I was only wiping it to see if the wood was sound. #287
@@ -387,7 +387,7 @@ SAYO was the highest, and had been given to the millimetre. Then KOHARU, who had
 The lowest had two lines, one just above the other, and a note: TUFT DOES NOT COUNT. #293
 Next to that, in the same square, furious capitals that were on my waistcoat pocket, it said ITSUKI. #294
 Itsuki: I was the shortest. #295
-Koharu: You were tiny. You were like something off a key ring. #296
+Koharu: You were tiny. I used to rest my elbow on you. #296
 I put my finger in the notch. Nothing came. It was a groove in a piece of wood, that somebody had once stood under with his heels together. #297
 Itsuki: Do you remember it? #298
 Koharu: It was my birthday. Tokiwa brought a set square. Urabe said she was really two metres but she was saving it. #299
@@ -411,7 +411,7 @@ The rain came through the roof in several places, where her father had done it. 
 Koharu (sad): And them two. We weren't three bolts in a drawer. Urabe used to sleep in that bed with her feet in my back. I taught Tokiwa to spit. #309
 Koharu (sad): I hit her, and I taught her to spit. #310
 Itsuki: Will you tell them? #311
-Koharu (neutral): It'd only be telling. They'd be like you, with your finger in it. #312
+Koharu (neutral): It'd only be telling. They wouldn't feel it, any more than you do. #312
 @if a6_took_key
   Across the gap, the window of number sixteen had a curtain of weed. I had the key to that house on a nail at home, with a frog on it. I'd chewed that frog. #313
 @elif a6_took_marble
@@ -436,7 +436,7 @@ She had her knife out, for something to hold. It was the same knife, I should th
   Koharu (sad): It's not the same. #330
   Itsuki: It's how most people get theirs. From their aunts. #331
   Koharu (sad): One a day. That's years, that is. #332
-  She said it as though I'd quoted her a price that she would have loved to be able to afford. #333
+  She sounded as though she would have loved that, and as though it were out of the question. #333
 * [-2] "So we were always meant to find each other." #334
   Koharu (angry): We were meant to live next door. Then I was meant to go off you at thirteen, like a normal person. #335
   Koharu (sad): Don't make it pretty. You got a forged letter and I fell off a gate. #336
@@ -453,9 +453,9 @@ Koharu (sad): That was the present. #341
 @music off
 @ambience rain
 It was dark enough at Nine to need the lamp. #342
-She had strung lines across the crank room, and the log was hanging from them in single pages, like a baby's washing. #343
+She had strung lines across the crank room, and the gate's log was hanging from them in single pages. #343
 Koharu (neutral): Came apart lovely. I found the drain, by the way. It's behind the school. Dad's put a mattress in it. #344
-Koharu (neutral): I had the clip on. I want you to know that. I had it on till about four this morning. #345
+Koharu (neutral): I had the front half clipped shut. I want you to know that. I had it shut till about four this morning. #345
 The tarpaulin was folded up in a corner. I had never seen the crank. It was black, and rather beautiful, with a long grip cut in a diamond pattern. #346
 @sfx paper
 She unpegged the last sheet. It was just a column of times, in faint purple, with a few words against each. #347
@@ -466,7 +466,7 @@ Koharu (neutral): That's you. #350
 Itsuki: "Twenty-three twenty. Sea door breached. Hatch shut. Hatch held by pressure." Then there's "hatch handle" fourteen times. #351
 Koharu (neutral): That's us, trying it. It'd never have lifted. There's only one way to get the water out of that pit, and you're looking at it. #352
 I looked at the crank, and at the hatch that I'd been walking round since the second of July. #353
-Itsuki: Koharu. That's the load. That's the reason, it's me! You didn't do it for nothing, you did it to get me out! #354
+Itsuki: Koharu. That's the reason, it's me! I was shut in the pit! You didn't do it for nothing, you did it to get me out! #354
 Koharu (neutral): Yes. I had about a minute of that. It was very nice. Go on. #355
 Itsuki: "Twenty-three twenty-five. Hand on crank." #356
 Koharu (neutral): There's a switch in the grip. Go on. #357
@@ -536,10 +536,10 @@ Koharu (sad): I used to think the worst thing would be if there wasn't a reason.
 @music low-quarter
 @ambience rain
 She went round the room taking down the pages, and knocked them square on the bench, and put the clip on. #411
-Then she reached up for the full jar, and felt in her pocket, and dropped something in. It made the same noise as any other washer. #412
+Then she reached up for the full jar, and felt in her pocket, and dropped in a washer for me. It made the same noise as any other. #412
 Koharu (neutral): Four hundred and thirteen. Right. That's the paperwork. #413
 @sfx paper
-Koharu (neutral): This is Form 12. I got it off the Director. There's a box on the back for the keel, that nobody's ever used. #414
+Koharu (neutral): This is Form 12. There's a box on the back where the keel can end it. Nobody's ever used it. #414
 She had pressed firmly. It had gone through all three copies and marked the bench. #415
 Itsuki: I wasn't going to dive again anyway. Not unless we had to. #416
 Koharu (neutral): "Unless we had to." There you go. There'd be some rain, or some old man. And you'd look me in the eye and say it back. #417
@@ -548,16 +548,16 @@ Itsuki: You're sacking me. #419
 Koharu (sad): I'm taking you out of service. #420
 Itsuki: Because I lied. #421
 Koharu (sad): I could get over that. I'd have made your life a misery and then got over it, I was looking forward to it. #422
-Koharu (sad): It's that I've had two goes at you now. Once by stopping still and once by helping myself. And both times I loved you, so that's obviously no protection. #423
-She said it in passing, like a part number. I don't think she noticed that it was the first time. #424
+Koharu (sad): It's that I've had two goes at you now. Once by stopping still and once by helping myself. And I love you, so that's obviously no protection. #423
+She said it in passing, on the way to something else. I don't think she noticed that it was the first time. #424
 Koharu (neutral): When a machine's had somebody's arm off twice, you don't say, well, it didn't mean to. You put a fence round it. #425
-Itsuki: I had an appointment. It was going to keep. #426
+Itsuki: I had something to say to you at half past eight. It was going to keep. #426
 Koharu (tearful): It's not in stock. #427
 Itsuki: You haven't heard it. #428
 Koharu (tearful): One knock, Mainland. #429
 @sfx clank
 She did it with her knuckle, on the pipe, quite softly. #430
-Whatever it is, whoever says it. I had broken that once, in the track, and I'd broken everything else since. #431
+One knock is stop, whatever it is, whoever says it. I had broken that once, in the track, and I'd broken everything else since. #431
 It was the only thing of hers that I had left to keep. #432
 I stopped. #433
 She got the rag and went over to the wall. Weight, Clamp, Lamp, Mate. It only took one wipe. She left the nail, since it would have made a hole. #434
@@ -574,7 +574,7 @@ She held out the side cutters, handles first. #437
   Itsuki: I'm not cutting it. It's a good splice. You'll have to. #445
   She stood there holding it by the collar, still warm, with the weight in the pocket. #446
 @end
-She hung the spanner on the wall. There had been an outline waiting for it all summer, and it fitted exactly, and looked like something in a museum. #447
+She hung the spanner on the wall. There had been an outline waiting for it all summer, and it fitted exactly. #447
 Koharu (neutral): You were a good Mate. I'll put that in writing, for the college with the tank. #448
 Koharu (tearful): Mind the hatch. #449
 
@@ -595,6 +595,12 @@ Oda (sad): You were like a bag of frogs. I had you from six in the morning till 
 Oda (sad): You put a shiitake up your nose when you were three, and it was there for a week. That's all that is. I didn't like to say. #456
 Itsuki: Thank you for picking them out. #457
 Oda (angry): Don't you thank me. I knew on the fifteenth. I stood in that room and watched you read it off a page, and I went down and did the towels. #458
+Itsuki: You minded me for nine years, and I walked in and told you my name. #499
+Oda (sad): You tried to. #500
+Itsuki: I'm sorry I don't remember you. #501
+Oda (sad): I remember you. That'll do for the two of us. #502
+Oda (sad): They put you on that boat in a blanket, and I wasn't let say goodbye. I have missed you every day, and there's no rule about it, so you needn't look. #503
+I put my arms round her. She came up to my second button, and she kept hold of the iron. #504
 She ironed a sock. #459
 Oda (sad): It's the nine o'clock, is it? I've done you a lunch. I've done you three, I couldn't stop. #460
 Itsuki: Can I tell you in the morning? #461
@@ -603,11 +609,11 @@ Itsuki: Can I tell you in the morning? #461
 @music nineteen-minutes
 @ambience crickets
 The rain gave over about nine. I lay on the futon and, from habit, went to pick an old memory to go to sleep by. #462
-It was like opening the wrong cupboard. There was the piece of string that I had straightened for the Director, and the mushroom. Otherwise, just shelf. #463
+There was the piece of string that I had straightened for the Director, and the mushroom. Otherwise, just shelf. #463
 I thought that I had better find out how bad it was. So I got the notebook, and turned to a clean page, and headed it Things I Have Got. #464
 > One: a deckhand, reading my ticket. Two: half a mackerel. Three: being fallen on. #465
 I only meant to do the main ones. But you can't put the nail without the puddle, and that brings in the boathook. #466
-By eleven I had got to the blackout, and was on number a hundred and sixty. At one I had to go down and borrow the back of Mrs Oda's laundry book. #467
+By midnight I had got to the blackout, and was on number a hundred and sixty. At one I had to go down and borrow the back of Mrs Oda's laundry book. #467
 @sfx pinch
 Pinch (neutral): Click. #468
 Itsuki: Informer. #469
@@ -618,16 +624,16 @@ That was number four hundred and six. #473
 @hide pinch
 I finished at ten past three, with five hundred and eighty. I'd had thirty-three for the whole of my childhood, and had thought myself well off. #474
 And there wasn't a cowlick in any of them. They were all from in here, looking out, and in about five hundred the same person was in the way. #475
-Nobody had given me those. If I went down again, and all the rest was pulled out from under me, I thought that I knew what I'd land on. #476
-I had just spent three days there. #477
+Nobody had lent me those. If I dived again, and every borrowed thing went home, I would still have this summer to stand on. #476
+Dr Kuroda had wanted to know what was holding me up. It was that. #477
 It wasn't a thing that I could prove. I wouldn't do it behind her back, either, ever again. #478
 But I looked at it, for a good long time, and if it came to it, I would go. #479
 That left the thirty minutes. #480
 I tried being angry. #481
 I lay there and thought about the ceiling coming down, and someone just overhead with her hand on the handle, and I did get something. It was quite big. #482
-It was no good pretending otherwise. She'd have heard it rattle. #483
-The trouble with everyone on Okinose was that they were so anxious to let her off. #484
-Four hundred and twelve people, and not one of them had ever had the decency to send a bill. #485
+It was no good pretending that I wasn't. She'd have heard it rattle. And I still loved her, which didn't seem to take up any of the same room. #483
+I could go and tell her that it didn't matter. She would thank me, and put that on the bill as well, and go on paying until she died. #484
+She had only ever finished paying for one thing in her life, and that was the blackout. Somebody had told her the price. #485
 @music off
 I sat up. #486
 @bg bathhouse night
@@ -637,5 +643,5 @@ Oda (angry): It is half past three. Somebody had better be on fire. #487
 Itsuki: I won't be needing the lunches. Have you got one of those pads with the carbon paper? That you do the accounts on? #488
 Oda (neutral): What do you want with an invoice book? #489
 Itsuki: I'm owed something. #490
-She looked at me through the gap in the towels, in her hairnet. It came over her face slowly, like the roofs. #491
+She looked at me through the gap in the towels, in her hairnet. It came over her face slowly. #491
 Oda (smile): Top drawer. Use a ballpoint, and lean on it. #492
