@@ -1,4 +1,4 @@
-@ids 522
+@ids 528
 @title Dry Land #1
 @recap The Low Quarter came dry, the crossing hut gave up Tatsuo's last slate, and Itsuki collected twenty-nine of his thirty minutes. Now a typhoon is coming, and its surge needs somewhere to go. #2
 
@@ -17,7 +17,7 @@ Itsuki: Tell her I'm on the rota. #8
 Koharu (angry): Tell him the rota's for residents. #9
 Itsuki: Sixteen, Net Lane. #10
 Daigo (neutral): He's saying sixteen, Net... oh, that's a lovely return. That's right on the line. #11
-I saw it go home. She'd had a blank on that map for four years, and it had been like a stone in her shoe, and a part of her was itching to go and fill it in. #12
+I saw it go home. She'd had a blank on that map for four years, and a part of her was itching to go and fill it in. #12
 Koharu (angry): Tell him he's been taken out of service. #13
 Itsuki: Tell her I'm not in service. I'm a member of the public. I'm worried about my carpets. #14
 Daigo (sad): Could I just say, you're both standing quite near. #15
@@ -29,9 +29,9 @@ Koharu (sad): Just hold it. #19
 @hide koharu
 @music okinose-morning
 That was how it went for three days. I raked, and shovelled, and was called "Sixteen". She ran seven pumps with a new Clamp who gave a running commentary. #20
-I didn't mention appointments. She had knocked once, and I stayed stopped. The invoice was in my sock. #21
-Everybody knew by now that I'd been told, and it had taken a great strain off them. I couldn't put down my shovel without being handed something. #22
-Nagi: You used to sit in my ice! In your pants! You said you were a tuna! #23
+She had knocked once, and I stayed stopped. I had written out an invoice for what she owed me, and I kept it in my sock, waiting for the right day. #21
+Everybody knew by now that I'd been told who I was, and it had taken a great strain off them. I couldn't put down my shovel without being handed a memory. #22
+Nagi: You used to sit in my ice! All morning! You said you were a tuna! #23
 Postmistress: You posted yourself, once. We got you as far as the pier. #24
 Tamura: You owed me for nine melons when you left. No, no, I don't want it. I've just liked having it to look at. #25
 I wrote them all down. They didn't feel like mine, but nor do anybody's. #26
@@ -86,25 +86,25 @@ Foreman: Like it? #64
 Itsuki: It's very restful. That hinge is dry, by the way. And somebody's put the wrong washers on this whole bracket. #65
 Foreman: Sato. #66
 She ate a boiled egg, looking at the bracket. Then she took a piece of paper out of her hat. It had been folded in four, and then screwed up, and then ironed. #67
-Itsuki: That's my form. Where did you get that? #68
+Itsuki: That's my apprenticeship form. Where did you get that? #68
 Foreman: Bin. #69
 Itsuki: I never finished the middle. #70
 @sfx paper
-Somebody had. It was in square capitals. My primary school was there, with dates, and under Childhood Illnesses it said MUMPS, MUSHROOM, DROWNED. #71
+Koharu had. My primary school was there, with dates, and under Childhood Illnesses it said MUMPS, MUSHROOM, DROWNED. #71
 Hobbies as a Child went on down the margin and over the page. #72
 At the bottom was a box for the Supervising Fitter's Remarks. It said LISTENS. NOT TO BE LET NEAR ME. #73
 BEST I HAVE HAD. It had all been crossed out, with a ruler, so that you could still read it. #74
 Itsuki: When did she do this? #75
 Foreman: Clinic. #76
 Itsuki: She's thrown it away, though. #77
-Foreman: My signature. Not hers. #78
+Foreman: Needs my signature. Not hers. #78
 She had a pen out. I looked at it for a while. Five years, and a hat, and I could have it that minute, over her head, with a lovely reason. #79
 Itsuki: Could you keep it in your hat for a bit? I'd like her to hand it in herself. #80
 Foreman: Might not. #81
 Itsuki: No. #82
 The foreman put the pen away, and the form, and peeled a second egg. She seemed to be working up to something. I could feel it through the plank. #83
 Foreman: I was at Six, that night. We all were. It was me that took the crew off Nine. I thought Six looked worse. #84
-It was like hearing a bollard speak French. #85
+I had not known that she owned so many words. I kept very still. #85
 Foreman: Four years on, she comes for a job. Fifteen. Wants Nine. I thought, I know what that is, I've got it myself. I thought work would wear it off her. #86
 Foreman: It only put an edge on it. #87
 Itsuki: Did it wear off you? #88
@@ -115,7 +115,7 @@ She brushed the shell off her knees, and it went twinkling down into somebody's 
 Itsuki: I've been thinking along those lines myself. I've got something in my sock. #93
 She looked at the sock, and at me. I don't know how much she could tell from the outline. #94
 Foreman: Amagai. #95
-It was the first time that I'd had one of my own. As far as I could make out it meant that I was to mind how I went, and that I had missed a bit. #96
+I had never had one of my own before. As far as I could make out it meant that I was to mind how I went, and that I had missed a bit. #96
 
 == the-last-puddle
 @date 27 August
@@ -135,7 +135,7 @@ He hung in the clear water for a moment, and then sank slowly out of sight, with
 Koharu (sad): I'll miss him. It's nice to have somebody who thinks you're behind. #106
 @ambience pump
 They had shut down the others, one by one, from Seven to Two. Pump One was left to finish, with a hose in the drain by the crossing. #107
-At eight minutes to twelve she made a noise like the end of a milkshake. #108
+At eight minutes to twelve she gurgled, and sucked air. #108
 Koharu walked up the steps by herself, and went into the shed, and shut the valve first. #109
 @sfx power-down
 @ambience off
@@ -144,8 +144,8 @@ I had forgotten that there was anything underneath that sound. You could hear th
 @ambience cicadas
 @music low-quarter
 There were the streets. #111
-They were all one colour, like a model before it's painted, and every house had a line ruled round it for each night that she'd been there. #112
-Four hundred people were standing at the top of School Steps, in their boots, and every fist had something in it. #113
+They were all one colour, and every house had a line ruled round it for each night that she'd been there. #112
+Four hundred people were standing at the top of School Steps, in their boots, and every family had brought its key. #113
 She came out wiping her gloves. She looked round for something to stand on, and it was a fish crate. #114
 Koharu (neutral): Right. It's not swept. I did want it swept. Watch out for wells, and don't switch anything on. #115
 Koharu (sad): Before you go down. There's something I've got to tell you, and you're to hear it first, because you might not want it off me after. #116
@@ -177,7 +177,7 @@ Koharu (surprised): Did they get that? #136
 Itsuki: It's hard to say. #137
 Koharu (angry): Who sings the SIXTH verse? Nobody knows the sixth verse! #138
 Itsuki: You did say it. #139
-Koharu (sad): It's like posting something and hearing it not drop. #140
+Koharu (sad): Seven years I've been working up to that, and I don't know if I've done it. #140
 She'd forgotten to go through Daigo. She remembered, and looked round for him, but he was carrying a grandmother. #141
 Koharu (neutral): That was a general remark. #142
 
@@ -189,19 +189,19 @@ Koharu (neutral): That was a general remark. #142
 By evening there was smoke coming out of about thirty chimneys, and in some cases out of the walls. Nobody could be got to go home, since they were there. #143
 I'd been digging out my own yard, for the look of the thing. Next door had been in it before me. #144
 There was a neat square hole by the wash-house, where something had been removed. #145
-Next to the hole was the skeleton of a very small bicycle, with the cables crossed. It had a clean ring on the handlebar. #146
+Next to the hole was the skeleton of a very small bicycle, with the cables crossed. There was a clean ring on the handlebar, where the bell had been. #146
 @sfx knock
 Hirano: Sixteen! Are you any good at pushing? #147
 So I wheeled him down to the bottom of Cockle Street, and in at his gate, and tipped him out on to the back step. #148
 She was there already, behind the water butt, pretending to look at a pipe. #149
-The tree was as white as a bone. It had barnacles to the tips of its twigs, and a length of blue rope in it. #150
+The plum tree was quite white. It had barnacles to the tips of its twigs, and a length of blue rope in it. #150
 Hirano: Ah. #151
 He looked at it for about as long as it takes to read a letter. #152
 Hirano: Dead as mutton. #153
 Koharu (sad): Yes. #154
 Hirano: I thought it would be. Do you know, that's a great weight off. I've been worrying about it every time we had a frost. #155
 Hirano: And look, it still does the shade. It's a bit thin, but it's in the right place. Come out from there, girl, I can hear you blaming yourself. #156
-He had brought the jar in his dressing gown. There were three in it, like something from a medical school. #157
+He had brought the jar of his wife's plums in his dressing gown. There were three left in it. #157
 Hirano: One each. #158
 Koharu (surprised): Those are for her birthday. That's three years' worth! #159
 Hirano: I was only spinning them out till I got here. Come along. #160
@@ -212,17 +212,17 @@ She took it. We all three put them in together. #163
 I've never been struck by lightning, but I expect it's more gradual. My ears met at the back. #164
 Through the tears I could see Koharu going round in a small circle, bent double. #165
 Hirano: Oh, that's her. Oh, that's her to the life. The dreadful woman. #166
-He sat there with his face drawn up like a purse and the water running down it, perfectly happy. #167
+He sat there with his face screwed up and the water running down it, perfectly happy. #167
 After a while we saw that we weren't wanted, and felt our way out. #168
 @music low-quarter
 We stood in the lane, spitting. It's hard to keep up a separation under those conditions. #169
 Koharu (neutral): Well, that's that. That's what it was all for. That was the very picture. #170
-Itsuki: Does his washer go across? #171
+Itsuki: Then you're square with him. Does his washer go across to the other jar? #171
 Koharu (sad): I went up at three and got the jar down. I had his in my hand. I had them all out, I thought it'd be like tipping out a bucket. #172
 Koharu (sad): And I thought, well, but he's had seven years in a tin. And the tree's dead. And it's not swept. #173
 Itsuki: So that's none. #174
-Koharu (sad): I've done it, Mainland. I did the impossible thing, it's there, I'm stood on it. And it's not made any difference. There isn't a number, is there? #175
-Koharu (tearful): I could do it again with knobs on and there'd still not be a number. #176
+Koharu (sad): I've done it. I did the impossible thing, it's there, I'm stood on it. And I feel exactly the same. There isn't an amount, is there? #175
+Koharu (tearful): I could do it all over again and it still wouldn't be paid. #176
 Along the lane her mother had come to the blue door, and was calling that it was on the table. #177
 The real table. They'd carried the four stools down, and the cushion. #178
 Koharu (neutral): I'll have mine out here. #179
@@ -238,11 +238,11 @@ Koharu (neutral): I'll have mine out here. #179
 * [+5] "The debtor doesn't set the price." #189
   Koharu (surprised): What? #190
   Itsuki: You wouldn't let a customer write his own bill. #191
-  Koharu (angry): Well, they won't DO it, will they? You saw! I've been stood at the counter for seven years and they just keep singing! #192
+  Koharu (angry): Well, who else is going to? I can't even get them to hear what it's for! #192
   Itsuki: It's very unbusinesslike. #193
   She gave me a sharp look. I was standing oddly, I suppose, because of the sock. #194
 @end
-Koharu (neutral): I'm doing the hut tomorrow. The mud'll bear by then. #195
+Koharu (neutral): I'm doing the crossing hut tomorrow. Where Mr Urabe was. The mud'll bear by then. #195
 Koharu (sad): It's got no window left. It'll be dark in there. #196
 Itsuki: Daigo's got the lamp. #197
 Koharu (sad): Yes. #198
@@ -255,7 +255,7 @@ She nodded, at the pipe, and went to stand outside her own kitchen and be handed
 @bg dry-quarter noon
 @music off
 @ambience sea
-The crossing is the lowest place on Okinose. All the streets run down to it, and from there the wall goes up like the side of a well. #202
+The crossing is the lowest place on Okinose. All the streets run down to it, and from there the wall shuts out half the sky. #202
 The hut was about the size of a telephone box, and made of concrete. We dug for two hours to get at the door. Neither of us hurried. #203
 Koharu (neutral): They found him over by the school, on the third day. So people say he was on his way out. They say he nearly made it. #204
 Itsuki: But he rang the bell. #205
@@ -279,7 +279,7 @@ She carried it out into the light. It was a school slate in a wooden frame, with
 Koharu (sad): That's his duty slate. He had it round his neck. He used to chalk up the tides on it, and who'd been cheeky. #219
 Koharu (sad): It'll be blank. Chalk wouldn't last five minutes. #220
 Itsuki: He'd have known that. #221
-She looked at me. Then she knelt down in the road, and poured her tea over it, and wiped it with her cuff, in one direction, as you would a windscreen. #222
+She looked at me. Then she knelt down in the road, and poured her tea over it, and wiped it with her cuff, in one direction. #222
 It hadn't been done with chalk. He had used a nail, and gone over every stroke twice. #223
 @music lanterns
 Koharu (surprised): It's ruled. He's ruled a line first. #224
@@ -292,16 +292,16 @@ Tatsuo: Ringing from here, my own idea. #229
 Tatsuo: Siren was correct. Well done, Noemi. #230
 A long way up, on top of the wall, somebody was painting a railing. #231
 Koharu (tearful): "My own idea." #232
-Itsuki: It's ten minutes to the embankment, on a bad leg. He must have thought that there weren't ten minutes. #233
+Itsuki: It's ten minutes to the top switch, on a bad leg. He chose this one. He must have thought that I hadn't got ten minutes. #233
 Koharu (tearful): He knew it was coming. He hooked the door back so it wouldn't get broken. #234
 Koharu (tearful): He washed his MUG. #235
-I was thinking about those ten minutes, and who had been at the other end of them. Somebody had once kept a barley sugar warm for me in his hat. #236
+I was alive because an old man had decided not to climb a hill. He used to keep a barley sugar warm for me in his hat, and I couldn't remember his face. #236
 I found that I had sat down on the rail. #237
 Koharu (surprised): Why's he saying well done? It tripped by itself, the siren. It's in the findings. #514
-Itsuki: Next to the metal fatigue. #515
+Itsuki: So is the metal fatigue. I think Noemi pulled it. #515
 Koharu (sad): Oh, the poor little beggar. That's what she's got under the coat. She thinks she sent him down here. #516
 Koharu (sad): He's not put anything about me. #238
-Itsuki: He has. It's the middle line. #239
+Itsuki: He has. It's the middle line. It was his own idea to stay. You didn't kill him, Koharu. #239
 She read it again. I watched her get to it, and go past, and come back. #240
 Koharu (tearful): That's not fair. He can't just take it. That's the biggest one I've got, I've had it since I was eleven, I've oiled it every day. #241
 Itsuki: He's put it in writing. #242
@@ -330,7 +330,7 @@ Koharu (angry): Don't. #263
 Itsuki: It would fit. #264
 Koharu (sad): Anything'll fit if you want it enough. I've seen a man get a piston in upside down. #265
 Koharu (sad): He doesn't say, and I don't know, and it doesn't change what you were saying under that floor. #266
-Koharu (neutral): He's let me off him. He can't let me off you. #267
+Koharu (neutral): He's let me off for him. He can't let me off for you. #267
 Itsuki: No. I quite agree. #268
 Koharu (surprised): Oh. #269
 Koharu (neutral): Good. #270
@@ -341,11 +341,11 @@ Koharu (neutral): Good. #270
 @music nineteen-minutes
 @ambience crickets
 That was the night when everybody slept in the quarter. It wasn't allowed, and the Director came down himself to say so, and was given a camp bed. #271
-They'd run a flex from the tram wire, and there was one bulb to each street. Somebody had got the Satos' piano to make a noise like a harp in a drain. #272
+They'd run a flex from the tram wire, and there was one bulb to each street. Somebody had got five or six notes out of the Satos' piano. #272
 I took a blanket up to the back bedroom of number sixteen. The window stuck. I lifted it and pushed. #273
 @bg black
 I had been lying there for an hour, listening to a hundred and thirty households turn over, when something rattled on the sill. #274
-It was the tin can. It had been scoured, and the string was new, and as I looked it rose up off the plank and went tight. #275
+It was the tin can, from the old telephone between our windows. It had been scoured, and the string was new, and as I looked it went tight. #275
 I put it to my ear. It smelled of peaches, very faintly, after all that time. #276
 Koharu: This is a line test. It's not a conversation. #277
 Itsuki: Understood. #278
@@ -371,6 +371,12 @@ Koharu: That's all right. I wasn't using it. #297
 Koharu: That's how it went, mostly. You'd get stuck in something, and I'd come and get you out, and call you names. #298
 Koharu: I can't find one where I didn't. That's what I can't make out. #299
 Koharu: All those years of coming when you shouted. And then the one time it mattered. #300
+Itsuki: Can I do you one? It's only from July. Over. #523
+Koharu: I was there for July. #524
+Itsuki: You haven't had it from this side. You're upside down, with a skylight behind you. I say stop, and you stop. #525
+Itsuki: I'd been frightened of water for seven years, and nobody had ever asked me what it was like. That's all. It's one of my best. Over. #526
+The can buzzed for a bit with somebody breathing. #527
+Koharu: I miss you. It's stupid, you're two metres off. That's not a conversation, it's just some words for the test. #528
 The string hummed. She hadn't said over, so I didn't. #301
 Koharu: Line's satisfactory. You can put it down now. #302
 Itsuki: Are you putting yours down? Over. #303
@@ -384,10 +390,10 @@ I woke at five, with a ring round my ear. It was still tight. Across the way, st
 @ambience sea
 She spent Saturday morning on the embankment, putting the top bell switch in order and running a new line to the mast. #306
 There was no need for it. She left his key in it. #307
-She spent the afternoon borrowing a towel. #308
+She spent the afternoon borrowing a towel to wrap the slate in. #308
 At dusk I happened to be residing at the foot of the tower path when she came along with it under her arm. #309
 It was a good thick one, marked PROPERTY OF ODA BATHS. #310
-Koharu (neutral): I'm going to give it her, and then I'm going to say pair seven, and then the crank. In that order. Or the other way round. #311
+Koharu (neutral): I'm going to give it her, and then I'm going to say it was me on Fridays, and then the crank. In that order. Or the other way round. #311
 Itsuki: I'd give it to her first. #312
 Koharu (sad): I taught her to ride a bike. She did it with her eyes shut. She won't know that, she'll just see me stood there. #313
 Koharu (neutral): If I'm not down in an hour, I've been thrown off. #314
@@ -395,15 +401,15 @@ Koharu (neutral): If I'm not down in an hour, I've been thrown off. #314
 There are a hundred and four steps. I heard her take them at a run, and then, for the last twenty, not. #315
 @sfx knock
 @music off
-The sun went into a long bank of cloud that I hadn't noticed before, very low down in the south, with an edge like a shelf. #316
+The sun went into a long, hard-edged bank of cloud that I hadn't noticed before, very low down in the south. #316
 The sea had an oily look, and was breathing slowly. #317
-The lamp came on in the clean window. For a long time there were two shapes in it, a metre apart. #318
+The lamp came on in the clean window. There were two shapes in it, a metre apart. #318
 Then there was only one, rather wide, and yellow on one side. #319
 @music september
 It was quite dark when she came down. She had a wet patch on her shoulder the size of a dinner plate, and no towel. #320
 Koharu (neutral): She read it, and she said, "He's spelled it right, he never spelled it right." Then her legs went. #321
-Itsuki: Did you say pair seven? #322
-Koharu (sad): I got as far as "pair". She'd got hold of me by then, and it didn't seem to be about me. It's a funny feeling. It'll have to be another day. #323
+Itsuki: Did you tell her about the bell? #322
+Koharu (sad): I got as far as "Fridays". She'd got hold of me by then, and it didn't seem to be about me. It's a funny feeling. It'll have to be another day. #323
 Koharu (neutral): She still smells the same. Toast and cupboards. #324
 She blew her nose, and stood looking along the wall toward Nine. #325
 Koharu (neutral): So that's her seen to, and him, and the quarter's dry. I'm running out. There's only you left, and you go tomorrow. #326
@@ -426,7 +432,7 @@ Itsuki: And a total. And there's a place at the bottom where I sign when it's pa
 Koharu (sad): Half an hour of what? #341
 Itsuki: Sitting still. #342
 Koharu (sad): Where? #343
-Itsuki: Where I did. #344
+Itsuki: Where I did. In the pit. #344
 
 == thirty-minutes
 @date 29 August
@@ -473,7 +479,7 @@ Itsuki: I was only twenty-eight kilos. #377
 It came out in a sort of bark. I hadn't known that it would be that that did it. #378
 She didn't come over, or look away. Her hands had started hunting about on the floor on each side of her, and there was nothing there. She'd swept it too well. #379
 They tried her bootlaces, and her buckles. They went all through her pockets. Then they came out and lay down in her lap. #380
-Nineteen minutes, said the watch. That was where I'd stopped. #381
+Nineteen minutes, said the watch. That was when the air had run out. #381
 @music off
 Koharu (tearful): I'm sorry. #382
 It was a tiny, rusty thing, with an old-fashioned thread. I don't suppose it had been out since she was ten. #383
@@ -499,8 +505,8 @@ There were still eleven minutes to go, and those had been the quiet ones. #386
 @music lanterns
 We sat. The gland dripped, and after a time I noticed that she'd stopped flinching at it. #402
 I went through it the worst way. She had frozen, or she had done a sum. I'd screamed for her and she had stood there. I gave it every chance. #403
-It was a real thing, and it had really been done to me. And I looked across at who had done it, with her nose running, and found that I could afford it. #404
-Itsuki: I don't know what was in them, and I'm never going to. I'd like that on the receipt. Contents unknown. #405
+It was a real thing, and it had really been done to me. And I looked across at who had done it, with her nose running, and I forgave her. #404
+Itsuki: I don't know what was in those thirty minutes, and I forgive them anyway. I'd like that on the receipt. Contents unknown. #405
 Koharu (sad): You can't sign for something you've not inspected. #406
 Itsuki: I've inspected the sender. #407
 @echo wait koharu
@@ -523,7 +529,7 @@ Koharu (tearful): I didn't know they could go DOWN. #418
 @ambience crickets
 She let me go up first. When she came out she went straight to the ledge, and stood on the box, and I heard a lid, and a rummage, and another lid. #419
 @sfx spoon
-One washer makes a lot of noise in an empty jar. #420
+One washer makes a lot of noise in an empty jar. It was mine. #420
 Koharu (neutral): That's on account. I'll have it back if you muck me about over that minute. #421
 Then she took the nineteen down off its outline, and gave the nut on the wall a quarter turn. #422
 @if a7_cut_cord
@@ -543,27 +549,27 @@ Koharu (blush): It's on order. #428
 @music falling-glass
 @ambience hum
 We had nine hours of that. #429
-On Sunday morning there was a swell running with no wind behind it, and Daigo came to say that we were wanted in Charts, and said it in the first person. #430
-The foreman was there, and the Director. Sayo had a photograph on the table, of something like a plughole. #431
+On Sunday morning there was a swell running with no wind behind it, and Daigo came to say that we were wanted in Charts. He said it without any commentary. #430
+The foreman was there, and the Director. Sayo had a photograph on the table, of a typhoon. #431
 Sayo (neutral): It turned at four this morning. It is nine hundred and twenty hectopascals, and it is coming here. It will arrive with the highest tide of the year. #432
 Hatori (neutral): The Board's forecast puts the surge at noon on Tuesday, the first. #433
-Sayo (neutral): The Board's forecast has been to the barber. I think it may be sooner, but I cannot prove that until it is nearer. #434
+Sayo (neutral): I think that it may be sooner, but I cannot prove that until it is nearer. #434
 Koharu (neutral): How high? #435
 Sayo (sad): Thirty-five centimetres above the Ring. It will come from the north-west and pile up in the bight, between Eight and Ten, for about a quarter of an hour. #436
 Foreman: Over? #437
 Sayo (neutral): Over, and then it will scour the footing, and then through. The high street would have three metres. The clinic would have four. #438
 Koharu (angry): Sandbags, then. Boards. I can put half a metre on that wall by Tuesday, if I have every door on the island. #439
-Sayo (sad): It would take them off like a tablecloth. I have tried it sixteen ways, Isobe. I have been here since four, trying to make it be something else. #440
+Sayo (sad): It would take them straight off. I have tried it sixteen ways, Isobe. I have been here since four, trying to make it be something else. #440
 Sayo (neutral): It is only the top of the wave that does it. If that much could be let out of the bight, at exactly the right minute, the rest would hold. #441
 Itsuki: Let out where? #442
 Sayo (sad): It would need somewhere low, and empty, and directly behind the wall. It would have to hold about half a million tonnes. #443
 @music off
-Nobody looked at Koharu. It was like being in a room with someone who's been handed a telegram. #444
+Nobody looked at Koharu. There was only one such place, and she had just spent four years emptying it. #444
 Koharu (neutral): That's a coincidence. #445
 Sayo (tearful): If it had still been full, there would be nothing at all that we could do. I should like you to have that. You have built the only thing that can save the town. #446
 Koharu (neutral): It's not a thing. It's Net Lane. #447
-Hatori (sad): The motors cannot be trusted in that sea. It would have to be the inner sluice, by hand. I shall of course do it myself. #448
-Koharu (neutral): You couldn't turn it. You've got arms like a heron. #449
+Hatori (sad): We must flood the Low Quarter again. The motors cannot be trusted in that sea, so it will have to be the crank. I shall of course turn it myself. #448
+Koharu (neutral): You couldn't. Look at your arms. #449
 Koharu (neutral): Mum's put curtains up. #450
 @hide sayo
 @hide hatori
@@ -584,7 +590,7 @@ She wasn't going to refuse. I don't think that it had crossed her mind. She was 
   Koharu (surprised): Next time? #461
   Itsuki: We know where the drain is now. And nobody has to pretend to be wasps. #462
   Koharu (neutral): If we got them up on blocks tonight, so they don't flood. And left the hoses laid. #463
-  Koharu (neutral): Fourteen. Twelve, if I put Manabe on nights. #464
+  Koharu (neutral): Fourteen days. Twelve, if I put Manabe on nights. #464
   Itsuki: It's only water. It's not clever. #465
   Koharu (tearful): You pick it up and put it over the wall. Oh, you rotten... that's MINE, that is. #466
 * [0] "You'll be saving three thousand people." #467
@@ -594,7 +600,7 @@ She wasn't going to refuse. I don't think that it had crossed her mind. She was 
 @end
 She told them herself, from the crate, and this time nobody sang. It took four sentences. #471
 There was a silence. Then Mrs Oda asked what time on Tuesday, and Mrs Nagi said that in that case she was having her sink, and they all went to find barrows. #472
-Koharu (neutral): I'll want something chalked on that crank, where I can see it. In case I come over smooth again. You've got the neatest hand. #517
+Koharu (neutral): I'll want the reason chalked on that crank, where I can see it. In case I lose it again. You've got the neatest hand. #517
 @choice #518
 * [set a8_chalk_number] "3,000 PEOPLE." #519
   Koharu (neutral): That's a reason, all right. It's a bit big to get hold of. Put "including Mum". #520
@@ -611,11 +617,11 @@ It was a sensible decision. I'd have made the same. #475
 @music ferry-weather
 @ambience sea
 The last boat was at four. #476
-It was going up and down beside the pier like a horse, and they were loading it with the very old, the very young and the Board's filing. #477
+It was heaving up and down beside the pier, and they were loading it with the very old, the very young and the Board's filing. #477
 I had only come to return something. #478
 Deckhand: That's my lunch box. #479
 Itsuki: I'm sorry it's been so long. The hinge was going, so I've put a new pin in. And I've made it a gasket. #480
-He opened and shut it. It closed with a sigh, like an expensive car. #481
+He opened and shut it. It closed with a sigh. #481
 Deckhand: You did that? #482
 Itsuki: It's number twenty-two. I couldn't get the spoon. #483
 Deckhand: No, well. Where's your bag? #484
@@ -652,5 +658,5 @@ Koharu (blush): Present and correct. #509
 She picked up the bag. It weighed nothing, I found out afterwards. She had only put the jumpers in, and kept everything that I'd have had to come back for. #510
 @music falling-glass
 Halfway up the ninety steps, something touched the back of my neck, and I turned round to see who it was. #511
-It was the wind. It was quite warm, and it didn't come in puffs. It just started, like a belt taking up. #512
+It was the wind. It was quite warm, and it didn't come in puffs. It just started. #512
 Koharu (neutral): That's early. #513
