@@ -1,4 +1,4 @@
-@ids 526
+@ids 533
 @title Gate Nine #1
 @recap The surge came twelve hours early, with the families still in the Low Quarter and the pawl still bolted. Itsuki went down the valve pit, and Koharu took hold of the crank again. #2
 
@@ -7,13 +7,13 @@
 @bg dry-quarter noon
 @music falling-glass
 @ambience sea
-It takes a surprisingly long time to empty a house that has nothing in it but mud. #3
+The Low Quarter was to be flooded again at noon on Tuesday. It takes a surprising while to empty a house that has nothing in it but mud. #3
 They'd had seven years to think about what they wished they had taken, and they weren't going to be caught like that twice. #4
 Doors went up School Steps, and sinks, and the piano. #5
 Mr Tamura had his weathercock. The Nagi brothers had been told to bring the step, and had brought it. #6
 Koharu (angry): Not the fig! It's DEAD! Who's that with the bus shelter? Put it back! #7
 The wind had been rising all night, a notch at a time. #8
-The clouds were going over in rows, very fast and orderly, like people leaving a theatre where they've smelled smoke. #9
+The clouds were going over in rows, very fast and low. #9
 We had got Two to Seven up on sleepers by dawn, with their hoses laid and capped. Pump One was under a tarpaulin, with more rope on her than the ferry. #10
 Koharu (neutral): Noon tomorrow. So they can have tonight, if they want it, and everybody out by five. #11
 Koharu (neutral): Plate off at six. Then we've the whole morning to stand about and feel sick. #12
@@ -46,7 +46,7 @@ She said it without looking up, as she must have said it two and a half thousand
 @music off
 Koharu (neutral): They are, a bit. #35
 The soy stayed where it was, in the air. #36
-She came across the kitchen like someone walking out along a branch. She moved the stool back, and looked underneath it, and moved it in again. #37
+She came across the kitchen a step at a time. She moved the stool back, and looked underneath it, and moved it in again. She sat down. #37
 The goldfish cushion let out a long, astonished sigh. #38
 Nobody breathed. Mr Isobe's chin had begun to go. In about two seconds one of them was going to say something beautiful, and she'd be out of that window. #39
 @choice #40
@@ -54,7 +54,7 @@ Nobody breathed. Mr Isobe's chin had begun to go. In about two seconds one of th
   Isobe: Vinegar! Yes! Mother, the boy wants vinegar! #42
   Misaki: It's by your elbow, Papa. Haru, pass it along. #43
   Koharu (neutral): He's had half the bottle already. He'll pickle. #44
-  She passed it along. That was all that happened. It went from hand to hand round a table, and I have seen cathedrals that were less. #45
+  She passed it along. That was all that happened. It went from hand to hand round the table, and came back, and her mother sent it round again. #45
 * [0] Keep your eyes on your bowl. #46
   Isobe: Well, this is... I must say, this is... #47
   Koharu (blush): Dad. Don't. #48
@@ -68,7 +68,7 @@ Nobody breathed. Mr Isobe's chin had begun to go. In about two seconds one of th
 Koharu (neutral): It's lower than I remember. You can see right into the pan from here. How many did you make? #54
 Misaki: Forty. #55
 Koharu (surprised): You never do forty. #56
-Misaki: I know, dear. I thought I'd just go straight through and see what happened. #57
+Misaki: I know, dear. I didn't notice until I'd done it. #57
 The wind had found the chimney, and was getting a note out of it. We ate all forty. #58
 Afterwards Koharu stayed behind for a moment. I thought that she was saying goodbye to it, and so she was. #59
 One leg had always been short, and she was folding a bit of card. #60
@@ -89,18 +89,18 @@ Koharu (neutral): Then I expect I'll find out what I'm like. #67
 Sayo (sad): There is a case on my desk. I am not giving it to you. I am mentioning where it is. #68
 @hide sayo
 It was about as big as a lunch box. Inside were two clips, with no cord between them, and a switch. #69
-Koharu (angry): That's a field set. Shut it. #70
+Koharu (angry): That's a field set. A Sounder you can carry. Shut it. #70
 Itsuki: What does it do? #71
 Koharu (angry): Same as the pool, only you can walk about. I'd feel every wave before it got here, and you'd read it off me. It'd be ever so useful. Shut it. #72
 Hatori (sad): I ought to say that I have forbidden it. It is on the board. #73
-Hatori (sad): She has had the pictures, Amagai. Five more minutes, perhaps ten, and she will have the nail that they hung on. #74
-Hatori (sad): You would then be resting on whatever else there is. #75
+Hatori (sad): She has had your memories, Amagai. Five more minutes of that link, perhaps ten, and everything else that she gave you will go back as well. #74
+Hatori (sad): You would be left with whatever is your own. It may not be enough to be a person with. #75
 Itsuki: I've been meaning to show you both something. #76
 @sfx paper
 It was the notebook, with the back of the laundry book stapled in. She took it as though it might be another bill. #77
-Koharu (neutral): "Things I Have Got. One, a deckhand." What's this? "Eighty-one, bun." "Two hundred and four, K. says 'wub'." #78
-Itsuki: It's up to seven hundred and twelve, with the dumplings. It's what I woke up on, last time. Dr Kuroda wanted to know. #79
-Koharu (blush): "Three hundred and thirty, freckle." What freckle? #80
+Koharu (neutral): "Things I Have Got. One, a deckhand." What's this? "Eighty-one, bun." "Three hundred and thirty, K. says 'wub'." #78
+Itsuki: It's everything I remember of this summer. Seven hundred and twelve, with the dumplings. That's what is my own. It got me through those three days. #79
+Koharu (blush): "Two hundred and four, freckle." What freckle? #80
 Itsuki: I'm not asking to use that thing. I hope it stays in its box. #81
 Itsuki: But I told you a lie once so that you'd go ahead, and I'd like you to have the true figure beforehand. #82
 Itsuki: I think I'd hold. I've looked. I'm not certain. #83
@@ -114,13 +114,14 @@ Koharu (sad): How not certain? #84
   Koharu (sad): Oh, Mainland. You were doing so well. #91
   Itsuki: I only wanted you not to worry. #92
   Koharu (angry): I LIKE worrying. It's how I know where things are. #93
-* [+5] "About like number fourteen, before the bolts." #94
+* [+5] "As sure as I was of the pump's gasket." #94
   Koharu (surprised): That had a whisker on it. #95
   Itsuki: I've probably got a whisker. #96
-  Koharu (sad): I'd have signed for fourteen. #97
+  Koharu (sad): Number fourteen. I'd have signed for fourteen. #97
   Koharu (neutral): But then if fourteen had gone, I'd only have got wet. #98
 @end
 She turned over a few more pages. She got to one near the end, and read it twice, and shut the book and put it inside her overalls. #99
+I knew which one it was. It only said, "Quarter past six, wrong end of a piano. Still love her." #527
 Koharu (neutral): I'll hang on to this. It wants keeping dry. #100
 Koharu (neutral): And I'm taking that case, so nobody else does anything stupid with it. It's going on a high shelf. #101
 Hatori (sad): I did not see you. Isobe, I was at the wrong gate, last time. #102
@@ -161,7 +162,7 @@ Itsuki: I didn't catch it. It's very windy. #509
 We went round to Nine at eleven, on our hands and knees, just to see that everything was ready for the morning. #106
 There was a full moon somewhere behind it all, so that you could see more than you wanted. #107
 The sea had come up to within a few metres of the path, and was pacing. #108
-On the other side, a long way down, the Low Quarter was dotted with little lights. They were getting up the floorboards now. #109
+On the other side, a long way down, the Low Quarter was dotted with little lights. The families were getting up the floorboards now. #109
 @weather off
 @bg crank-room night
 @sfx door
@@ -175,12 +176,12 @@ Koharu (neutral): All of them. Even the ones who went to the mainland came back 
 At eighteen minutes past, the lamp went out, and the red one over the door came on. #114
 Koharu (surprised): That wasn't me. #115
 @sfx radio-tune
-The loudspeaker crackled. There was some breathing, and a splash. It wasn't going to be ten, then, I remember thinking. It might be as early as six. #116
+The loudspeaker crackled. There was some breathing, and a splash. So it wasn't going to be ten tomorrow, I thought. It might be as early as six. #116
 @quote
 Sayo: Gate Nine. Twenty-three fifty-five. #117
 Koharu (neutral): She means tomorrow night. That's later. That's good, that's... #118
 Koharu (surprised): She doesn't mean tomorrow. #119
-It was twenty past eleven. #120
+It was twenty past eleven. The surge was thirty-five minutes away, and four hundred people were standing where we had to put it. #120
 @music gate-nine
 We got to the window together. The little lights were moving about just as before. #121
 There are no loudspeakers in the Low Quarter, and you couldn't have heard a cannon. #122
@@ -192,15 +193,15 @@ Koharu (tearful): A hundred and thirty doors? It took him half an hour, and he k
 Something hit the wall, and all the tools swung out from their outlines and back. #126
 Twenty-two minutes past. Twenty-three. She had hold of the window frame, and was saying, "Come on, come on, eyes shut, I've got the saddle." #127
 @sfx siren
-It began so low that I took it for the building. Then it climbed, and it wasn't the moo that we'd had at the drill. It had a person on the end of it. #128
+It began so low that I took it for the building. Then it climbed, and it wasn't the moo that we'd had at the drill. It had Noemi on the end of it. #128
 Koharu (laugh): She's DONE it! Oh, you beauty! You lying, idle, beautiful... Look at them go! #129
-Every light in the quarter had stopped. Then they all began to run together, like drops on a window, toward School Steps. #130
+Every light in the quarter had stopped. Then they all began to run together, toward School Steps. #130
 Koharu (neutral): Right. Thirty-one minutes. They'll do it, just. All I've got to do is stand here and... #131
 She had put her hand on the crank, and given it the little push that you give. It moved about a centimetre. #132
 @sfx clank
 @music off
 Under the floor, something said no. #133
-Koharu (sad): The plate. #134
+Koharu (sad): The plate. It's still bolted over the pawl, down in the pit. It can't turn till that's off. #134
 Itsuki: Four nuts. #135
 Koharu (sad): I hung off the spanner. #136
 She was already undoing her jacket. I stood on the hatch, which was against the rules. #137
@@ -310,11 +311,11 @@ Itsuki: Foot valve. Primed. Crab out. #199
 @depth 2
   @bg sea-house shelf
   @music shelf
-  The storm had got into the long passage. All down the racks the brown labels were streaming out sideways, and tearing loose, and going past us like leaves. #224
+  The storm had got into the long passage. All down the racks the brown labels were streaming out sideways, and tearing loose, and going past us. #224
   Koharu (surprised): There goes the trumpet. There goes the lovely clock. I'll never get them back in order. #225
   Itsuki: Do you want to go after them? #226
   Koharu (neutral): No. I've got my hands full. #227
-  She was standing with her back to the gale, curled round something, like a person lighting a match. I had to get right up close to see. #228
+  She was standing with her back to the gale, curled round something. I had to get right up close to see. #228
   It was the nail. She'd pulled it out of the wall, with all my bad gaskets on it. #229
   Koharu (sad): Everybody gets one barrow. #230
   Itsuki: Out of all this? They don't even work. #231
@@ -341,13 +342,13 @@ Itsuki: Foot valve. Primed. Crab out. #199
   Itsuki: What do you keep down here, now? I'd have thought you were running out. #249
   Koharu (sad): There's just the one. It's a shocker. She's no idea. #250
   Koharu (sad): I want to be let off. I don't mean paid up. I mean I want to have it all, and not have earned it. #251
-  Koharu (tearful): I want to be forty, and fat, with the crane. I want a kid with a bit that sticks up. I want to lie on that wall all afternoon and let a tap drip. #252
+  Koharu (tearful): I want to be old, and fat, with a crane of my own. I want you in the way. I want to lie on that wall all afternoon and let a tap drip. #252
   Koharu (tearful): I never minded storms before. I'd nothing out in them. And now I've gone and left my whole life on the line, and look at the weather. #253
   Itsuki: That's just being frightened. Everybody has that. #254
   Koharu (surprised): All the TIME? #255
   Itsuki: On and off. #256
   Koharu (sad): And they go round buying fish. #257
-  Her hand had come across the steel, bare, and was lying next to mine. I could feel the last of what she'd lent me going over, like warmth into a cold sheet. #258
+  Her hand had come across the steel, bare, and was lying next to mine. I could feel the last of what she'd lent me beginning to go over. #258
   Koharu (sad): She'll want to cut it. Up there, when it gets bad. She'll want to put you somewhere safe and do it all herself, and she'll call that love. #259
   Itsuki: Isn't it? #260
   Koharu (neutral): Oh, it is. It's just the sort she already knows how to do. #261
@@ -361,24 +362,24 @@ Itsuki: Foot valve. Primed. Crab out. #199
 @hide all
 I was already pulling when it went slack. #266
 @sfx clank
-The nut let go with a crack like a rifle. I knew where the next gap was, and the one after. #267
-I could feel them coming in from miles out, like stairs in my own house. #268
+The nut let go with a crack. I knew where the next gap was, and the one after. #267
+I could feel them coming in from miles out, through her. #268
 Itsuki: One! #269
 Koharu: Don't chat! #270
 A sixth of a turn, and wait. A sixth of a turn. #271
 She had put them on with thread as long as my thumb, at fifteen, crying, I should think, and greased them beautifully. #272
 Itsuki: Two! #273
 It was at my thighs. #274
-I noticed that I couldn't think what my father's ship was called, and then that I could, because she'd once read it out over a jar of pickles. #275
+I noticed that I couldn't think what my father's ship was called, and then that I could, because I'd once read it out over a jar of pickles. #275
 @sfx clank
 Itsuki: Three! #276
 The plate swung down on its last stud, and hung. I didn't need the fourth. I got my shoulder under the pawl, and shoved it up clear of the teeth, and let go. #277
 @sfx clank
 It dropped back in. #278
-I did it again. There was a stump of rust on the wall beside it, where there had once been a hook. #279
+I did it again. There had once been a hook to hold it up, and now there was a stump of rust. Somebody would have to stay and hold it. #279
 @sfx gate-groan
 @shake
-That was when a corner of the sea door folded over, like a page, and the water got to my belt. #280
+That was when a corner of the sea door folded over, and the water got to my belt. #280
 
 == the-hook
 @date 31 August
@@ -386,7 +387,7 @@ That was when a corner of the sea door folded over, like a page, and the water g
 @music off
 @ambience storm
 I'd said it back, so I came up. It was the hardest thing that I did all night. #281
-It was sixteen minutes to twelve. She had her thumb on the switch of the field set, and she was looking at me as you'd look at a plate that you had dropped. #282
+It was sixteen minutes to twelve. She had her thumb on the switch of the field set, and she was searching my face to see if I was still in it. #282
 Koharu (tearful): Who am I? #283
 Itsuki: Koharu Isobe, gates. Don't cut it yet. The hook's gone. #284
 Koharu (surprised): What hook? #285
@@ -399,10 +400,10 @@ Itsuki: Sixty-two. Mrs Oda's been working on it. #291
 @sfx thunder
 @shake
 Water slopped up out of the hatch, and ran across the floor, and went back. #292
-Koharu (neutral): That'll have to be shut, or I'll be washed off the handle. And then it's held shut, till the sluice is open. #293
+Koharu (neutral): That hatch'll have to be shut, or I'll be washed off the handle. And then the sea holds it shut, till the sluice is open. #293
 Koharu (neutral): And it's coming in at about a rung a minute. So it'd be full by six minutes to. #294
 She was doing it in her checklist voice. I could feel what was underneath it, through the clip, and I don't know how she got the words round it. #295
-Koharu (neutral): One minute to the bell, if the bell's on time. Twenty-five seconds for nine turns. That's eighty-five. #296
+Koharu (neutral): One minute to the bell, if the bell's on time. Twenty-five seconds for nine turns. That's eighty-five seconds, on one breath. #296
 Itsuki: I've done seventy-eight. #297
 Koharu (sad): In a BATH. #298
 Koharu (sad): And you'd need the link, to know when to lift. Ten more minutes of it. That's all the rest of you, that's the lot. #299
@@ -424,7 +425,7 @@ Koharu: There's the spare counterweight, upstairs in the gatehouse. That's sixty
 Itsuki: Could you? In ten minutes, with it over your head, and get back up? #307
 Koharu: Two times out of three. #308
 Itsuki: And me? #309
-Koharu: I don't know! That's the trouble with you, you're not a lump of iron! I'd have to stand here and just think you would! #310
+Koharu: I don't know! That's the trouble with you, you're not a lump of iron! I'd have to stand here and just trust you! #310
 Koharu: Say something. Not a song. Something I can put weight on. #311
 @choice #312
 * [0] "Whichever you pick, I won't hold it against you." #313
@@ -436,7 +437,7 @@ Koharu: Say something. Not a song. Something I can put weight on. #311
 * [+5] "I start at six tomorrow." #319
   Koharu: ...What? #320
   Itsuki: There'll be seven pumps to prime. I thought I'd get here at five, so there's something to start. #321
-  She made a noise that was half of a honk. #322
+  She made a noise that was half of a laugh. #322
   Koharu: You'll be late. You're always two minutes early, it's the same thing. #323
 @end
 @cg off
@@ -451,8 +452,8 @@ It was a quarter to twelve. I had been with her for sixty-one days, and whatever
 Koharu (neutral): These are no good wet. They slip. #327
 @sfx clank
 She did the buckles with her teeth. One glove, and then the other. She put them on the bench, where there was no outline for them. #328
-Then she took my face in both hands, like a part that she had decided to buy. They were smooth in the middle, and very warm. #329
-Koharu (tearful): When it opens you'll go through with it. Don't fight, keep the cork in, and come up. I shan't come and get you. I'll have thirty-one to go. #330
+Then she took my face in both hands. They were smooth in the middle, and very warm. #329
+Koharu (tearful): When it opens you'll go through with it. Keep the cork in, and come up. I shan't come and get you. I'll have thirty-one turns to go. #330
 Itsuki: Come up by myself. #331
 Koharu (tearful): I'd sign for it. #332
 @sfx door
@@ -481,7 +482,7 @@ It was at my chin. My watch was against my nose, and said six minutes to. #351
 Koharu: They're on the steps. They've dropped the barrow, they're carrying him. They're not up. Itsuki, they're not up, and it's full, I can feel it's full! #352
 Koharu: I could go now. It's only a minute early. They'd very likely be all right! #353
 I had about a slice of ham left. I put my lips up into it. #354
-Itsuki: You owe me one. I'll have it now, please. #355
+Itsuki: Wait for the bell. You owe me one minute. I'll have it now, please. #355
 @sfx splash
 @music off
 @ambience underwater
@@ -494,13 +495,13 @@ I waited to see who would be holding on. #360
 @sfx heartbeat
 There was a chip shaped like Hokkaido. #361
 There was a bun. There was a thud turning into a tick, and a gull standing on the water, and a freckle that was no use to anyone. #362
-I went down the slip on them, and floated. #363
+They were mine, and they held. I went down the slip on them, and floated. #363
 Fifty-eight. Fifty-nine. Overhead, somebody was standing perfectly still, on purpose, paying. #364
 @sfx crossing-bell
-It came through the stone, through the water and through her ears all at once, rung by a woman who wanted it known that she had been ready for some time. #365
+The bell came through the stone, through the water and through her ears all at once. Mrs Oda had ticked off the last of them. #365
 @sfx crank
 @music gate-nine
-One. Two. The rack went up past my face like a train. Five. She was roaring. Seven. There were the silver fireworks. Eight. #366
+One. Two. The rack went up past my face. Five. She was roaring. Seven. There were the silver fireworks. Eight. #366
 @sfx gate-groan
 @shake
 Nine, and the floor of the world came out. #367
@@ -510,15 +511,15 @@ I don't remember the sluice. It took the clip, and a shoe. I kept the cork in, a
 @ambience storm
 The ceiling was about ten kilometres high. #369
 I was going down Net Lane on my back, at the pace of furniture being moved. Behind me the crank was still turning. #370
-Twenty-six, twenty-seven. She had no way of knowing, and she didn't miss one. #371
-The mast was off to the left. I wasn't going to hit it. So I turned over, and did the thing with the arms. #372
+Twenty-six, twenty-seven. She had no way of knowing if I was alive, and she didn't miss one. #371
+The mast was off to the left. I wasn't going to hit it. So I turned over, and did the thing with the arms, and swam. #372
 @if a1_wish_swim
   Mr Goto has since measured it for me, at low water. It was twenty-one metres. I've written to thank the stars. #373
 @else
   Mr Goto has since measured it for me. It was twenty-five metres, and he has put his name to it. #374
 @end
 I went up the ladder with the sea coming after me. #375
-Beyond the wall something enormous arrived, and leaned on the Ring, and found that it had been expected, and lay down. #376
+Beyond the wall the surge arrived, and leaned on the Ring, and found that it had been expected, and lay down. #376
 Forty. #377
 @music off
 In the one window there was a small figure, with its hand raised. I couldn't hear it, but I knew what it was doing to the pipe. #378
@@ -530,7 +531,7 @@ I gave her two back, on the bell. #380
 @bg pump-house day
 @music september
 @ambience cicadas
-They measured me again the next week. It came to sixty-four point nought, and the Board sent a letter of sympathy. #381
+They measured me again the next week. With everything of Koharu's gone home, I came to sixty-four point nought. The Board sent a letter of sympathy. #381
 My father came on the first ferry, and had his fit. It lasted two days, and did him a world of good. #382
 He has been seen looking at the back window of number sixteen. #383
 There's a new plaque. She cast it herself. It says THIS GATE HAS NEVER FAILED. #384
@@ -540,10 +541,10 @@ OPENED TWICE BY K. ISOBE, FOR REASONS. Nobody has said a word about it, and it's
 @elif a9_saved_cans
   The cans run from Row A to the room over the boiler, by way of sixteen lamp posts. You can't hear a thing. We just keep it tight. #514
 @end
-I get one a day, with my lunch. We're up to the age of seven. I've begun to suspect her of improving her own part, but I'm in no position to say. #515
+She tells me one memory a day, with my lunch. We're up to the age of seven. I suspect her of improving her own part, but I'm in no position to say. #515
 And somebody has been at my bicycle again. #516
-It has a child's bell on it now, with a dent in the top and the lever on the left. I asked what she had done this time. #517
-She said that she hadn't done anything, it was just a bell. I've had to start a third column. #518
+It has my own old bell on it now, dug out of the yard, with a dent in the top and the lever on the left. I asked what she was apologising for this time. #517
+She said that she wasn't, it was a present. I've had to start a new list. #518
 On the twelfth of September we took the tarpaulin off Pump One. I got there at five. #386
 Koharu (neutral): You're late. What's that noise? #387
 Itsuki: I think it's the rota. #388
@@ -564,11 +565,13 @@ Koharu (neutral): I handed in that form. #398
 Itsuki: The foreman told me. She said, "Hat." #399
 Koharu (neutral): What time is it? #400
 Itsuki: Half past eight. #401
-Koharu (blush): Is it? Fancy. That came in, by the way. That thing that was on order. #402
+Koharu (blush): Is it? Fancy. That thing that was on order's come in, by the way. If you'd like to ask for it. #402
 Itsuki: I love you. I've been over it with a lamp. #403
 Koharu (blush): Did you do my temper? #404
 Itsuki: Twice. #405
-Koharu (tearful): Well, I love you, and I've got eleven years more evidence, so I win. #406
+Koharu (tearful): Well, I love you too. And I said it first, when I was sacking you, so I win. #406
+Itsuki: I didn't think you'd noticed. #528
+Koharu (blush): I noticed at about two in the morning. I bit through a pillow. #529
 She kissed me, in front of four hundred and twelve people, all of whom were looking at a bucket. #407
 She tasted of pickle, and she'd clearly worked out the angle beforehand. #408
 @cg bare-hands #409
@@ -604,13 +607,13 @@ The clip went cold. The sea went out of my head, and the kitchen, and I was one 
 @music gate-nine
 I heard all of it. Sixty kilos going down fourteen rungs, one at a time. A splash. Then for a long while only the storm. #431
 I had the spanner. It took me that long to remember. Tink, tink. #432
-Tink, tink, from a long way down, with a shackle. #433
+Tink, tink, from a long way down. She was using the chain. #433
 I asked every ten seconds. She answered at ten to twelve, and at nine minutes to. At eight minutes to she was slow. #434
 At seven minutes to, she didn't. #435
 I know now what it's like when somebody is going on and on underneath you, and then they're not. #436
 I had it for a minute and fifty seconds. She'd had it for seven years. #437
 @sfx clank
-Then the hatch slammed, and something was sick on the floor, and crawled across it. Tink. Tink. #438
+Then the hatch slammed, and somebody was sick on the floor, and crawled across it. Tink. Tink. #438
 @sfx crossing-bell
 The bell was dead on time. #439
 @sfx crank
@@ -628,7 +631,7 @@ She let me out at ten past twelve. She had to sit on the floor to reach the key.
 The ferries started again on Thursday. My father was on the first one, having been taken off his ship by helicopter, and he had two tickets for going back. #444
 They had measured me, for the Board. Ninety-seven point three. I was all there, whoever's it was. #445
 Nobody said that I had to go. The foreman had left her hat lying about in a marked manner. #446
-But I'd been to the crank room twice, and both times it had been like visiting a hospital. #447
+But I'd been to the crank room twice, and both times she had been gentle with me, and kept herself between me and the hatch. #447
 The whole town happened to be on the pier. I was given a squid, and this time I had somewhere to put it. #521
 Mr Tamura said that it wasn't the syrup, he was just upset. #522
 Oda (sad): Rule three. #523
@@ -637,7 +640,7 @@ Oda (sad): No. You're breaking it now. Do your coat up. #525
 @hide oda
 @sfx spoon
 Pinch had put the deckhand's spoon in my shoe. Then he went and sat down at the end of the pier, facing the mainland, so as to be in good time. #526
-Koharu came down at five to two, walking like a deckchair. #448
+Koharu came down at five to two, walking carefully, because of the ribs. #448
 Koharu (neutral): I've done your bag. It doesn't lean now. #449
 Itsuki: I'd got to like it. #450
 Koharu (neutral): And the bike's in the hold. Mrs Oda says it's a loan, for fifty years. And here's your list back. I dried it. #451
@@ -645,15 +648,19 @@ Koharu (sad): I'm not sorry. I'd say, if I was, now I know how. I'd lock it agai
 Itsuki: I know. You might even have been right. #453
 Koharu (sad): That's not why you're going, though. #454
 Itsuki: No. #455
-Koharu (sad): It's that I'd always be looking round for a cupboard. #456
-Koharu (neutral): I would, too. Every time it came on to blow. You'd be forty, with a beard, and I'd be sending you upstairs for things. #457
+Koharu (sad): It's that I didn't trust you. And I'd always be looking round for a cupboard to put you in. #456
+Koharu (neutral): I would, too. Every time it came on to blow. You'd be fifty, with a beard, and I'd be sending you upstairs for things. #457
 Koharu (sad): I thought I'd got further than that. I did the stool, and the sorry. I thought that was the lot, and there was a whole other plate behind it. #458
 Itsuki: It's only four nuts. #459
 Koharu (smile): It's a long thread, though. And I think I've got to do it without anybody holding the lamp. I only look where you're pointing. #460
 Koharu (neutral): And you want some things on that list that aren't me. Go to the place with the tank. Get some friends. Be sick on a priest. #461
+Itsuki: I never got my half past eight. #530
+Koharu (blush): I know what it was. It's number seven hundred and nine, I've read it till it's gone soft. #531
+Itsuki: It'll keep. #532
+Koharu (tearful): So will mine. I've greased it. #533
 @sfx ferry-horn
 Deckhand: Two minutes, if anybody's counting. #462
-Koharu (sad): You've still got one of mine. You could have it now. I'd stand ever so still. #463
+Koharu (sad): You've still got one minute of mine. You could have it now. I'd stand ever so still. #463
 I thought about it. It would have been a very good one. She had washed her ear. #464
 Itsuki: No, I'll leave it on the books. #465
 Koharu (angry): It'll drive me up the WALL. #466
@@ -682,7 +689,7 @@ It took me twenty minutes, with the nineteen. #477
 @cg ballast #478
 It was a bicycle bell. It was a small one, for a child, with a dent in the top. #479
 The pits where the rust had been were still there, but every one had been polished separately. #480
-I'd seen the place where it came from: a clean ring on a very small handlebar, beside a square hole. #481
+I'd seen the place where it came from: a clean ring on a very small handlebar, in my own back yard. #481
 The lever was on the left. #482
 There was a brown label tied to it, of the kind that she keeps for jobs. #483
 Postcard: FOUND THE BELL. It was yours. You rang it outside ours every morning till I threw something. It has taken since August, as I did not want to make it like new. #484
