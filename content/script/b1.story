@@ -1,6 +1,6 @@
-@ids 499
+@ids 507
 @title Significant Figures #1
-@recap Sayo turned Itsuki's four metres into forty, and his price for keeping quiet is one true answer a day. On their first dive he found the false figure melting a hole in her floor. #2
+@recap Sayo turned Itsuki's four metres into forty, and his price for keeping quiet is one true answer a day. On their first dive the false figure was melting a hole in her floor, and afterwards one of his memories was gone. #2
 
 == calibration
 @date 2 July
@@ -18,7 +18,7 @@ Sayo (neutral): Before an instrument is trusted it is calibrated. One finds out 
 Itsuki: And then you fix it? #11
 Sayo (surprised): Certainly not. Then one knows it. #12
 By ten o'clock she knew that I guess a minute at fifty-two seconds, that I veer left with my eyes shut, and that I can't tell warm from wet. #13
-She struck a tuning fork and stood it on my knee. She had me smell five jars, of which the fourth was empty, and wrote down what I said it smelled of. #14
+She stood a tuning fork on my knee. She had me smell five jars, of which the third was an old squid and the fourth was empty, and wrote down what I said. #14
 Itsuki: What happens if I'm out by too much? #498
 Sayo (neutral): There is no such thing. The harbour clock is nine minutes fast, and has been since the war. I would trust it with my life. #499
 Daigo (neutral): Morning, all. Manabe's just here for the stapler. He wasn't given any jars, himself. He was given a locker. #15
@@ -101,7 +101,7 @@ Itsuki: It's never come up. #81
 Sayo (angry): You applied to be a diver. #82
 Itsuki: I didn't apply, I was invited. And the leaflet said you do it lying down. #83
 @if came_water
-  I had told the deckhand that I was sick of being scared. It turns out that you can be sick of a thing and keep it, like a cough. #84
+  I had told the deckhand that I was sick of being scared. It turns out that you can be sick of a thing and still have it. #84
 @elif came_earn
   Well, I had wanted something that I'd have to work for. I'd just pictured the work coming before the exam. #85
 @elif came_asked
@@ -117,7 +117,7 @@ The second and third I put down to momentum. The fourth I did myself, and I'd li
 @bg black
 @ambience underwater
 Then it closed over my head, green and then not green, and every part of me knew what came next. #90
-That's what I can never get across. It isn't like imagining something dreadful. It's like being reminded. #91
+That's what I can never get across. People think that I'm imagining something dreadful, and all the time I feel that I'm being reminded. #91
 @sfx heartbeat
 My hands went up, flat, and pushed at something over my head. There was nothing over my head. They pushed and pushed. #92
 @sfx splash
@@ -190,7 +190,7 @@ She blotted the nought. Now that I was closer I could see that she was a very od
 Sayo (sad): I have recorded some two million figures since I was five. Some were mistaken. That is the first false figure of my life. #144
 @reveal swim
 Sayo (sad): You swam four metres, and I have changed the record to say that you passed. I should like to put my head between my knees now. #145
-She did. Her hair went down on both sides like a shop closing. #146
+She did. Her hair swung shut on both sides. #146
 I found a jam jar, tipped out the pencils, and filled it at the sink. A hand came out from under the hair and took it. #147
 Sayo (sad): You may report me. Form 30, in the second drawer. I have filled in my own particulars to save you time. #148
 Itsuki: You filled it in before you did it? #149
@@ -268,7 +268,7 @@ Examiner: So what I'm asking is, could a man's hand do that by itself? If some o
 Sayo had gone rigid. I could see the whole of Form 30 coming up her throat, with the attachment. #211
 Sayo (sad): Mr Goto, I must tell you that— #212
 Examiner: Because I'd like to think it could. That's the daft part. I've been feeling quite fond of it. #213
-He was looking at his right hand as you'd look at an old dog that has brought home a sausage. #214
+He turned his right hand over, and gave it a small pat with his left. #214
 Sayo (sad): ...There is a considerable literature on involuntary movement. #215
 Examiner: Is there? Is there, now. #216
 Sayo (neutral): This is your pen. #217
@@ -309,13 +309,13 @@ Itsuki: When was that written? #244
 Sayo (neutral): The principles have not changed. Lie upon the water. #245
 Itsuki: You can swim, can't you? You're not getting this out of the book as we go? #246
 Sayo (neutral): I swim correctly. I have never had to think how, so I cannot explain it. Somebody must have taught me. #247
-She frowned at that, briefly, as you might at a stair that was one more than you'd counted. #248
+She frowned, and tried for a moment to think who. Then she found her place again. #248
 Sayo (neutral): You are less dense than the bath. I have weighed you, and there is no doubt about it. You could not stay on the bottom if you applied. #249
 Itsuki: I managed on Friday. #250
 Sayo (neutral): On Friday you breathed out in order to scream. What is your number? #251
 Itsuki: Six. It's having it over my ears. #252
 Sayo (neutral): Then I shall hold your head so that it is not. Lean back. I will tell you before I do anything, and I will not do anything else. #253
-Her hand was cold and extremely level. It was like being put on a shelf. #254
+Her hand was cold and extremely level. I let it have the whole weight of my head, a little at a time. #254
 The ceiling had a skylight in it, with a gull standing on the glass. My feet came up off the tiles without consulting me. #255
 Sayo (neutral): That is floating. You are doing it now. It is ten seconds. It is eleven. #256
 Sayo (neutral): The book says that at this point I should take my hand away secretly, so that you find you have been doing it by yourself all along. #257
@@ -324,7 +324,7 @@ Sayo (neutral): The book says that at this point I should take my hand away secr
   Sayo (angry): You are asking me to deceive you. #260
   Itsuki: For my own good. #261
   Sayo (sad): Yes. That is what it is generally for. #262
-  The hand stayed where it was, but it had stopped being a shelf and become a duty. I sank soon afterwards, of awkwardness. #263
+  The hand stayed where it was, but only out of duty. I sank soon afterwards, of awkwardness. #263
 * [+5] "Count me down from three." #264
   Sayo (neutral): The book says that you will stiffen and go under. #265
   Itsuki: Probably. But I'll get back in. #266
@@ -336,7 +336,8 @@ Sayo (neutral): The book says that at this point I should take my hand away secr
   Itsuki: I don't mind. #272
   Sayo (neutral): The harbour is six metres deep. I would mind. #273
 @end
-By eight I had crossed the bath once, holding the plank, with Mrs Oda's pole following a hand's width above me like a heron. #274
+She pencilled out that page of the book. From then on, whatever she was about to do to me, she counted down from three first. #500
+By eight I had crossed the bath once, holding the plank, with Mrs Oda's pole following a hand's width above me. #274
 Sayo (neutral): Five metres, assisted. I shall call it four and a half. At this rate you will finish in the spring of the year after next. #275
 Oda (neutral): Milk. Both of you. It's going off. #276
 It had been delivered ten minutes earlier. She held open the fridge. #277
@@ -381,14 +382,14 @@ Itsuki: No. It's the first time they've been on the right ones. Did you put that
 Sayo (neutral): There is no box for it. #307
 @sfx clank
 Across the street a manhole cover slid aside, and Koharu Isobe came up out of it as far as the elbows, yawning so widely that her goggles moved. #308
-Koharu (neutral): Tokiwa. Mainland. Heard you swam to Korea. #309
+Koharu (neutral): Tokiwa. Mainland. Heard you swam halfway home. #309
 Itsuki: Look what maintenance did! #310
 Koharu (neutral): Saddle's two centimetres low. Whoever it was guessed. #311
 @farside bicycle koharu
   @show koharu neutral
   She hadn't guessed. She had set it for someone shorter, and noticed at four in the morning, and put it up as far as she could bear to. #312
   She had only gone round for her spanner. He'd picked Tokiwa, fine, people did, but a 19 mm was a 19 mm. #313
-  And there was the thing in the yard with a plant growing out of it, and you couldn't just leave that. It would be like leaving a dog in a car. #314
+  And there was the thing in the yard with a plant growing out of it, and you couldn't just walk off and leave that. #314
   @show koharu sad
   It was the cables that bothered her. She'd been thinking about breakfast, and looked down, and her gloves had crossed them over. Back brake to the left. #315
   She had undone it and done it properly. She'd gone to oil the chain. When she came back to check, she had crossed them again. #316
@@ -454,7 +455,7 @@ Itsuki: That's going to happen anyway. #364
 Sayo (neutral): I have had my wish granted every year since I was twelve. I doubt that anyone else here can say so. #365
 Daigo (sad): Evening. Manabe's got Isobe at half nine and Urabe at eleven. He's been told to wipe his feet, and he's been told there's no floor. #366
 Daigo (neutral): You've had divers before, Miss Tokiwa. Any tips for the lad here? What did the last one say? #367
-Sayo (neutral): He said that it was like being locked in a fridge with a reference section. #368
+Sayo (neutral): He said that he had been locked in a fridge with a reference section. #368
 Daigo (surprised): And the one before? #369
 Sayo (neutral): She wore a scarf, after the first time. She was very nice about it. She is in insurance now. #370
 Daigo (neutral): Well, it's a tough away fixture. I'm going to get some more octopus. #371
@@ -465,6 +466,13 @@ Sayo (sad): I have read all the literature on trust. I have done the exercises. 
 Itsuki: Did they catch you? #375
 Sayo (neutral): I had put a mat down. #376
 Sayo (sad): So I have acquired the finest diver in the world, by fraud, and it may be that he will stand in my lobby all summer with his coat on. #377
+Itsuki: Did any of them say goodbye? #501
+Sayo (sad): They were all most polite. They went to the Director and asked whether Isobe had a vacancy. The wall between our offices is only plywood. #502
+Itsuki: I'm not going to ask for Isobe. #503
+Sayo (neutral): You have not been in yet. #504
+Itsuki: Then if I want to, I'll tell you first. You won't get it through the wall. #505
+She let go of the cuff. #506
+Sayo (sad): Yes. I should much prefer that. #507
 I still had the day's question. I had been saving it for the page in the grey book, the entry above the eleven minutes. #378
 Itsuki: This is the question. What's the first thing on my page? #379
 Sayo (neutral): Ask another. #380
@@ -487,7 +495,7 @@ On the steps she held the umbrella exactly halfway between us, so that we each g
 @bg sounder-hall lit
 @music shallows
 @ambience hum
-The cradles lay side by side in the pool, like two spoons in a sink. Daigo was on the edge in a towel, saying that there had been a mackerel in the oven. #394
+The two cradles lay side by side in the pool. Daigo was on the edge in a towel, saying that there had been a mackerel in the oven. #394
 Hatori (neutral): The diver will locate the reading for Saturday, memorise it, and return. He will not browse. Duration, ten minutes. I shall be holding the plug. #395
 Sayo (neutral): There is no plug, Director. #396
 Hatori (sad): I shall be holding something. #397
@@ -501,7 +509,7 @@ Sayo (neutral): Lie upon it as upon a sofa. #401
 @hide all
 @ambience underwater
 @synchro
-The bead went cold behind my ear. I sank through the warm dark that I knew, and this time there was something at the bottom of it, with a door. #402
+The bead went cold behind my ear. I sank through the warm dark, and this time there was something at the bottom of it: her mind, with the door on the latch. #402
 @depth 1
 @bg sea-library shallows
 @music shallows
@@ -558,7 +566,7 @@ Sayo (surprised): It has been six days. This is supposed to be theoretical. #446
 Itsuki: Where are we? #447
 Sayo (sad): I have never seen it before. I appear to come here a great deal. #448
 One desk had a spanner gouged into the lid. One had been slept on. She had the third. #449
-The fourth was on her left, and it was like the clean patch on a wall where a picture has been. I could see everything round it. #450
+The fourth was on her left. It was the only one with no frost on it, and her eyes went round it without touching. #450
 Itsuki: Whose is that? #451
 Sayo (neutral): Whose is what? #452
 She was doing sums. As I watched she finished a line, and slid her exercise book a few centimetres to the left, and tilted it. She waited. She slid it back. #453
@@ -579,7 +587,7 @@ Sayo (sad): I shall not remember this. Please do not tell me. Go and get Saturda
 Saturday was a thin blue book on the right-hand side. I opened it and the figures walked into my head and sat down. High water 02:41, one point five. #464
 I was on my way out when I heard a drip. #465
 In all that frozen place, one thing was dripping. I followed it to the third of July. #466
-A small white card had been shelved among the tides. It was as warm as toast. The books on either side had drawn away from it. #467
+Mr Goto's card had been shelved among the tides: the one false figure in her whole head. It was warm, and the books on either side had drawn away from it. #467
 Each drop fell from the nought, and landed on the same spot, and had made a hole in the ice of the floor that I could have put my thumb in. #468
 I got down and put my eye to it instead. I had thought that the library was the bottom. It was more of a lid. #469
 Far down, under everything she had, someone was reading out the tides. #470
@@ -597,7 +605,7 @@ Sayo was sitting on the edge of the pool with a sandwich, wringing out one corne
 Sayo (neutral): It goes very quickly. I have an impression of having had a visitor. Was I civil? #474
 Itsuki: You were very hospitable. #475
 Sayo (neutral): The depth will be on the printout. I shall look at it tomorrow, when I am alone and sitting down. #476
-Itsuki: You've got a leak, by the way. It's the nought. It's melting through the floor. #477
+Itsuki: You've got a leak, by the way. It's the nought you put on my card. It's melting through your floor. #477
 I'd thought she would be mortified. She stopped chewing. #478
 Sayo (surprised): Through the floor. #479
 Itsuki: Only a little hole. #480
@@ -625,6 +633,6 @@ I rode home through the wet with nobody to say "Bell", and said it myself at the
 In bed I brought the notebook up to date. I started a new list, headed True Answers, and a shorter one opposite, headed Ask Another. #493
 Then I put out the light and picked something to fall asleep to. I thought I'd have number six, since it's short. #494
 @music off
-I lay there for a while. #495
+I lay there and waited for it to start. It didn't. Five was there, and seven, and between them there was nothing at all. #495
 I put the light on again and looked it up. "6. Sandpit, with a ruler." It was my handwriting. I'd described it to her on Thursday, with the distance. #496
 It sounded nice. I wondered what it had been like. #497

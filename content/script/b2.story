@@ -1,4 +1,4 @@
-@ids 543
+@ids 555
 @title Unscheduled Load #1
 @recap Sayo dived alone, put out every light in town, and let Koharu take the blame. She is looking for someone under her floor, and Itsuki has not told her that his memories are going missing. #2
 
@@ -7,7 +7,7 @@
 @bg sounder-hall lit
 @music the-quiet
 @ambience hum
-I did mean to tell her. I want that on the record, since so much else is. #3
+The dive had taken one of my fifty-seven memories, and I did mean to tell her. I want that on the record, since so much else is. #3
 I came in early with the sentence ready. "Number six has gone." It had a number in it and no adjectives, and I thought she'd be rather proud of me. #4
 The way to the chart room goes through the hall. The Director was there already, with his trousers rolled, skimming the pool with a net. #5
 Hatori (neutral): Amagai. A word. It will take the form of several. #6
@@ -37,7 +37,7 @@ Itsuki: Do you mean me? #29
 Hatori (neutral): If she should ever give you an evening off, Amagai, I would be obliged if you would not take it. #30
 On the wall behind him was a glass case that I'd taken for a fire hose. It held a coil of black cord as thick as my thumb, and it had a wax seal on the door. #31
 Itsuki: What's that one? #32
-Hatori (neutral): That is the deep tether. It is not in use. It is not going to be in use. Mind the step. #33
+Hatori (neutral): That is the deep tether. It reaches where the others do not, and there is only the one. It is not going to be used. Mind the step. #33
 
 == roll-call
 @date 10 July
@@ -58,7 +58,7 @@ Itsuki: Present. #43
 Sayo (neutral): Distance? #44
 Itsuki: Two metres, a bit above. #45
 Sayo (neutral): Last week it was a metre and a half. That is good. A real memory is never the same twice. Two, eating a radish for a bet. #46
-Two was present. So were three, four and five. I could see six coming up through the pack like a rock in a river. #47
+Two was present. So were three, four and five. I watched the corner of the next card come up through the pack, and wiped my hands on my knees. #47
 Sayo (neutral): Six. Sandpit, with a ruler. #48
 I'd been at her cards the evening before, while she was at the postbox. I had it word for word. #49
 Itsuki: Present. I'm measuring a hole. One metre, level, from the right. #50
@@ -87,12 +87,13 @@ Sayo (blush): It is a sort of celebration. You may have one pin. #62
   Sayo (neutral): Thank you. I was about to suspect Manabe, and he has so little. #73
 * [+5] "Will that leave you short for any pinning?" #74
   Sayo (neutral): I have some light pinning to do this afternoon. I have allowed for it. #75
-  We unwrapped one each. She did hers without a sound, inside her fist, like a spy. #76
+  We unwrapped one each, and sucked in a businesslike way. #76
   Sayo (smile): They are from the shop by the school. I go in when it is raining, and say that they are for a niece. #77
   Itsuki: Have you got a niece? #78
   Sayo (neutral): I say "a" niece. They are bound to be suitable for somebody's. #79
 @end
-It was the best caramel I ever had, and it went down like a bolt. I'd been given it for a false figure. #80
+She opens hers without a sound, inside her fist. It must have taken years of practice. #544
+It was the best caramel I ever had, and I could hardly swallow it. I'd been given it for a false figure. #80
 Itsuki: Who did the label? #81
 Sayo (neutral): It has always been on it. My mother did not hold with sugar, and she did not sew, so it was perfectly secure. #82
 It was the first time she had mentioned a mother. She noticed too, and moved a protractor. #83
@@ -114,9 +115,14 @@ Nagi: Half past nine at night! Why? Who's complaining? Is that boy eating? #92
 Sayo (neutral): Every night? Including Fridays? #93
 Nagi: It's not religious! Here! Take him a sardine! #94
 The tram was put on charge at ten. The bathhouse pumps went off at nine. The school had a kiln, but it was between potters. #95
-She drew it all on one sheet, as a range of hills. Between half past nine and ten there was a narrow valley, and she kept going back to look at it. #96
+She drew the town's whole use of power as a range of hills. Between half past nine and ten at night there was a narrow valley, and she kept going back to it. #96
 Itsuki: Is this really a hobby? #97
 Sayo (neutral): I did not say that it was a hobby. I said that it was the weekend. #98
+After the ice works the road drops all the way to the school. I'd meant to brake. But it was such a good bicycle, and the hedges had started to blur. #551
+Sayo (surprised): That is twenty-five kilometres an hour. That is thirty. Amagai, there is a corner. #552
+Itsuki: Shall I slow down? #553
+She didn't seem to hear. The centimetre of my shirt had become a fistful, and in our shadow I could see that she had stuck both feet straight out. #554
+We took the corner in complete silence. At the bottom she got off, and read the school's meter, and had to be told that we'd done it already. #555
 @echo bicycle koharu
   @show koharu neutral
   From the top of Gate Two, Koharu listened to them go by. Chain good. Bearings good. Slight tick from the rear mudguard, she could get that tonight. #99
@@ -186,7 +192,7 @@ Itsuki: Can't you estimate this one? It's only a small clinic. #507
 Sayo (neutral): It is not the meter that I want. I have to test the battery. I have to see the needle go over myself. #508
 Itsuki: I could do it. #509
 Sayo (neutral): You could tell me that you had, and I should believe you, and at three in the morning I should be back here in my nightdress. #510
-She had got behind the bicycle, and was holding it in front of her by the saddle, like a lion tamer. #511
+She had got behind the bicycle, and was aiming it at the lawn by the saddle. #511
 Itsuki: What's your number? #512
 Sayo (angry): I have told you that the scale is for divers. #513
 Matron raised her head and looked at us out of the side of it. #514
@@ -196,16 +202,16 @@ Sayo (sad): Being asked to say a few words is six. #517
 Itsuki: Right. You're denser than the goose. I've not weighed her, but there's no doubt about it. #518
 Sayo (angry): That is not how the argument works. #519
 Itsuki: I'm going to walk on the goose side. I'll tell you before I do anything, and I won't do anything else. #520
-She recognised it. She looked as if she'd been served her own cooking. #521
-We crossed the lawn in step, sideways, with her hand wound into the back of my belt. Matron let us get exactly halfway. #522
+She recognised her own words from the bath. She looked for a way to object to them, and took hold of my belt instead. #521
+We crossed the lawn in step, sideways. Matron let us get exactly halfway. #522
 Itsuki: I'm going to be bitten now. #523
 @shake
-It's like being shut in a car door by someone who then tries to drive off. I stayed where I was and kept her occupied. #524
+It's true about the tongue. I stayed where I was and kept her occupied, first with a leg and then with a wrist. #524
 Behind me I heard the box open. Anybody else would have glanced at the needle and run. She pressed the button and held it for the full thirty seconds. #525
 Then she did it again. #526
 Itsuki: Tokiwa, she's found the same place. #527
 Sayo (neutral): Once more. It must be three. #528
-We finished up on the far side of the hedge, sitting in the road. I'd lost a pocket. She had lost nothing, and was shaking like a spin dryer. #529
+We finished up on the far side of the hedge, sitting in the road. I'd lost a pocket. She had lost nothing, and couldn't get the cap back on her pen. #529
 Sayo (neutral): Two hours and five minutes at full load. That is ample. That would be ample for anything. #530
 Itsuki: What's it run? #531
 Sayo (sad): A lamp, a refrigerator for the vaccines, and a small pump in the end room. #532
@@ -222,7 +228,7 @@ Sayo (surprised): You can see the teeth. Look, there is the whole row. May I pho
 @ambience crickets
 On Monday night Mrs Oda found that she had made too much stew by exactly one portion, and that it had got into a can with a handle. #405
 Oda: You're to watch it go in. Don't take her word. #406
-The house with five rooms was dark. I tried the Institute, and there was a line of light under CHARTS at ten past eleven. #407
+The house with five rooms was dark. I tried the Institute, and there was a line of light under CHARTS, two hours after the cleaner had gone. #407
 Sayo (surprised): I have had supper. #408
 Itsuki: What was it? #409
 Sayo (neutral): It was rectangular. #410
@@ -244,8 +250,9 @@ Itsuki: A hundred and sixty-four. #425
 Sayo (neutral): Point two. You are pressing. #426
 Itsuki: Shut your eyes and tell me when it's been a minute. #427
 She stood with her chin up and her hands by her sides. With the eyes shut it was a much younger face. It had a bit of carrot on it. #428
+I was supposed to be watching the clock. I'd never had a whole minute to look at her without being looked at back, and I forgot to. #545
 Sayo (neutral): Now. #429
-Sixty seconds dead. She got all five jars, and said of the empty one that it had once held buttons. She walked to the door blind along a single floorboard. #430
+I had to take her word for it. She got all five jars, and said that the empty one had once held buttons. She walked to the door blind along one floorboard. #430
 Itsuki: This is hopeless. You're right in every direction. #431
 Sayo (sad): I was afraid of that. #432
 Itsuki: How many people in this town would come if you were ill? #433
@@ -276,7 +283,7 @@ Sayo (angry): Then the whole series is compromised. #455
 @date 15 July
 @bg bathhouse day
 @music spoon-thief
-Monday's dive had taken number nineteen, and the Thursday before had taken forty. One was a sports day. The other just says "Hiccups". #456
+Monday's dive had taken number nineteen, and the Thursday before had taken fifty-two. One was a sports day. The other just says "Hiccups". #456
 On Wednesday the Director asked me his question, and I said no, and went and did six metres with a bad conscience. It's surprisingly heavy. #457
 @sfx telephone
 We were dripping in the front room when the telephone went. I'd had our number at home forwarded to it, in June, when I was cleverer. #458
@@ -331,7 +338,7 @@ Sayo (blush): It was all true. That was the whole difficulty. #500
 @ambience underwater
 Mondays and Thursdays, at ten, I went to the library. #141
 Fetching the reading took about a minute. The Director allowed ten, and she and I had never discussed what I did with the other nine. #142
-The hole had been a thumb, then a teacup. By the sixteenth it was the size of a dustbin lid, with a lip as smooth as a sucked sweet. #143
+The hole had been a thumb, then a teacup. By the sixteenth a dustbin would have gone down it without touching the sides. #143
 Sayo (neutral): I have put a cone by it. #144
 She was always a little different in there. It was Sayo with the lights on in one more room, and she never kept much of it afterwards. #145
 Sayo (neutral): I cannot look down it. I have tried, and I find that I am looking at something else. You will have to do it. #146
@@ -341,15 +348,15 @@ Itsuki: You've put out a little stepladder. #149
 I went in feet first. It was a shaft, full of water a good deal wetter than the rest, and I got as far as my armpits. #150
 @shake
 Then something took hold of me behind the ear and nearly pulled my head off. #151
-Sayo (surprised): That is the end of your tether. #152
-Itsuki: I've been there before, but it's never been so literal. #153
-I hung there. The cord went up from me as tight as a guitar string. Below my feet the shaft went on down, and at the bottom of it the voice was working. #154
+Sayo (surprised): That is all the cord that there is. #152
+Itsuki: Yes. I'd got that impression. #153
+I hung there by the ear. Below my feet the shaft went on down, and at the bottom of it the voice was working. #154
 Voice: Nought point eight metres, rising. Nought point nine. #155
 Sayo (neutral): You have an expression. Is there something there? #156
 Itsuki: Can't you hear it? #157
 Sayo (sad): Hear what? #158
 @sfx paper
-A slip of paper came out of my sleeve and went up past her face. She didn't see that either. #159
+A slip of paper came out of my sleeve and went up past her face. She didn't see that either. I knew what they were by then: one slip, one memory. #159
 @sfx splash
 @bg chart-room day
 @music off
@@ -365,7 +372,7 @@ Sayo (neutral): On your first night I asked whether you had perceived anything i
 Sayo (neutral): I have since had your own definition explained to me. That was accurate. #168
 Itsuki: Yes. #169
 Sayo (sad): I have no arrangement with you. I cannot make it the question. #170
-I was already keeping one thing from her, and it was up to three memories. I don't think I had the shelf space for two. #171
+I was already keeping one thing from her, and it was up to four memories. I don't think I had the shelf space for two. #171
 @choice #172
 * [0] "There's someone down there. I'm fairly sure." #173
   Sayo (neutral): How sure is fairly? #174
@@ -380,7 +387,7 @@ I was already keeping one thing from her, and it was up to three memories. I don
   Sayo (angry): My hopes are kept at a constant height. What is probably nothing? #183
   Itsuki: It could easily be an echo, or the pipes. #184
   Sayo (angry): I shall decide whether it is the pipes. #185
-  So I told her, and it came out like something dragged from a dog. A woman, reading tide heights. One other word, the first day. "Taller." #186
+  So I told her, a bit at a time, with her pulling. A woman, reading tide heights. One other word, the first day. "Taller." #186
 @end
 @music low-quarter
 Sayo (neutral): When she says a figure below one. Does she say "zero point eight"? #187
@@ -401,7 +408,7 @@ Then she asked for the towel, so that she could get the blood out before Friday.
 @bg high-street sunset
 @music okinose-morning
 @ambience cicadas
-On Friday she called the roll at double speed, and never noticed that I gave three of the answers like a speaking clock. #196
+On Friday she called the roll at double speed, and never noticed that I was reciting four of the answers from her own cards. #196
 At six she was waiting by my bicycle. #197
 Sayo (neutral): You have been working very hard. There is a film at the school tonight, from eight until ten. It concerns a dog who becomes a stationmaster. #198
 Sayo (neutral): I have bought you a ticket. It is in the middle of a row. #199
@@ -434,6 +441,7 @@ I put down the bean. #220
 Itsuki: So who's at the Institute? #221
 Daigo (neutral): Nobody. Director's at the film, she got him a ticket. Middle of a row. #222
 The ice machine rests at half past nine. The tram goes on charge at ten. I had pedalled her round every bit of it myself. #223
+The valley was the one half-hour when the town could spare the power. She was going down by herself, with no diver to bring her up. #546
 "If she should ever give you an evening off." He had even told me what it would look like. #224
 Itsuki: What's the time? #225
 Oda (neutral): Twenty-six minutes to. Where are you going? You've no shoes on! Rule two! #226
@@ -467,15 +475,15 @@ The pool is forty centimetres deep at the side. I had never asked about the midd
 @sfx pinch
 Pinch: Click. Click. #242
 He switched on the lamp he uses for drains. It showed me a patch of white coat, a good way down, with hair moving over it. #243
-Ten, if you want the number. She'd been wrong about the corridor. #244
+Ten, if you want the number. She'd once told me that at ten I would be out in the corridor, and I did think about it. #244
 @sfx splash
 @bg black
 @ambience underwater
-I can't swim, but nobody has ever faulted my sinking. I went straight to her like a dropped spanner. #245
+I can't swim, but nobody has ever faulted my sinking. I went straight to her. #245
 It closed over my ears. My hands started to go up, flat, to push at the thing that's never there, and I needed them for something else. #246
-It was like arguing with two dogs. I got one of them into her collar, and the other one followed it. #247
+I had to argue with them separately. I got one into her collar, and the other one followed it. #247
 The bottom was there. I put both feet on it and stood up, and the water came to my bottom lip. #248
-If I had been one hundred and sixty-nine, that would have been that. #541
+If I had been two centimetres shorter, that would have been that. #541
 @sfx splash
 @bg sounder-hall dark
 @ambience off
@@ -517,7 +525,8 @@ Sayo: Amagai, why is it dark? #273
 Sayo (surprised): And why are you wet? You are wet on top. You are wet on the top of your head. #274
 Itsuki: It's deeper in the middle. #275
 Sayo (tearful): It is one metre fifty-eight. #276
-She had measured me herself. I watched her do the subtraction. #277
+She had measured me herself, and she knew how far up my nose was. I watched her do the subtraction. #277
+Sayo (tearful): You cannot swim. You went under, in the dark, and you cannot swim. #547
 
 == milky-way
 @bg wall-walk starlight
@@ -559,7 +568,7 @@ Itsuki: New clause. You don't go down without a diver. #308
 Sayo (neutral): You cannot add clauses. You have not paid for one. #309
 I pointed to the top of my head. #310
 Sayo (sad): ...I will not go down without a diver. #311
-It was a long while before I noticed how she had put that. It only covers going down. #312
+It was August before I noticed how she had put that. It only covers going down. #312
 Somewhere across the dark a radio was playing, which ought to have been impossible. Somebody was laughing on a roof. A dog had started on the stars. #313
 Itsuki: I've had today's. I spent it on Deputy. #314
 Sayo (neutral): Yes. #315
@@ -602,7 +611,7 @@ Sayo (sad): I did not say that I had finished thinking. I said nine. #342
 @ambience crowd
 It was swimming at six, so she was at the bathhouse anyway, in a clean coat, with Form 30 in an envelope. Neither of us mentioned it. I did seven metres. #343
 By eight the front room was full. The bathhouse is where Okinose goes to be indignant. #344
-Nagi: Forty kilos of bream! Warm as a baby! #345
+Nagi: Two whole crates of bream! Warm as a baby! #345
 Tamura: All my ice. It's still there, in a way. #346
 Hatori (neutral): I have inspected the substation. The main breaker opened under an unscheduled load. The Institute's own recorder was, unusually, switched off. #347
 Hatori (neutral): I was detained at the time in the middle of a row. If anyone has information, I shall now look at the ceiling for one minute. #348
@@ -622,9 +631,9 @@ Oda (angry): Well, somebody's got to be seen to suffer. You'll scrub my baths, K
 Koharu (sad): Fine. #360
 @hide oda
 I'd seen the hills and the valley. Whatever she had plugged in, the town could have carried five of it, on any night but that one. #361
-She had been the kettle. #362
+Sayo had left room for a kettle, and Koharu had happened to be a bit more than one. #362
 I didn't look at Sayo. I looked at the envelope, which had stopped halfway, at about the level of her second button. #363
-If it went up, Koharu was let off. If it went up, there'd be a man with bees, and a steel shutter on the hall, and somebody reading tides in the dark for good. #364
+If it went up, Koharu was let off. And Sayo would be dismissed, and whoever was under that floor would go on reading tides in the dark for good. #364
 Koharu (neutral): What, Tokiwa? You've got a face on. Go ahead, tell me what it did to your instruments. #365
 Sayo (sad): The instruments are unharmed. #366
 Koharu (neutral): Well, sorry anyway. #367
@@ -653,6 +662,9 @@ Sayo (neutral): You may say what you think. I would prefer it to your face. #372
   Itsuki: I mean it was for a good reason. #386
   Sayo (angry): It always will be. That is what is the matter with me. If you are going to forgive things at this rate you will be no use at all. #387
 @end
+Sayo (sad): You think the worse of me, at any rate. I can see that you do. And yet you have not gone to get your bag. #548
+Itsuki: No. It's both. #549
+Sayo (surprised): Both. I had not known that it was offered. #550
 She opened the grey book to a page headed ISOBE. It was already two-thirds full, in several ages of handwriting. #388
 Sayo (neutral): Ninety minutes a day for thirty-one days. And the apology. I do not have a unit for the apology. #389
 Itsuki: Will you ever tell her? #390

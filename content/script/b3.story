@@ -1,4 +1,4 @@
-@ids 501
+@ids 518
 @title Errata #1
 @recap The Board trims every forecast, so Sayo broadcasts the true ones from a transmitter that Itsuki carried up the shrine hill. She has been seen to laugh, and her charts now show a third signal. #2
 
@@ -10,7 +10,7 @@
 It was in the cupboard marked OBSOLETE ISOBARS, under a tablecloth. #3
 It was about the size of a washing machine, and parts of it had been one. #4
 There were valves. There was a coat hanger. A cable ran out through the skirting board. #495
-Sayo (neutral): It weighs forty-four kilos. I built it from a book. #5
+Sayo (neutral): It weighs thirty-eight kilos. I built it from a book. #5
 Itsuki: You said you couldn't change a light bulb. #6
 Sayo (neutral): It is supposed to weigh three. #7
 Itsuki: What does it do? #8
@@ -52,7 +52,7 @@ Itsuki: We're in a what? #40
 Sayo (neutral): The Institute enters two. The Director put your name down himself. I think he hopes that you will be frightened into leaving. #41
 Itsuki: On the harbour? On top of it? #42
 Sayo (neutral): For as long as possible. You did swim forty metres, Amagai. It would look odd if you refused. #43
-She put the tablecloth back and smoothed it down, and gave the thing a small pat, as if it had been good at the vet's. #44
+She put the tablecloth back, and smoothed it down, and gave the thing a small pat. #44
 
 == stamps
 @bg high-street noon
@@ -72,7 +72,7 @@ Itsuki: You write to a journal every day? #54
 Sayo (neutral): There is a great deal wrong with them. #55
 Postmistress: Oh, she's a wonderful correspondent. I often say so, when I'm sorting. #56
 Sayo (angry): It is not part of sorting. #57
-She took the stamp over to the shelf with the chained pen, and did something behind her forearm, like a child guarding a spelling test. #58
+She took the stamp over to the shelf with the chained pen, and did something behind her forearm. #58
 There was a wireless behind the counter. It was playing last night's Slack Water, which the Postmistress tapes, so as to have it twice. #59
 Radio: ...and if you've just joined us, it's dark. We're coming to you by pedal power, and the pedals would like a word with their union. #60
 Sayo (angry): Must we have that? #61
@@ -101,7 +101,7 @@ She carried it to the postbox face down against her coat, and stood there with i
 @choice #78
 * [-2] Try to get a look at the address. #79
   I only leaned. She posted it so fast that the flap rang. #80
-  Sayo (angry): That is the Emperor's mail. #81
+  Sayo (angry): That is an offence under the Postal Act. #81
   Itsuki: I just wondered which journal. #82
   Sayo (angry): You have one question a day, and I answer it if it takes the skin off. I had thought that in return I might have the rest of the day. #83
   The tape measure came out of my hand and went home across the pavement with a snap. #84
@@ -130,7 +130,7 @@ Postmistress: Sorting. #102
 @bg bathhouse night
 @music spoon-thief
 At four on Sunday morning I was woken by the boiler not being the loudest thing in the house. #403
-I went down with Mrs Oda's pole. There was a light in the men's bath, and a small, regular, furtive noise, like a mouse doing its teeth. #404
+I went down with Mrs Oda's pole. There was a light in the men's bath, and a small, regular, furtive scrubbing. #404
 @show sayo surprised
 She was on her knees in the empty tub, in a shower cap, with a toothbrush. #405
 Sayo (neutral): I am early for your lesson. #406
@@ -157,11 +157,11 @@ Then Koharu took the taps apart and did the insides, and went through to the wom
 We fell out with the towels. #420
 Sayo (sad): I have added fifty minutes to her day. #421
 Itsuki: She's done a lovely job on the snow. #422
-Sayo (sad): She will do it tomorrow as well. She cannot go backwards, it is like a ratchet. I have made it a month of ceilings. #423
+Sayo (sad): She will do it tomorrow as well. She has never lowered a standard in her life. I have made it a month of ceilings. #423
 Sayo (neutral): I could come at three and do the ceiling. #424
 Itsuki: She'd do the roof. #425
-Sayo (angry): Then what am I to do? I cannot pay her without her knowing, and I cannot let her know. It is like trying to post a letter to someone who is holding the postbox. #426
-She had taken off the shower cap, and it had left a red line round her forehead like the mark on a measuring jug. #427
+Sayo (angry): Then what am I to do? She is being punished for my blackout. I cannot pay her without her knowing, and I cannot let her know. #426
+She had taken off the shower cap, and it had left a red line round her forehead. Her fingertips were split. #427
 @choice #428
 * [+5] "Owe it, for now." #429
   Sayo (surprised): Simply go about, owing it? #430
@@ -195,13 +195,13 @@ I was wearing two life jackets, one from Mrs Oda and one that had been left on t
 Itsuki: How much have we got between the water and the edge? #108
 Sayo (neutral): Thirty-one millimetres. I have weighed everything. Do not eat, or be given anything. #109
 Koharu (smile): Nice ruler, Tokiwa. I'll tell you what the finish was like. #110
-Sayo looked at her knuckles, which were raw from the scouring powder above the gloves, and for once had no figure ready. #111
+Sayo looked at her arms, which were raw with scouring powder above the gloves, and for once had no figure ready. #111
 @hide koharu
 Mr Goto blew his whistle. #112
 @sfx splash
 Daigo: And they're away, and Manabe's— no. No, Manabe's not. #113
 Sayo (neutral): Left. Left. Right. Rest. Left. #114
-And it worked. That's what people forget. All round us tubs were spinning like plates, and we went through the middle as if on a wire. #115
+And it worked. That's what people forget. All round us tubs were spinning on the spot, and we went straight through the middle. #115
 Loudspeaker: The Institute takes the first buoy, pursued by a walrus. The walrus is not a member of the club. #116
 Sayo (neutral): There is no walrus. Right. Right. What is your number? #117
 Itsuki: Too busy! #118
@@ -221,7 +221,7 @@ It didn't capsize. It was too well designed for that. It went straight down, lev
 The last buoy is on the sandbar. We sank until the tub touched bottom, and sat there in it, up to our chests. #128
 Thirteen tubs went by, less Daigo. A long way off there was cheering. #129
 Her two hundred and twelve strokes floated out of her pocket, page by page, and set off for the finish without us. #130
-I didn't dare turn round. There was a noise behind me like a hinge. #131
+I didn't dare turn round. Something behind me creaked. #131
 It came again. Then there was a sort of honk. #132
 @music significant-figures
 @cg sunk-tub #133
@@ -233,6 +233,8 @@ She honked again. On the quay, people were turning round and touching each other
 Sayo: He brought a spoon. He thought that we might, he thought it would help to bail— #139
 Itsuki: Breathe in. You're only doing the outs. #140
 Sayo: I cannot. Oh, it hurts. Is it meant to hurt? Here, at the sides? #141
+Her nose was running. She had a gap at the side, where a tooth was crooked, that I'd never been shown. #502
+I was sitting in the sea up to my armpits, and it was a full minute before I remembered to be afraid of it. #503
 The loudspeaker, which had been describing a mutiny, had gone quiet. #142
 Loudspeaker: ...I've nothing to add to that, listeners. That one's really happening. #143
 @cg off
@@ -296,7 +298,7 @@ Itsuki: There wasn't one. She worked everything out perfectly, and then a crab g
 Hatori (neutral): "Crab." #468
 Itsuki: I don't think it'd work twice. #469
 Hatori (sad): No. I do not suppose that it was the crab. #470
-He looked at me over the clipboard, with something like dislike, and something like a man outside a cake shop. #471
+He looked at me over the clipboard. It took me a moment to place the expression, because nobody had ever envied me before. #471
 Hatori (neutral): You place me in a difficulty, Amagai. I wish you to leave this island more than I have ever wished for anything but one. #472
 Hatori (sad): And I find that I have put you both down for the three-legged race in October. #473
 Itsuki: Why do you want me to go? #474
@@ -324,7 +326,7 @@ She had made me a harness out of chart straps. I squatted, she buckled, and I st
 Sayo (neutral): I shall go behind with the battery, and be encouraging. That is one. That is two. You are one per cent of the way. #179
 Itsuki: Could you be encouraging more quietly? #180
 At sixty I could taste pennies. At a hundred I'd stopped being a person with a transmitter and become a sort of bracket. #181
-There's a landing at a hundred and twenty, with a stone fox. I backed the load on to its plinth and hung there in the straps. #182
+There's a landing at a hundred and twenty, with a stone fox. I backed the load on to its plinth, took a chip out of its paw, and hung there in the straps. #182
 Sayo (sad): Your shoulders are bleeding slightly. I did not think of padding. I thought of everything that would happen to the apparatus. #183
 She had the grey book out already, and was trying to see it by starlight. #184
 Sayo (sad): I shall put it at triple time. And the shirt. You are now my second largest creditor, and I have known you for three weeks. #185
@@ -356,7 +358,7 @@ Sayo (neutral): It gets one other thing. #209
 @sfx radio-tune
 @music the-quiet
 @ambience static
-Slack Water had just signed off. I rolled the wheel until it jammed, into a hiss like rain on a tent. #210
+Slack Water had just signed off. I rolled the wheel until it jammed, and got a steady hiss. #210
 @sfx tape-click
 Voice: Friday. High water, oh one twelve. One point seven one metres. Outer steps covered to the fourth. Friday. High water, thirteen forty. #211
 It wasn't a man or a woman. It sounded like a very sad lift. #212
@@ -375,7 +377,7 @@ Sayo (neutral): Certainly not. She would stop. She thinks that I am a drowned we
 Sayo (sad): Ten weeks, and she has never dropped a decimal. She lies about her own age, her parentage and the day of the week, and she has not once rounded me. #224
 Itsuki: You could tell her that. #225
 Sayo (neutral): It is the best working relationship that I have. I am not going to spoil it by being in it. #226
-The tape ran out. In the tower the window went dark, and lit again, and went dark: twice, quickly, like someone lifting a hat. #227
+The tape ran out. In the tower the window went dark, and lit again: twice, quickly. It could only have been a thank you. #227
 Sayo (surprised): Does she always do that? One cannot see it from the cupboard. #228
 She stood looking at the place where it had been. Then she picked up the torch, and thought about it, and put it down again. #229
 We ate the rice balls on the top step. Mine had a plum in it. Hers, when she bit it, turned out to have been made round a caramel. #230
@@ -489,12 +491,12 @@ On the back, in the same green, very small: "Result nevertheless gratefully acce
 Sayo (smile): I was seven. It was my first publication. #313
 She sat down in the smaller chair. It took her a moment to get her knees under. #314
 Sayo (neutral): We had a game at breakfast. She would ask me something that nobody could know. How many fish are looking at the Ring. What the Director weighs in the bath. #315
-Sayo (neutral): And there was one answer that was not allowed. It has four words, and most people say it all day long. One had to give a range instead. #316
-Itsuki: "I don't know"? #317
-Sayo (neutral): That is three, as you do it. Yes. #318
-Itsuki: You've never said it? #319
-Sayo (sad): She said that it was where thinking went to lie down. I have not had occasion. #320
-I went back through three weeks. "It has not been determined." "I cannot tell." "Ask another." She'd been stepping round it like a puddle. #321
+Sayo (neutral): I had until she finished buttering. If the true figure could conceivably lie within my range, I was given the crust. #316
+Itsuki: Was that good? #317
+Sayo (neutral): It was the highest award that there was. #318
+Itsuki: Who do you play it with now? #319
+Sayo (sad): I set them for myself. But I can always see them coming. #320
+I stood behind the big chair, being careful not to touch it, and cleared my throat. #321
 Itsuki: Go on, then. How many fish? #322
 Sayo (tearful): Between nine and fourteen thousand. #323
 She straightened the dome, which was straight. #324
@@ -545,13 +547,13 @@ Two slips of paper went up that time, one from each cuff. I watched them go. I w
 We saw the Inspector off at two. #478
 The Official Forecast was pinned up on the ticket hut, promising a dry pier, with the sea just beginning to lap at the drawing pins. #501
 Eight passengers were standing in it with their shoes in their hands. The three who were Pisces had brought boots. #479
-He was up on the second bollard, holding his case over his head, perfectly dry, like a small statue of someone who had invented something. #480
+He was up on the second bollard, holding his case over his head, perfectly dry. #480
 Inspector: It's remarkable. It's come exactly to the rust mark. I've been reading about tides for twenty-six years, and I'd no idea that they were so prompt. #481
 Sayo (neutral): It will turn in four minutes. You may then step across to the plank. #482
 Inspector: There's a desk going in our office, you know. You'd be wasted on it, but it's on the ninth floor. You could get at the man who does the fifteen. #483
 Sayo (surprised): In person? #484
 Inspector: He's by the radiator. He's quite easily upset. #485
-I saw her see it. A mainland, a lift, a man by a radiator to be gone at daily for as long as it took. She'd have had the Ring raised by Easter. #486
+I saw her see it. A mainland, a lift, a man by a radiator to be gone at daily for as long as it took. She'd have had the Ring raised by spring. #486
 Sayo (sad): It is the nicest offer that I have ever had. But I cannot be away from the island at four o'clock. #487
 Inspector: Which day? #488
 Sayo (neutral): Any. #489
@@ -559,6 +561,14 @@ He nodded as if that were a thing people often said, and stepped across, and was
 Itsuki: Have you ever been? To the mainland? #491
 Sayo (neutral): The conference was here. I have been as far as the lighthouse. #492
 Sayo (neutral): You need not make that face. I have the whole Pacific twice a week. Very few people of my age have travelled so much. #493
+Itsuki: What happens at four o'clock? #504
+Sayo (neutral): I have an appointment. What is it like, where you live? You need not make it interesting. #505
+Itsuki: There's a bypass. There's a shop that only sells blinds. You can walk all day in one direction and not come back to where you started. #506
+Sayo (surprised): How does one know when to stop? #507
+Itsuki: You get tired, and there's a bus. #508
+Sayo (sad): A bus. I have seen diagrams. #509
+Itsuki: I was glad when you said no. Sorry. It was only for a second. #510
+Sayo (blush): It was nearer three. You let go of the railing. #511
 She watched the ferry all the way out, though, and told me its speed. #494
 
 == fog
@@ -567,7 +577,7 @@ She watched the ferry all the way out, though, and told me its speed. #494
 @music nineteen-minutes
 @ambience crickets
 The battery in the drum store has to be changed every other night. On Friday we went up with it through a fog so thick that the steps arrived one at a time. #356
-It stopped just below the shrine. We came out of the top of it like two people getting out of a bath, and there was the tower, and nothing else in the world. #357
+It stopped just below the shrine. We climbed out through the top of it, and there was the tower, and nothing else in the world. #357
 We were an hour early. Neither of us had remarked on it when she set the time. #358
 @show sayo neutral
 @if b3_duck
@@ -580,7 +590,8 @@ Sayo (neutral): Take off your shirt. #362
 Itsuki: Sorry? #363
 Sayo (blush): Lower it. To the extent of the injury. I have been told to put iodine on you, and it is the first instruction that I have had in seven years. #364
 I'd given her the two words on Thursday, as soon as the Inspector had gone. She had been to the chemist and bought the litre size. #365
-It stung like a wasp with a grievance. She did it in parallel strokes, and blew on each one, and I don't think she knew that she was blowing. #366
+It stung abominably. She did it in parallel strokes, and blew on each one, and I don't think she knew that she was blowing. #366
+I knew. I could have drawn a map of it. I found myself wishing that the transmitter had been heavier. #512
 Sayo (sad): Three words in three weeks, and all of them about you. #367
 Itsuki: I'm the only one who goes by. #368
 Sayo (neutral): I am not jealous. I am merely noting the distribution. #369
@@ -600,6 +611,12 @@ Noemi: I heard you, Grandpa. Same time next week? #377
 Then a record, started in the middle. #378
 Sayo (sad): He kept the siren. He was the only one who died. #379
 Itsuki: What do you think it was? #380
+Sayo (neutral): It has not been determined. #513
+Itsuki: You could just say "I don't know". I've never once heard you. #514
+Sayo (neutral): Nor will you. My mother banned it at breakfast when I was four. She said that it was where thinking went to lie down. One gives a range instead. #515
+Itsuki: You haven't said it for fifteen years? #516
+Sayo (sad): It is the only rule of hers that I am still in a position to keep. #517
+Itsuki: Give me a range, then. #518
 Sayo (neutral): I can think of three explanations, and she is not to be told any of them. #381
 Itsuki: I thought you couldn't leave an error alone. #382
 Sayo (sad): I am sitting on a hill, applying iodine on the advice of a tide table. I am not well placed. #383
@@ -611,11 +628,11 @@ Sayo (sad): I am sitting on a hill, applying iodine on the advice of a tide tabl
   She would put it in anyway. It was only a stamp. #387
 @end
 She did the other shoulder. Then she screwed the cap back on, and took a long roll of paper out of her sleeve, and held the torch in her teeth to unroll it. #388
-Sayo (neutral): I was not going to show you this until I had more. It is Thursday's dive. This line is me. This one, that looks like a dropped rope, is you. #389
+Sayo (neutral): I was not going to show you this until I had more. It is the trace of Thursday's dive. This line is me. The untidy one is you. #389
 Itsuki: What's the fuzz along the bottom? #390
 Sayo (neutral): Noise. It has been on every trace since the machine was restarted. We subtract it. I have subtracted it myself, twice a week, for four years. #391
 Sayo (neutral): You told me when she spoke, to within a few seconds. So I went and looked at what I had been throwing away. #392
-She put her fingernail under the place. The fuzz ran along, ran along, and stood up in two small spikes, like the ears of something in long grass. #393
+She put her fingernail under the place. The fuzz ran along, ran along, and stood up in two small spikes. #393
 Sayo (sad): "Shoulders." "Iodine." #394
 Sayo (tearful): There are three people on this chart, Amagai. There always have been. I have been filing her under Interference. #395
 I held the end of the paper so that it wouldn't roll up. #396

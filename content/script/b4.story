@@ -1,4 +1,4 @@
-@ids 483
+@ids 500
 @title The Third Signal #1
 @recap Sayo's mother is awake inside the Sounder, and spent a year of her strength to stop Gate Nine. She has about thirty days left, and the only record of how she went down is behind a steel door. #2
 
@@ -8,7 +8,7 @@
 @music significant-figures
 @ambience cicadas
 The heat came on the twenty-fifth and sat down on the island like a relative. #3
-The tram rails ticked. The Ring kept off every breath of wind, so that living inside it was like being the last pea in a saucepan. #4
+The tram rails ticked. The Ring kept off every breath of wind, and by noon you could have ironed a shirt on it. #4
 Daigo had taken to lying in the corridor, where there was lino. The Director had undone a cuff. Sayo was still in the white coat, buttoned to the neck. #5
 Itsuki: Aren't you boiling? #6
 Sayo (neutral): Boiling is a hundred. Please do not lean on the tin, the pins have become one pin. #7
@@ -34,27 +34,27 @@ Sayo (angry): The front, Amagai. It is not a trick. #23
 @hide all
 @music shallows
 @ambience underwater
-At least it was cool. I'd begun to look forward to her mind the way you do to the frozen-food aisle. #24
+At least it was cool. I'd begun to look forward to her mind from about Saturday. #24
 I lay on my stomach by the hole, with the cone for company, and put my head in. #25
 Voice: One point one metres, falling. #26
 Itsuki: Good morning. It's me, the shoulders. I've got some questions from your, from Miss Tokiwa. There's no pass mark. #27
 Itsuki: A1. Please state your name. #28
 Voice: One point nought metres, falling. #29
-I tried A2 and A3. I got nought point nine. It was like interviewing a waterfall. #30
+I tried A2 and A3. I got nought point nine. #30
 Itsuki: A4. What's the square root of one thousand, three hundred and ninety-six? #31
 There was a long pause, with a grinding feeling in it, like someone pushing a wardrobe across a room on the floor below. #32
 Voice: ...Sixty-nine. #33
 I checked the sheet. I had got the last two digits the wrong way round. She wasn't answering the question, she was correcting it, and she couldn't even see it. #34
 Itsuki: Sorry. Sixty-nine. How did you know that's what it said? #35
-Voice: ...Hers. ...Come out. ...Even. #36
+Voice: ...Hers. ...Come out. ...Whole. #36
 After that there was nothing at all, not even tides, for most of a minute. When they started again they were very faint. #37
-I looked at the back page. I had three minutes left, and it was only three words long. #38
+I looked at the back page. I had three minutes left, and it was the shortest question of the lot. #38
 But I'd heard the wardrobe. I took my head out. #39
 @sfx splash
 @bg chart-room day
 @music significant-figures
 @ambience cicadas
-Sayo (surprised): "Hers come out even." #40
+Sayo (surprised): "Hers come out whole." #40
 Itsuki: She meant you'd never set one with a remainder. #41
 Sayo (tearful): I would not. It is bad manners. #42
 Sayo (neutral): But it is a correction. She always did those. The professors would say that it was a very deep dent. #43
@@ -75,7 +75,7 @@ Sayo (angry): And you have done four. You had nine minutes. What became of the o
   Sayo (sad): You applied your own correction. #58
   Sayo (neutral): I would have gone on to the end of Section C. I am glad that it was your head. #59
 @end
-She pulled the morning's trace out of the machine and ran it through her fingers to the place. Five spikes, close together. #60
+She pulled the morning's trace out of the machine and ran it through her fingers to the place. Five spikes, close together, standing up out of the third line. #60
 She looked at the fuzz before them, and the fuzz after. She got out a magnifying glass and a steel rule. #61
 Sayo (surprised): It is thinner afterwards. It has not gone back. #62
 Sayo (neutral): Amagai, where is the longest straight place on the island? #63
@@ -94,10 +94,10 @@ Daigo (laugh): Still, it's lovely to be wanted! He's going to go and lie under t
 @hide daigo
 Close to, each sheet looked just like the next. She made me walk back to the foot of Gate Eight and crouch down with my cheek on the stone. #70
 From there, the fuzz along the bottom of eighty-three sheets joined up into one grey stripe. It was as wide as my hand at the near end. #71
-It went away along the wall, perfectly straight, getting narrower, like a road in a drawing lesson. #72
+It went away along the wall, perfectly straight, getting narrower. #72
 Itsuki: That's just perspective. #73
 Sayo (neutral): Go and look from the other end. #74
-From the other end it was the same width all the way. It takes a moment to see what that means. #75
+From the other end it looked the same width all the way. So it really did get thinner: every month there was a little less of her. #75
 @music low-quarter
 Itsuki: She's wearing out. #76
 Sayo (neutral): At a constant rate. It is a beautiful line. I have never had a better fit. #77
@@ -121,28 +121,33 @@ Itsuki: Since Saturday. #93
 Sayo (neutral): You would have to come back next summer. I could not do it with the bee man. #94
 She said it to the string, which she was winding up. #95
 Sayo (blush): It would be the same terms. I realise that you may have plans. People of your age often go to a university. #96
-Next summer. At two or three a week, I'd be through all fifty-seven by Christmas, if I stayed. I hadn't done that sum before. It did itself. #97
+Next summer. At two or three a week, I'd have lost all fifty-seven memories by New Year. I hadn't done that sum before. It did itself. #97
 @choice #98
 * [0] "I'll have to see how the pottery's going." #99
   Sayo (neutral): Naturally. I should not like to come between you and a jug. #100
   Itsuki: That was a joke. #101
   Sayo (neutral): I know. I have put it down as "undecided", which is what they generally mean. #102
-* [+5] "Put me down in pencil." #103
-  Sayo (neutral): What grade? #104
-  Itsuki: Something hard to rub out. #105
-  Sayo (smile): 4H. It is very faint, but it dents the next three pages. #106
-  Sayo (neutral): I am glad that you did not say ink. People who say ink have not thought about it. #107
+* [+5] "I'd like to. I can't swear to it." #103
+  Sayo (neutral): How much would you like to? #104
+  Itsuki: Enough that I've already thought where I'd keep the bicycle. #105
+  Sayo (smile): There is a dry corner behind the map chests. I happen to have measured it. #106
+  Sayo (neutral): I am glad that you did not swear. People who swear have not thought about it. #107
 * [-2] "Of course. I'll always be here, whatever happens." #108
   Sayo (neutral): You will not. You will be at the dentist, and so on. #109
   Itsuki: I mean that you can count on me. #110
   Sayo (sad): I was asking about one July. You have given me all of time, and I cannot tell if July is in it. #111
+  She wound up the rest of the string very tight. #484
 @end
+She got out next year's diary, which she already had, and wrote my name across July. #485
+Sayo (neutral): It is only pencil. #486
+Itsuki: What grade? #487
+Sayo (blush): 4H. It is very faint, but it dents the next three pages. #488
 @sfx clank
 We were picking up the pebbles when Koharu came out of the door of Gate Nine, walked across two years of paper without seeing it, and stopped. #112
 Koharu (neutral): Drill's Saturday, two o'clock. You in the tank for it, Tokiwa? #113
 Sayo (neutral): I am. Isobe, you have your goggles on upside down. #114
 Koharu (neutral): They work both ways. #115
-Her eyes were like two holes burnt in a blanket. She'd been doing ceilings at five every morning, and whatever she did at night, she hadn't stopped that either. #116
+Her eyes were red right round. She'd been doing ceilings at five every morning, and whatever she did at night, she hadn't stopped that either. #116
 Sayo (sad): When did you last sleep for four hours together? #117
 Koharu (angry): When did you last mind your own business? I'm fine. I've only got the brake left to check, and I could do that in my sleep. #118
 @hide koharu
@@ -203,7 +208,7 @@ Itsuki: In this? Lie on the floor. #409
 Sayo (neutral): To what end? #410
 Oda (neutral): There's no end. That's the beauty of it. Mind my feet, I'm pinning. #411
 I was standing on the low table in the late Mr Oda's wedding shirt. #412
-He had been a short man with a neck like a bollard, and I could turn round inside the collar. #476
+He had been a short man with an enormous neck, and I could turn round inside the collar. #476
 Sayo lay down on the matting, parallel to the wall, with her arms by her sides. #413
 Sayo (neutral): Is this right? #414
 Oda (neutral): You look as if you're waiting to be identified. Bend something. #415
@@ -213,18 +218,18 @@ Oda (smile): That's it. Now you're getting it. #418
 Sayo (surprised): I have seen it before. I have seen it from exactly here. There was somebody's foot in my ribs, and I had been eating watermelon. #419
 Mrs Oda put a pin into me. #420
 Oda (neutral): All the children came here. It's a bathhouse. #421
-Sayo (neutral): I do not remember coming. I remember only the ceiling, and the foot. It is like finding the handle of a cup. #422
+Sayo (neutral): I do not remember coming. I remember only the ceiling, and the foot. I have the handle and no cup. #422
 Sayo (sad): I have a great many of those. I used to think that I must have been a very dull child, to have kept so little. Other people seem to have been doing things. #423
 Oda (angry): Dull! You were a holy terror. You ran a book on the tub race when you were eight. You had my husband's pension off him. #424
 Sayo (surprised): Did I? By myself? #425
 Oda (sad): I'll see if there's a watermelon. #426
 @hide oda
-She was a long time seeing. I got down off the table, carefully, like a cactus, and lay on the next mat. #427
+She was gone a good deal longer than it takes to see. I got down off the table, minding the pins, and lay on the next mat. #427
 Itsuki: How many have you got? From before twelve? #428
 Sayo (neutral): Whole ones? Those with only my mother in them are perfect. Of the rest I have never made an inventory. I was afraid of its coming to less than yours. #429
 Itsuki: We're a fine pair. I've got all boy and no scenery, and you've got all ceiling. #430
 I'd only said it for something to say. #431
-She turned her head on the mat and looked at me, and I saw an idea go by behind her eyes, a long way back, like a ship at night. #477
+She turned her head on the mat and looked at me, and I saw her very nearly have an idea. #477
 She let it go. It was too hot, and she had thirteen months. #432
 Oda (neutral): Outside with it. I'll not have pips on my matting. #433
 @hide oda
@@ -237,7 +242,7 @@ Sayo (neutral): It was also much too steep. You want about thirty-eight degrees,
 Itsuki: Go on, then. #438
 Sayo (neutral): I was speaking theoretically. #439
 She looked up the street, and down it. Everything was shut. Even the cat had gone in. #440
-There was a small, dry, expert sound, like a stapler. On the far side of the road, a good nine metres off, the postbox rang. #441
+There was a small, dry, expert sound. On the far side of the road, a good nine metres off, the postbox rang. #441
 Itsuki: Where did you learn that? #442
 Sayo (surprised): I have no record of it. My tongue rolled itself up. #443
 She did it again, and got it through the slot. #444
@@ -260,7 +265,7 @@ Oda (angry): And you can go and get those out of that postbox, the pair of you. 
 @ambience sea
 By Friday the men's bath had got too small for me. I was spending more of each length turning round than swimming. #157
 So that night, when it was cool enough to touch the handrails, she took me over the wall and down the outer steps to the actual sea. #158
-The moon was a day off full. The water lay there breathing, with a skin on it like hot milk. #159
+The moon was a day off full. The water lay there, quite smooth, breathing in and out. #159
 Sayo (neutral): It is slack for the next twenty minutes. It is one metre twenty deep along the whole of this ledge. I have been over it with a stick. #160
 Itsuki: What's past the ledge? #161
 Sayo (neutral): Chile. Do not go past the ledge. #162
@@ -317,6 +322,7 @@ Itsuki: I'm hoping to catch it off guard. #193
 A swell came in from Chile, about as high as a book, and lifted the weed on the bottom step and put it back. #207
 Her hand was on the stone between us. So was mine. I'd estimate the gap at four centimetres, and I'm certain that she had it to the millimetre. #208
 Neither of us did anything about it. It was a very good gap. I've had whole holidays that were less eventful. #209
+I lay awake over it afterwards. I had a list of things that I liked about Okinose, and I saw that she'd got into all of them, even the squid. #489
 Sayo (neutral): Tomorrow, after the drill. I have got used to the idea. #210
 Itsuki: Mrs Oda's found me a collar. It's got a shirt attached, but it's mainly collar. #211
 Sayo (neutral): You need not bring anything. She has no use for grapes. #212
@@ -343,8 +349,8 @@ Itsuki: It's up to you. #467
 Sayo (neutral): A week ago I should not have hesitated. I should have read it out to her, with the line number. #468
 Sayo (smile): But I have been having such good results from leaving things alone. #469
 She put the clipboard back, and tucked it under the glove so that it wouldn't slip. Then she got her umbrella off the handlebars and opened it. #470
-It took her some time to lash it to the pole at the proper angle, allowing for the movement of the sun. #471
-The shade came down over Koharu like a lid on a butter dish. #478
+She lashed it to the pole at the proper angle, allowing for the movement of the sun. #471
+The shade came down over Koharu as far as her boots. #478
 Koharu sighed, and slid a bit lower. She slept there, beautifully cool, until the foreman came and shouted at eight minutes to two. #472
 Sayo (smile): There. I believe that that was kind. Was it? I have not much to compare it with. #473
 Itsuki: It was very kind. #474
@@ -369,10 +375,10 @@ Sayo (neutral): Baths were four when you came. I shall have to redraw the axis. 
 @ambience underwater
 She'd been redecorating. There was a travel poster behind the enquiries desk, and the ice overhead had gone thin and bright, with a drip here and there. #221
 Along one wall were twelve tall doors that I hadn't seen before, with brass numbers. #222
-Sayo (neutral): They are only here on drill days. It is like being aware of one's teeth. Eight has a little weed in it. #223
-The hall's loudspeaker comes through in there, small and far up, like a neighbour's television. #224
+Sayo (neutral): Those are the twelve gates. I have them in on drill days, and feel them as you do your teeth. Eight has a little weed in it. #223
+The hall's loudspeaker comes through in there, small and far up. #224
 Hatori: Fourteen hundred. Nine, your power is off. Take up the weight on the brake. #225
-Sayo (smile): Nine is always a pleasure. She keeps it like a watch. You will see, it hardly makes a— #226
+Sayo (smile): Nine is always a pleasure. Isobe keeps it so beautifully. You will see, it hardly makes a— #226
 @sfx clank
 @music off
 Sayo (surprised): That is not the brake. #227
@@ -383,15 +389,15 @@ Every book in the library moved a centimetre to the left. #228
 Hatori: Nine is loose. Clear the track. #229
 The ninth door had started to slide. It was only a door, in there, but I could feel in my fillings that it weighed forty tonnes. #230
 Sayo (surprised): There is somebody on the track. There is a weight on the sill plate, it is fifty-one kilos. It has lost two kilos since May. #231
-Itsuki: Tell them! #232
+Itsuki: That's Koharu. Tell them! #232
 Sayo (tearful): I cannot tell anyone, I am the sea! She has caught her foot. She is pulling at it. Six seconds. #233
-I ran at the door. I actually got my hands on it. It was like trying to stop Tuesday. #234
+I ran at the door. I actually got my hands on it. It took me along with it and didn't notice. #234
 Sayo (tearful): It is the ceilings. She did not check it. It is my ceilings, I was going to tell her on Monday— #235
 Itsuki: Isn't there a motor? Anything? #236
 Sayo (tearful): It is off! It is a drill! There is nothing there but sensors, they only listen. Three. #237
 @music off
 The tides stopped. #238
-I hadn't known that I could hear them from the lobby. They'd been under everything, all month, like the fridges. #239
+I hadn't known that I could hear the voice from the lobby. It had been under everything, all month. #239
 @sfx heartbeat
 The cone went past my head. #240
 @flash
@@ -402,9 +408,9 @@ Then it hit the ninth door, and went into it, and every lamp in the place burned
 @shake
 I've been told since how it was done. A sensor is a crystal. Squeeze it and it gives a little current, and if you give it a little current, it squeezes. #244
 There are three thousand in the track of Gate Nine. Each can push about as hard as a hand. #245
-You would have to know where every one of them was. You would have to do them all separately, and the current would have to come out of something. #246
+You would have to know where every one of them was. You would have to work them all separately, and with the power off, the current would have to be you. #246
 The door screamed, and slowed, and screamed, and stood still. #247
-Nothing happened for a bit. Pages were coming down all round us like snow. #248
+Nothing happened for a bit. Loose pages were coming down all round us. #248
 Hatori: Nine, report. Nine. Foreman, will you please... Say again? How far? #249
 Hatori: Thank you. No. I have no idea. #250
 Sayo (surprised): Fifty-one kilos. It is moving. It is standing up. #251
@@ -429,7 +435,8 @@ The third line went straight up off the top of the paper. The pen had torn the m
 After that, I thought at first that the pen had run dry. #265
 @sfx door
 Hatori (surprised): There was no power to that gate. The brake shoe was lying on the floor. I have had the sensors read, and they are all burnt out, from the inside. #266
-She held up the paper. She didn't say anything. He came across the room as if it were ice, and looked. #267
+Hatori (surprised): Forty tonnes, Miss Tokiwa. I should like to be told that it was rust. #491
+She held up the paper. She didn't say anything. He came across the room, holding on to the furniture, and looked. #267
 Sayo (neutral): Something on impulse, you said. Something wasteful. #268
 Hatori (sad): She used to give the Isobe child the crusts. #269
 Sayo (neutral): Is it sufficient? #270
@@ -455,7 +462,7 @@ Sayo (tearful): I am not upset. I am rounding. #286
 * [+5] "Your hair's slipping." #288
   She froze. #289
   Sayo (tearful): I cannot do it. If I do it, it will be me that did it. #290
-  I got a paper clip off the desk and bent it open. I did it without touching the part that had been tucked, like a man moving a sleeping cat. #291
+  I got a paper clip off the desk, and bent it open, and pinned the lock where it was. I managed not to touch the part that her mother had. #291
   Sayo (tearful): Is it the same? #292
   Itsuki: To within the thickness of the line. #293
   She cried for about two minutes then, bolt upright, keeping her head very still. #294
@@ -527,7 +534,7 @@ Sayo: That concludes the report. #350
 @show sayo sad
 There were still forty-five minutes of the hour. #351
 She spent them doing her mother's nails, and then bending each of the long fingers ten times, and then the knees. #479
-She showed me how to do an ankle. It was as light as a coat hanger, and warm, which I hadn't been ready for. #352
+She showed me how to do an ankle. It weighed almost nothing, and it was warm, which I hadn't been ready for. #352
 Sayo (neutral): They have to be kept in working order. She will want to go straight to the office. #353
 Itsuki: Every day? #354
 Sayo (neutral): I missed one, for my appendix. Dr Kuroda put me in the next bed, so that I could at least supervise. #355
@@ -547,7 +554,7 @@ She held my eye until I had to look at the goose. #363
 She didn't go home, and she didn't say not to come, so at ten that night we were on top of the wall again, between Eight and Nine. #364
 They'd hung lamps round the gate. It stood two-thirds of the way across its track with a long bright scar behind it, and people had been leaving it oranges. #365
 Tuesday's chalk cross was still there. She scuffed it out with her shoe, paced back toward where the paper had been, and crouched, and made another. #366
-It was about a foot's length from the last pebble. #367
+It was about one shoe from the last pebble. #367
 Somebody had been along since Tuesday and drawn a hopscotch in the part that she'd just rubbed out. It went from about November to the following June. #480
 She walked round it on her way back, and then stopped, and returned, and put a missing tail on the nine. #481
 Itsuki: What does it come to? #482
@@ -560,6 +567,15 @@ Sayo (neutral): I asked him at six, through the door of the stationery cupboard.
 Sayo (sad): He said it with no items. I have never heard him do that. He will not change his mind. #374
 Sayo (sad): Then he pushed a biscuit out underneath, and I was so taken aback that I ate it. #483
 The moon was so bright that the oranges had shadows. She had put the coat back on, and done it up to the neck. She still hadn't touched her hair. #375
+Sayo (sad): She had thirteen months of words, and I was saving them so carefully. She had only to keep still. #492
+Itsuki: Are you angry with her? #493
+Sayo (angry): One cannot be angry with a person for saving somebody's life. #494
+Itsuki: I'm not writing it down. You can just say. #495
+Sayo (tearful): She went past me. She was in the room, for the first time in seven years, and it was for somebody else, and she did not stop. #496
+Itsuki: She had three seconds and forty tonnes. And she still went round by your side. #497
+Sayo (surprised): It was not on the way? #498
+Itsuki: The door was on mine. It was a good two metres out. #499
+She made me pace it for her, there on the wall, with an orange for the hole. Then she stood where she'd been standing, and had me pace it again. #500
 @if b4_mountain
   Sayo (neutral): I have cancelled the mountain. It was only an enquiry. #376
 @elif b4_cartwheel
@@ -571,13 +587,13 @@ Sayo (neutral): The symptom has cleared up, by the way. I have stopped thinking 
 Itsuki: There's still an after. It's just sooner. #380
 Sayo (neutral): That is a nice way to look at it. #381
 I should have noticed that. She'd never in her life called anything a nice way to look at it. #382
-Sayo (neutral): There will be no committee and no second tether. There is one, and I must find out why it brought up only one. #383
+Sayo (neutral): There will be no committee and no second tether. I must fetch her with the one that there is, so I must know exactly what happened to her. #383
 Sayo (sad): I am going to have to use you very hard, Amagai. I had hoped to be able to stop. I had been looking forward to finding out what else you were for. #384
 @choice #385
-* [-2] "Don't give up. Miracles happen. One happened today." #386
-  Sayo (angry): That was not a miracle. It was my mother, and I have the invoice. #387
-  Itsuki: I'm trying to help. #388
-  Sayo (sad): I know that you are. It is like being handed a balloon on a staircase. #389
+* [-2] "Put it in the book. Triple time." #386
+  It would have got a smile on any other night of the summer. #387
+  Sayo (sad): Yes. I shall. Is that what you think that I was asking? #388
+  She got it out and wrote it down, there, in the moonlight, with her mother's month chalked at her feet. I'd have given a lot to have it back. #389
 * [+5] "Thirty days. What's first?" #390
   She looked at me, and then at the cross, and I saw her get her feet under her. #391
   Sayo (neutral): Twenty-nine and two hours. #392

@@ -1,4 +1,4 @@
-@ids 502
+@ids 517
 @title Borrowed Time #1
 @recap The perfect burglary went wrong at every step, but Sayo and Itsuki got away with a dive log that they cannot read. She lost her mother's stopped watch in the archive, and next morning it was on her desk, going. #2
 
@@ -7,12 +7,12 @@
 @bg chart-room night
 @music three-burglars
 @ambience crickets
-The plan had thirty-six steps, and an index. #3
+The plan for stealing the Sounder's log had thirty-six steps, and an index. #3
 She had built the ground floor of the Institute out of index cards, at one to fifty, with doors that opened. Two caramels stood outside it in the road. #4
 Sayo (neutral): This is me. The one that has been under the radiator is you. #5
-Itsuki: Who's the rubber? #6
+Itsuki: Who's the pencil sharpener? #6
 Sayo (neutral): Mr Abe. At half past seven on Saturday the first rocket goes up, and he goes up after it. #7
-She put the rubber on top of the desk lamp. #8
+She put the sharpener on top of the desk lamp. #8
 Sayo (neutral): At eight we enter by the boiler room, of which I shall have left the window unlatched. Steps one to four. #9
 Itsuki: You've got a key to the front door. You work here. #10
 Sayo (angry): If I use my key, then it is a member of staff. I want it to be a burglar. #11
@@ -22,7 +22,7 @@ Sayo (neutral): I have ordered the book. #14
 Sayo (neutral): Eleven to twenty. I mount the stepladder, which you will have brought, and exchange the cartridge for a bar of soap of the same weight. #15
 Sayo (neutral): The noisy steps are timed to coincide with the larger fireworks. I have obtained the programme. The door is during Golden Willow. #16
 Itsuki: What's twenty-nine? It just says "Contingency". #17
-Sayo (neutral): That is forty seconds in which anything may happen. #18
+Sayo (neutral): That is two minutes in which anything may happen. #18
 Itsuki: What if it happens during one of the others? #19
 Sayo (neutral): Then it will have to wait. #20
 The steel door was about four metres from where we were sitting. It's at the back of the chart room, behind the map chests. She hangs her umbrella on it. #21
@@ -55,13 +55,15 @@ Sayo (neutral): There remains the question of why we should both leave the quay 
 Sayo (neutral): I have been through the possible reasons, and there is only one that nobody would investigate. #47
 She moved the two caramels until their wrappers touched. #48
 Sayo (blush): It would have to be established beforehand. I have allowed Wednesday afternoon. #49
+Itsuki: You mean we pretend to be going out. #503
+Sayo (angry): I have just gone to some trouble not to say that. #504
 
 == monday
 @date 3 August
 @bg crank-room day
 @music the-quiet
 @ambience cicadas
-She had said that she would tell Koharu on Monday. Everything that had made it safe to had gone, but it was written down, so on Monday we went. #50
+She had said that she would tell Koharu about the blackout on Monday. It was no longer safe to, but it was written down, so on Monday we went. #50
 I had never been inside Gate Nine. There was a crank as tall as I am, a workbench, and an iron hatch in the floor. #51
 I went round the hatch. There was plenty of room to walk over it, but I went round, along the wall, with my back to the bricks. #52
 @show koharu neutral
@@ -77,8 +79,8 @@ Koharu (sad): They go to your machine. That's the only place they go. You were i
 Sayo (neutral): One remembers very little. #62
 Koharu (sad): I skipped the brake, Tokiwa. I ticked the box and I never looked. I was lying there watching it come and I thought, well, that's fair. #63
 Koharu (angry): And then somebody let me off. I don't like it. I want to know who I owe. #64
-I've seen people recognise their own handwriting, but never their own soul. Sayo took a small step back. #65
-It would have been so easy. My mother, a year. And Koharu Isobe would have picked that up, with the ceilings and the cable, and carried it until she dropped. #66
+Sayo took a small step back. She had thought that she was the only person on the island who talked like that. #65
+She could have told her: my mother, and it cost a year. And Koharu would have picked that up, with the ceilings and the cable, and carried it till she dropped. #66
 Sayo (neutral): I have been into it thoroughly, and I can tell you that there is no charge. #67
 Koharu (surprised): What's that supposed to mean? #68
 Sayo (neutral): That it has been put to another account. #69
@@ -100,7 +102,7 @@ Koharu (neutral): Huh. Well. I might skip Fuji. #81
 Outside, she walked as far as the first lamp post and stood with her face almost touching it. #82
 Sayo (sad): That is twice. Once may be an outlier. #83
 Itsuki: You did spare her the other thing. #84
-Sayo (sad): Yes. I told her nothing out of kindness and then nothing out of cowardice, and it was the same nothing. She could not have told them apart. #85
+Sayo (sad): Yes. I kept one thing from her out of kindness and one out of cowardice, and they felt exactly alike going down. #85
 Sayo (neutral): Why did you walk round the hatch? #86
 Itsuki: Did I? #87
 Sayo (neutral): You gave it a metre and a half. You give the goose only one. #88
@@ -123,7 +125,7 @@ There was blood on the hairpin. She had been leaning harder and harder for about
 @choice #482
 * [+5] "What does the book say about leaning?" #483
   Sayo (angry): That beginners use too much, and bind the very pin that they are trying to... #484
-  She took her hands away, and looked at them. She shook them out from the wrists, and went back in with about the weight of a moth. #485
+  She took her hands away, and looked at them. She shook them out from the wrists, and went back in, hardly touching it. #485
   Sayo (surprised): Oh. #486
   Sayo (neutral): You are not to draw any general conclusion from that. #487
 * [-2] "Give it here. Let me have a go, you're worn out." #488
@@ -135,8 +137,14 @@ There was blood on the hairpin. She had been leaning harder and harder for about
   She did go on to twenty-four. But she kept glancing back, and at about three she crept up on it from the side, and it gave. #494
 @end
 There was a pair of plimsolls in it, a child's, grey with dust. The laces had been tied left-handed, and never undone, just trodden out of. #495
+They were about the size that a boy of ten would take. The left heel was worn down on the outside. #505
+Sayo (surprised): He veered. #506
+Itsuki: Lots of people veer. #507
+She looked at my feet. I put one behind the other. #508
 Oda (sad): That one's taken. #496
 She was on the stairs in her hairnet. She came down and shut it, and stood with her hand flat on the little door. #497
+Itsuki: Whose are they? #509
+Oda (sad): A customer's. He went home in his wellingtons one night, and he's not been in to collect. I don't throw out what's been paid for. #510
 Oda (angry): And if you're going to burgle me, do number thirty. I lost the key in the spring and it's got my good slippers in. #498
 
 == establishing
@@ -197,8 +205,13 @@ She looked back. It was a small red dot. #134
 Sayo (surprised): That is four hundred metres. #135
 Itsuki: Somebody's added a nought. #136
 Sayo (blush): That would be three hundred. It is worse than a nought. #137
-She let go, and looked at the hand, and put it in her pocket like something that she'd have to deal with later. #138
+She let go, and looked at the hand, and put it away in her pocket. #138
 Sayo (neutral): Well. I think that we may regard it as established. #139
+Itsuki: Should we do it again tomorrow? In case anyone missed it? #511
+Sayo (neutral): Nobody missed it. #512
+Itsuki: No. #513
+Sayo (blush): Mr Hirano may have been facing the other way. I shall make enquiries. #514
+I walked home by myself. I'd been pretending all afternoon, and I couldn't find the place where I had had to make anything up. #515
 @hide sayo
 @bg bathhouse night
 @music bathhouse-rules
@@ -218,7 +231,7 @@ The Director had stopped coming to the dives. He sent a technician, and a note e
 Somebody had put a second padlock on the glass case. #146
 Sayo (neutral): You are not to speak to her. Not even good morning. If she begins a word, you are to put your fingers in your ears and hum. #147
 Itsuki: I know. #148
-Sayo (neutral): She has twenty-five left, if she does nothing else. It is less than a postcard. #149
+Sayo (neutral): At a day a word, she has twenty-five left. It is less than a postcard. #149
 She lay back and crossed her hands over the watch. She never takes it off for the pool. It's past being harmed, she says. #150
 Sayo (neutral): Number? #151
 Itsuki: Two. #152
@@ -245,7 +258,7 @@ Itsuki: You measured me. #164
 Sayo (angry): I am aware of that. I put him back to one hundred and seventy-one point five every morning, and by lunchtime he has done it again. #165
 The other me said something in a low, amused voice, and the Sayo on the ladder dropped the soap. #166
 Sayo (angry): From the top, please! And he is not to have lines! #167
-They all trudged back to the window. I noticed that whenever they got to the end, with the cartridge safely out, they simply stopped, like toys. #168
+They all trudged back to the window. I noticed that whenever they got to the end, with the cartridge safely out, they simply stopped. #168
 Itsuki: What happens after thirty-six? #169
 Sayo (neutral): We return to the quay separately. #170
 Itsuki: The fireworks go on until nine. There'd be half an hour left. #171
@@ -276,7 +289,7 @@ I've never worn a watch. I looked at my own wrist, which had nothing on it but a
 Itsuki: It's just to keep it out of the way. #193
 Sayo (blush): It does not tick. #194
 Itsuki: It does a bit, if you get close. #195
-She was a long time deciding. Then I felt her ear, as cold as a coin. #196
+She went into the question thoroughly. Then I felt her ear, small and very cold. #196
 Sayo (sad): It is very irregular. #197
 Itsuki: It isn't usually. #198
 We used six of the nine minutes like that. Up in the hall, the technician noted that the sea had been unusually calm. #199
@@ -284,14 +297,14 @@ We used six of the nine minutes like that. Up in the hall, the technician noted 
 @bg sea-library trench
 @music trench
 At the bottom there was a folded towel lying on the ice, all by itself, under a light. #200
-A little girl in a wet school skirt was standing in front of it with her back to me. Sayo stood a few paces off, with her arms folded, like a prosecutor. #201
+A little girl in a wet school skirt was standing in front of it with her back to me. Sayo stood a few paces off, with her arms folded. #201
 Sayo (angry): Watch her. She does it every time. #202
 There was a watch on the towel. The girl picked it up. She got her thumbnail behind the crown, and pulled, and the second hand stopped. #203
 Then it was on the towel again, going, and she picked it up. #204
 Sayo (angry): She thinks that if it does not get any later, it will not have been very long ago. She thinks that it can still be put back. #205
 Sayo (angry): She has been top in science for five years. #206
-Itsuki: She's twelve. #207
-Sayo (angry): She is eleven and three-quarters, and she knows perfectly well what a watch is. #208
+Itsuki: She's a child. #207
+Sayo (angry): She is the eldest in her class, and she knows perfectly well what a watch is. #208
 Itsuki: What's she just done? Before this? #209
 Sayo (sad): That is in the next room. We are not going in there. #210
 The girl picked it up. Her hands were so cold that it took her three goes. #211
@@ -305,7 +318,7 @@ It rang round the shelves. I don't think she had known that she thought so. Down
 I didn't go and do it. It wasn't mine to do. I only stood where I was, being somebody who had heard. #219
 The girl picked up the watch. The girl picked up the watch. #220
 Sayo (tearful): She will catch cold, and then she will be no use to anybody. #221
-She did it at arm's length, roughly, the way you'd dry a dog that had been in something. She did the hair, and behind the ears. #222
+She did it at arm's length, and roughly, at first. She did the hair, and behind the ears. #222
 The girl didn't look round. But she leaned, very slightly, into the rubbing. #223
 @end
 @bg sea-library shallows
@@ -315,7 +328,7 @@ I tiptoed past the hole with Monday under my arm. It had taken the cone by then,
 The tides were still coming up out of it, about as loud as a pencil. #225
 @sfx paper
 Three slips, that day. One of them turned over as it went by my face, and I saw a bit of a desk, and some sun, and a protractor. #226
-I'd been hoping to keep that one. #227
+Number fourteen. I'd been hoping to keep that one. #227
 
 == mr-abe
 @date 7 August
@@ -327,10 +340,10 @@ Guard: I shan't be going up this year, Miss Tokiwa. #229
 Sayo (surprised): You have gone up for nineteen years. #230
 Guard: That was before I let the side down. One night I leave my post, for a row round the harbour, and the whole town goes out. It's been preying on me. #231
 Guard: So I'll be sat right outside your chart room from seven till morning. With cotton wool in, so I'm not tempted. #232
-He had pictures of them all round the walls, cut out of magazines, like other men have footballers. #233
+He had pictures of fireworks all round the walls, cut out of magazines, with their names and birthdays underneath. #233
 Guard: They've got a Triple Crown Chrysanthemum this year, with a changing pistil. Twenty past eight. I expect somebody'll tell me about it. #234
 She took me behind a pillar. #235
-Sayo (sad): It is the blackout again. It is like treading on a rake that is the size of the island. #236
+Sayo (sad): It is the blackout again. I keep thinking that I have come to the end of it. #236
 Itsuki: Is there a step for it? #237
 Sayo (neutral): There is a sleeping draught in Appendix B, but I was never happy with it. Or I could tell him that the Director wishes the roof guarded. #238
 Itsuki: Does he? #239
@@ -351,7 +364,7 @@ Guard: I was on the door, you know, that night. I held it open for the barrow. Y
 Sayo (surprised): What barrow? #254
 Guard: Did I say barrow? I'll be doing my round at a quarter to nine, Miss Tokiwa, and what I find then I'll have to report. I'm very thorough at a quarter to nine. #255
 He got the deckchair out of the basket and began picking the pencil shavings off it. #256
-She came back to the pillar like someone who has leaned on a door and found that it was a curtain. #257
+She came back to the pillar, not walking quite straight. #257
 Sayo (surprised): I simply told him. It took half a minute. Appendix B is fourteen pages. #258
 Itsuki: You could try it on other people. #259
 Sayo (sad): Mr Abe has nothing that I cannot bear to lose. Do not generalise from one guard. #260
@@ -368,7 +381,7 @@ I was by the goldfish stall in Mr Oda's summer kimono and a pair of quiet shoes.
 Somebody in dark blue had been standing next to me for a while, and I had moved over to give her room. #263
 Sayo (neutral): You are looking for me over my own head. #264
 @show sayo blush
-She had her hair up. There was a whole neck under there. The cotton smelled of camphor, and had been taken up by about a foot, in tiny furious stitches. #265
+She had her hair up. There was a whole neck under there. The cotton smelled of camphor, and had been shortened by a hand's length, in tiny furious stitches. #265
 Sayo (blush): Mrs Oda did it. I was not consulted. I cannot take a step of more than thirty centimetres, and I have had to recalculate the entire approach. #266
 Sayo (neutral): The soap is in the bow. You have not said anything for eight seconds. #267
 Itsuki: I'm rounding. #268
@@ -377,12 +390,12 @@ Itsuki: Down. A lot. Or we'll be late. #270
 We had a quarter of an hour to be seen in. She had budgeted for one stall. #271
 @choice #272
 * [set b5_goldfish] Goldfish scooping. #273
-  She studied the paper scoop, asked the man for its wet strength, and lifted out a small black one at the first attempt, like someone removing a comma. #274
+  She studied the paper scoop, asked the man for its wet strength, and lifted out a small black one at the first attempt. #274
   Sayo (surprised): I had not expected to succeed. There is no step for a fish. #275
   It came with us, in a bag, on her little finger. She called it Remainder. #276
 * [set b5_apple] A toffee apple. #277
   Sayo (neutral): It is fruit, fundamentally. #278
-  It was the size of her head and as hard as a doorknob. She had made no impression on it by ten to eight, and refused to leave it behind. #279
+  It was nearly as big as her head. She had made no impression on it by ten to eight, and refused to leave it behind. #279
 @end
 I saw a yellow sleeve going away through the crowd, from the direction of the Institute, and thought nothing of it. #280
 Sayo (neutral): Ten to. Look at me as though you could not wait another moment. #281
@@ -433,9 +446,9 @@ It had been folded for so long against my spine that it wouldn't open, and then 
 Box 114 was three metres up. #312
 Sayo (neutral): This is the contingency. I am declaring it now. Bend your knees. #313
 @if b5_goldfish
-  She hung Remainder on my ear, hitched her mother's kimono above the knee, and went up me like a sailor. #314
+  She hung Remainder on my ear, gathered up her mother's hem, and climbed me. #314
 @elif b5_apple
-  She put the toffee apple in my mouth, hitched her mother's kimono above the knee, and went up me like a sailor. #315
+  She put the toffee apple in my mouth, to have both hands free, and went up me like a sailor. #315
 @end
 She stood on my shoulders, just where the iodine had been. It wasn't enough. She put one foot on the fifth shelf. #316
 Sayo: I can touch it. I have the lid off. Amagai, it is here, it is not spoiled at all, it has her writing on it. #317
@@ -445,7 +458,7 @@ Sayo: I told Mr Abe that there would be soap. #320
 She let go with the other hand, to get at it. #321
 @sfx firework
 @flash
-It was twenty past eight. I'm told that the Triple Crown Chrysanthemum was the finest ever seen on Okinose. It lit that room like an operation. #322
+It was twenty past eight. I'm told that the Triple Crown Chrysanthemum was the finest ever seen on Okinose. It lit every corner of that room. #322
 So I had a very clear view of the top of the shelves coming away from the wall. #323
 @sfx clank
 @shake
@@ -484,7 +497,7 @@ Sayo (smile): Oh, dear. Oh, I am so happy. Is this what crime is like? No wonder
 Sayo (smile): What time is it? We ought to note the time. #343
 And she did what she always does, though it has told her the same thing for seven years. She pushed back her sleeve. #344
 @music off
-There was a long graze there, from the bracket. Under the graze was a band of very white skin. #345
+There was a long graze there, from the bracket. Under the graze was a band of very white skin. The watch had gone. #345
 @show sayo surprised
 She pushed back the other sleeve. She looked at the step, and the step below. She shook out the bow. #346
 Sayo (surprised): It was loose. I never had a link taken out. It would not have fitted her, afterwards, if I had. #347
@@ -524,7 +537,7 @@ Sayo (sad): I meant to push it in again when she woke up, so that she should not
 Sayo (sad): After a year I tried it, just to see. It had rusted solid. #378
 Itsuki: You never took it to anyone? #379
 Sayo (tearful): They would have mended it. #380
-She had her right hand wrapped round the white place, tight, like a tourniquet. #381
+She had her right hand wrapped round the white place, so tight that the fingers were going blue. #381
 Sayo (tearful): It is so light. It keeps floating up. How do you all keep your arms down? #382
 I took hold of it just above her hand, and let mine be heavy. About ninety grams, I was aiming for. #383
 Sayo (tearful): A little more. #384
@@ -540,7 +553,7 @@ She wouldn't go home, in case they were waiting, and she wouldn't go to the Inst
 Mrs Oda found that her clock had stopped altogether. #501
 So it was on my futon, at one in the morning, that she plugged the cartridge into a reader the size of a lunchbox, and we saw what we had stolen. #388
 @show sayo neutral
-It was like a page of print that had been through the wash. It went on like that for nine thousand screens. #389
+It was gibberish, from edge to edge. It went on being gibberish for nine thousand screens. #389
 Itsuki: Is it broken? #390
 Sayo (neutral): It is enciphered. She did it to everything. She did it to the shopping. #391
 Itsuki: What's the password? #392
@@ -559,6 +572,7 @@ Sayo (sad): Nine. #404
 Itsuki: The goose was only eight. #405
 Sayo (sad): I could see the goose. #406
 She fell asleep at about three, sitting up against the cupboard, in the middle of saying that she wouldn't. Her left arm kept drifting. I put the spanner on it. #407
+I stayed by the window, where I could see her. I didn't try for an old memory. I went through the fireworks again instead, from the front. #516
 
 == ticking
 @date 9 August
@@ -599,7 +613,7 @@ Sayo (surprised): It is right. Amagai, it is right to the second. #422
   Now Tokiwa was making a noise. Oh, no. She wasn't staying for that. She'd sooner drop. #430
   It was only three metres, and there was a hydrangea. #431
 @end
-She picked it up as if it were an egg with something pecking inside, and held it against her ear, and her knees went. #432
+She picked it up in both hands, and held it against her ear, and her knees went. #432
 I got the chair under her. It had charts on it. #433
 Sayo (tearful): It has the limp. #434
 Sayo (tearful): There are sensors in this building. There are some in that wall. If she could do three thousand, then she could do a, it is only a very small gate— #435
@@ -611,10 +625,10 @@ Sayo (sad): What do you think? You may be as unscientific as you like. #439
 * [-2] "It's a sign from her. I'm sure it is." #441
   Sayo (smile): Are you? #442
   Then it went out of her face, from the top down. #443
-  Sayo (sad): You are not. You said it because I had my mouth open like a bird. And if it was her, it cost her days, and you have just told me that you are sure. #444
+  Sayo (sad): You are not. You said it because I wanted it so badly. And if it was her, it cost her days, and you have just told me that you are sure. #444
   She went and measured the morning's trace. It took her twenty minutes to be certain that it was no thinner. #445
 * [+5] "I don't know. Somebody took trouble." #446
-  She flinched a little at the first part, as she always does, like someone watching me eat off the floor. #447
+  She flinched a little at the first part. She always does, when I say it so easily. #447
   Sayo (sad): That is all that the data will bear, is it not? #448
   Itsuki: Hours of it, I should think. #449
   Sayo (tearful): Hours. For me, and without sending a bill. It is very nearly as unlikely as the other thing. #450
@@ -634,9 +648,10 @@ Eight o'clock came, and the Director's feet went by, and slowed at the tape, and
 Sayo (sad): I do not altogether like it, you know. It used to be ten past twelve, and there was no hurry. #463
 Sayo (sad): Now it is using them up. Listen to it. There goes another. #464
 She opened the tin, for something to do, and took out a pin, and stopped with the lid in her hand. #465
-She was looking at the label. She tilted it to the light, and put her thumb on the smear beside the P. #466
+She was looking at the label. She tilted it to the light, and put her thumb on the first smear of marker pen. #466
 Sayo (surprised): That is odd. I have just thought of something that I cannot possibly know. #467
 Itsuki: What? #468
 Sayo (neutral): It is probably nothing. Amagai, how is number thirty-one? #469
 Itsuki: Present. Under a table, with a marker pen. Half a metre, level, from the right. #470
+It had gone on Thursday. I was getting it off the card. #517
 Sayo (sad): Yes. That is just what you said before. #471

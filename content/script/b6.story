@@ -1,4 +1,4 @@
-@ids 490
+@ids 508
 @title Residuals #1
 @recap Sayo found out that the dives are taking Itsuki's memories, and stopped them. She told him that she pulled her mother's tether; what she told Koharu on the quay, to be slapped for it, she will not say. #2
 
@@ -90,10 +90,23 @@ Itsuki: I've got every second of the tub. #71
 Sayo (sad): Good. That is something. It is only the old stock, then. #72
 Itsuki: What is? #73
 Sayo (neutral): I was thinking of the chemist's. Let us go and look at something else. #74
-She took me round the whole island that day, like an aunt. We looked at the lighthouse. We looked at a tree that had been struck by lightning, and a pig. #75
+She took me round the whole island that day. We looked at the lighthouse. We looked at a tree that had been struck by lightning, and a pig. #75
 At each one she stood me in front of it and waited, and said, "Have you got that?" #76
-On Tuesday we did the inside of the tram depot and a sunset. On Wednesday she gave me a peach, and watched me eat it, and asked me to describe it back. #77
-I'd have enjoyed it more if it hadn't been so much like watching someone fill sandbags. #78
+@date 11 August
+@bg quay sunset
+@music nineteen-minutes
+@ambience sea
+On Tuesday we did the inside of the tram depot. Then she marched me to the end of the quay, where two fish boxes had been set out, facing west. #77
+Sayo (neutral): It begins in three minutes. I have chosen this evening because of the dust in the upper air. This is a peach. You are to eat it during. #491
+It was a very good sunset. The whole harbour went the colour of the peach, and the boats lay in it without moving. #492
+Sayo (neutral): Describe it back, please. #493
+Itsuki: Orange. Some boats. A person on my right with the sun coming through her ear. #494
+Sayo (angry): I am not part of it. I shall move. #495
+Itsuki: Leave it. I've never had one with somebody else in. #496
+She had half got up. She lowered herself on to the fish box again, and held extremely still until the sun had gone, so as to come out clearly. #497
+Sayo (sad): Have you got that? #498
+Itsuki: I've got it. #499
+I had, too. I'd have enjoyed it more if it hadn't been so much like watching someone fill sandbags. #78
 @choice #79
 * [set b6_pig] Tell her the pig was the best. #80
   Sayo (surprised): Better than the sunset? The sunset took a great deal of arranging. #81
@@ -160,30 +173,32 @@ Sayo (neutral): This is number six. #97
 It was six dots in a dead straight line. #98
 Sayo (neutral): "One metre, level, from the right." Not a word different, since the tenth of July. You even breathe in the same place. #99
 Sayo (sad): I told you myself that a real memory is never the same twice. I said it that very morning. I then listened to you prove it, and gave you a caramel. #100
+Sayo (sad): You have not got number six. You have lost it, and you have been reciting my own card back to me. #500
 She put down another sheet, and another. She had done them all. #101
-Each line wobbled along for a week or two, or four, and then went flat, like something in a hospital. #462
-Sayo (neutral): Fourteen. #102
+Each line wobbled along for a week or two, or four, and then went flat. #462
+Sayo (neutral): I make it fourteen gone. #102
 Itsuki: Fifteen. There's one I never could do the same way twice, even off the card. #103
 Sayo (sad): Fifteen. #104
-I had thought that it would be a relief. It was like being sick on the ferry: you think that, beforehand. #105
+I had thought that being found out would be a relief. You do think that, beforehand. #105
 Itsuki: What made you look? #106
 She took the tin out of the drawer after all, and put it down with the label toward me. #107
 Sayo (neutral): Number thirty-one. You are under a table, writing, and you cannot see what, because your hand is in the way. #108
 Sayo (sad): On Sunday I saw you move your hand. #109
-I looked at the four letters. Each one smeared by the hand that wrote the next. I've had ink on the side of that hand all my life. #110
+I looked at the label. Every stroke had been smeared by the hand that wrote the next. I've had ink on the side of that hand all my life. #110
 Sayo (sad): It is our kitchen table. You say that she will never look in there, as she cannot even do buttons. You have a tooth out. #111
+Sayo (sad): They are not being destroyed, Amagai. Each one that you lose comes to me, and I remember being there. #508
 Sayo (sad): I have all fifteen. I thought that I had simply been over the cards too often. I was so pleased with my imagination. I had not known that I had one. #112
 Itsuki: I grew up inland. #113
 Sayo (neutral): I do not think that you can have. #114
 Itsuki: Why would I remember it from where you were sitting? #115
-Sayo (sad): That has not been determined. It is in your cupboard, under the jumpers, at about four hundred thousand million. #116
+Sayo (sad): That has not been determined. The answer is in the log, and the log is in your cupboard, being knitted at. #116
 Sayo (angry): Five weeks. I asked you for one thing. I stood under a street lamp and asked to be told if you forgot anything, however small. #117
 Sayo (angry): I believed those figures. I went home on Fridays and slept. Why did you do it? #118
 @choice #119
 * [-2] "I did it for you. I didn't want you to worry." #120
   Sayo (angry): Do not dare to put it on my page. #121
   Itsuki: It's true. #122
-  Sayo (angry): I told you on the first day what would happen if you gave me figures to make me comfortable. I was comfortable, Amagai. I was comfortable while I ate you. #123
+  Sayo (angry): I told you on the first day not to give me figures to make me comfortable. Well, I was comfortable, Amagai. I was comfortable while I ate you. #123
   She had to go and stand by the map chests. #124
 * [0] "Regulation Nineteen. They'd have sent me home." #125
   Sayo (neutral): That is why you did not tell the Director. I am not the Director. #126
@@ -203,8 +218,8 @@ Sayo (neutral): They go when you dive. Two or three each time, and more as you g
 Itsuki: There's eighteen days. #139
 Sayo (neutral): I know how many days there are. #140
 Itsuki: It's a sandpit and some hiccups! She's a whole person! #141
-Sayo (angry): I know! I have done it as a sum! It is not even close, it comes out at about four thousand to one! #142
-Sayo (tearful): And I get to the door of the hall and I go past it. There is a term missing. It must be enormous, and I cannot find it anywhere. #143
+Sayo (angry): I know! I have done it as a sum! It is not even close, my mother wins by about four thousand to one! #142
+Sayo (tearful): And I get to the door of the hall and I go past it. So there is a term missing, on your side. It must be enormous, and I cannot find it anywhere. #143
 Sayo (tearful): I have been through the whole book. Please go home, Amagai. I cannot look for it with you sitting there. #144
 
 == manabe
@@ -220,16 +235,18 @@ Daigo (neutral): It's a lovely lobby. He's seen a good deal of it. She keeps say
 Daigo (surprised): She's tried trusting him, you know. She had a card with his good points on. She was reading it out as they went under. #150
 Itsuki: What were they? #151
 Daigo (neutral): "Punctual" and "Floats". #152
-I sat down next to him. I hadn't expected it to feel like finding someone else's toothbrush. #153
+I sat down next to him. I was jealous, of Daigo, who had frost in his eyebrows and had never done anybody any harm. #153
 Daigo (neutral): Can I say something off the record? Not as Manabe. #154
 I hadn't known there was anyone else in there. #155
-Daigo (neutral): I don't know what's going on. I never do, it's restful. But I've been in all three of them now, and you get to notice things. #156
+Daigo (neutral): I don't know what's going on. I never do. But I've been in all three of them now, and you notice things. #156
 Daigo (sad): They've all got a gap. Isobe's got a table laid for one more than there's fish. Urabe's tram stops where there isn't a stop, and waits. #157
 Daigo (neutral): And hers has got a little electric fire. I went to warm my hands, and she said, "That is reserved." #158
+Daigo (neutral): She's scared stiff, mate. She keeps looking at the door. She'd sooner make herself ill with me than hurt you a bit. #502
+Daigo (sad): I wouldn't mind somebody being that stupid about me. That's all. Don't waste it being sorry for yourself. #503
 Daigo (laugh): So he doesn't think your place in the side's under threat! And that's all from him, back to the studio! #159
 @sfx door
 @music falling-glass
-She came in holding on to the wall. Her lips were the colour of a mussel. #160
+She came in holding on to the wall. Her lips were blue. #160
 Sayo (neutral): Amagai, you are not on the roster. Manabe, I have thought of a third good point. We shall go again. #161
 Daigo (sad): Is it "Doesn't complain"? Because he was about to. #162
 Itsuki: What's the limit for a keel? In a day? #163
@@ -248,7 +265,7 @@ She let herself down the wall until she was sitting on the tiles. I got the sand
 Sayo (sad): I thought that if it did not have to be you, I need not find the term. #174
 Itsuki: You could just ask me. I'd say yes. #175
 Sayo (sad): I know that you would. You would say it before I had finished. You said it to a letter. #176
-Sayo (sad): It is like having a tap that will run until the house is empty. One cannot call that asking. #177
+Sayo (sad): You would go on saying it until there was nothing left of you to say it with. One cannot call that asking. #177
 Itsuki: They're my memories. #178
 Sayo (neutral): I have been wondering about that. They seem so very much at home. #179
 She ate a corner of the sandwich. #180
@@ -262,7 +279,7 @@ Sayo (tearful): That is what is so disgusting. You lose them, and I enjoy them. 
 @music ferry-weather
 @ambience sea
 Saturday was a swimming day. I didn't suppose that it still was, with her at nine and the dives stopped, but I went down the outer steps at six in case. #415
-She was there with the washing line. She had brought a second person's worth of distance, and stood behind it. #416
+She was there with the washing line, standing a good deal further off than it required. #416
 @show sayo neutral
 Sayo (neutral): I am not speaking to you, except in metres. #417
 Itsuki: All right. #418
@@ -282,7 +299,7 @@ Sayo (angry): Yes, and it is ruined, because I wanted to. I was awake at four, l
 A small crab, a real one, came up the step and had a look at the wool. #430
 Sayo (sad): I have him in my head now, you know. Fifteen afternoons of him. He swims like an otter. He goes off the top of Gate Two, with his arms out, shouting. #431
 Itsuki: He sounds all right. #432
-Sayo (sad): He is marvellous. And then I come here, and there is you, going along like a deckchair in a flood, with your eyes shut. #433
+Sayo (sad): He is marvellous. And then I come here, and there is you, thrashing along with your eyes shut. #433
 Sayo (neutral): And I think, that is what has been done to him, and I am helping myself to what is left. #434
 It's odd to be jealous of someone for being you. I sat down in the shallows, where it was warmer. #435
 @choice #436
@@ -335,6 +352,7 @@ Itsuki: This is the question. How did her tether come loose? #194
 Sayo (neutral): It has a double catch. One presses both sides and turns it a quarter to the left. It was tested to four hundred kilos. She designed it herself. #195
 Sayo (neutral): It cannot come loose. Anybody at the inquiry could have found that out by picking one up. #196
 Sayo (sad): I pressed both sides and turned it a quarter to the left. #197
+Sayo (sad): I pulled my mother's tether, Amagai. That is why she is in that bed. #504
 The pump went tick, and sigh. #198
 Sayo (sad): There was a storm. She was under, by herself, holding it. I was in the hall. I was wet through, so I must have been outside, but I have nothing about that. #199
 Sayo (sad): I walked down the steps into the pool. I moved her hair. I remember that it was warm behind her ear. #200
@@ -349,12 +367,16 @@ Sayo (sad): That is the likeliest. I have always liked to see what would happen.
 Sayo (sad): So I am a thing that did that once, with no warning, for nothing. And I have been watching it ever since, and writing down what it costs people. #208
 Itsuki: That's what the book's for. #209
 She opened it at the first page, and turned it to the green light. There was no name at the top. #210
-There was just one figure, rubbed out and rewritten so often that the paper was like cloth. #466
+There was just one figure, rubbed out and rewritten so often that the paper had gone soft. #466
 Sayo (neutral): Three million, six hundred and fifty-nine thousand minutes. I bring it up to date on Saturdays. #211
 Itsuki: Does the Director know? #212
 Sayo (sad): He was there. He took it out of my hand. He believes that I have forgotten, and he has been so careful, for so long, that I have not liked to say. #213
 Sayo (neutral): That is all. That is the one with parts. You may take as long as you need, and if you would like to go, the side door is on the latch. #214
 She folded her hands on the book. She'd got herself quite ready. #215
+@if b1_asked_wish
+  I thought of her in the drizzle, with the rain gauge, wishing to be told that it was an accident. She had warned me even then that it would be no use. #505
+@end
+The side door was four steps away. I stayed where I was, and thought about what to say. #506
 @choice #216
 * [-2] "You were a child. It must have been an accident." #217
   Sayo (angry): Both sides, and a quarter to the left. #218
@@ -379,13 +401,14 @@ Itsuki: I've watched you for six weeks, and I've never seen you do anything for 
 Sayo (neutral): The left foot is colder. #236
 Itsuki: So either it's the one time in your life, or there's a term missing. #237
 Itsuki: And that makes two missing terms. And I'm no good at algebra, but when I got two unknowns it usually turned out I'd copied the same one down twice. #238
+Itsuki: I think you had a reason, and it's been taken out. And I think it's the same thing that won't let you through the door of the hall. #507
 She didn't say anything. She looked at me, and at the tall shape in the bed, and at me. #239
 Sayo (sad): That is not a proof. #240
 Itsuki: No. #241
 Sayo (tearful): It is not even a conjecture. It is the sort of thing that one would like to be so. I have to be particularly careful of those. #242
 @sfx watch-tick
 She turned her wrist over. We both watched it come up to ten past twelve. #243
-It went straight through, like an express through a country station. #244
+It went straight through without slowing down. #244
 @echo watch koharu
   @show koharu neutral
   Across the island, Koharu lay under Pump Three and worked out that it would have gained about four seconds by now. #245
@@ -402,7 +425,7 @@ Sayo (sad): I am not sure that I come out of that any better. There are things t
 @music bathhouse-rules
 @ambience cicadas
 On the last night of Bon, Okinose sends its dead home by water. All Sunday the front room was full of split bamboo and the smell of paste. #251
-Oda (angry): That's not a corner, that's a knee. He'll go round in circles in that. He went round in circles for forty years, I'd like him to have a change. #252
+Oda (angry): That's not a corner, that's a knee. He'll go round in circles in that. He went round in circles all his life, I'd like him to have a change. #252
 I was doing Mr Oda's. It seemed the least I could do, when I'd had his bicycle and both his shirts. #253
 I'd done twenty-six metres that morning, off the outer steps. Sayo had tied on the wool, and said "Good", and gone away without telling me the odds. #254
 Itsuki: Mrs Oda, who lived next door to you? In the Low Quarter? #255
@@ -456,7 +479,7 @@ Priest: It's a large part of the work. How is she? #477
 Sayo (sad): She is very tired. She has about a fortnight. She did my hair, on the first. #478
 Priest: Did she? That's nice. That's more than most of mine do. #479
 Sayo (sad): May I take it this year? I shall not float it. I only think that I ought to have one ready, and the others have got string in. #480
-He gave it to her. She carried it as far as the postbox, at arm's length, like a full basin. #481
+He gave it to her. She carried it as far as the postbox, at arm's length, with the name turned away. #481
 Sayo (sad): That is the first time that I have made provision for failing. I thought that it would feel more prudent. #482
 Itsuki: I can carry it. #483
 Sayo (neutral): You will need both hands for the lemonade. #484
@@ -469,12 +492,12 @@ Sayo (sad): I am beginning to think that I have been keeping the entire book wit
 @bg quay lanterns
 @music lanterns
 @ambience crowd
-It was dead still, and as warm as a cow. People stood along the edge of the harbour with their lanterns lit, waiting for eight, each with a gold chin. #281
+It was dead still, and warm. People stood along the edge of the harbour with their lanterns lit, waiting for eight, each with a gold chin. #281
 I went and queued for the lemonade. #282
 I didn't try to watch. But the queue faced that way, and she was the only person on the whole quay who wasn't holding a light. #283
 She went along behind the crowd as far as the harbour steps. There was someone there in an orange sash, standing a bit apart, with gloves on. #284
 I saw Sayo stop at the correct distance. I saw her put her heels together. #285
-She spoke for about a minute. She didn't use her hands. Koharu had been half turned away, and she came round slowly, like a crane. #286
+She spoke for about a minute. She didn't use her hands. Koharu had been half turned away, and she came round slowly, all of a piece. #286
 Koharu said something short. Sayo answered it with something shorter. #287
 Koharu looked up the quay then, straight at me, across ninety metres and all those heads. I'd just got to the front. I lifted a bottle at her. #288
 @music off
@@ -496,7 +519,7 @@ I saw it a quarter of a second before I heard it. It was twenty to eight. Sayo's
   She leaned in two centimetres, so that none of it should be wasted. #299
 @end
 Nobody near them moved. Koharu stood looking at her own glove. Then she went off up the steps, through the crowd, not round it. #300
-It takes a long time to go ninety metres through people holding fire. #301
+You can't run through people who are holding fire. I said "Excuse me" for ninety metres. #301
 @music low-quarter
 @show sayo neutral
 She was just where she'd been left. There were four fingers and a seam coming up on her cheek, and the print of a buckle. #302
@@ -510,7 +533,7 @@ Sayo (surprised): Oh. No. I did not get as far as the blackout. I shall have to 
 Itsuki: There's something worse than the blackout? #310
 She held the lemonade against her face. The marble rattled in the neck of it, and that was how I knew about her hand. #311
 I hadn't had Sunday's. She knew that I hadn't. #312
-She stood there with her eyes on my collarbone, and I've never been so sure that if I asked, she wouldn't say the two words. #488
+She stood there with her eyes on my collarbone, and I was sure that if I asked, she wouldn't say "Ask another". #488
 She hadn't the strength left to. It would just fall out of her, here, in front of the fish shop and everybody. #313
 @choice #314
 * [+5] "This is the question. Does it hurt?" #315
@@ -520,7 +543,7 @@ She hadn't the strength left to. It would just fall out of her, here, in front o
   Itsuki: Whole answer, please. #319
   Sayo (tearful): Yes. It hurts a great deal. It is ringing in my teeth, and it is not nearly enough, and you have just made it worse. #320
 * [-2] "This is the question. What did you tell her?" #321
-  Her mouth opened. I saw it get all the way up to the back of her teeth, and I saw what it took to stop it. It was like the gate. #322
+  Her mouth opened. I saw it get all the way up to the back of her teeth, and I saw what it took to stop it. #322
   Sayo (tearful): Ask another. #323
   Sayo (tearful): Please. I will, one day, I have it scheduled. But not when I cannot help it. It would not be telling you, it would only be leaking. #324
   I said that I was sorry. I asked what flavour she thought the lemonade was, and she said, "Clear." #325
@@ -547,9 +570,9 @@ Sayo (sad): I have done enough for the others this evening. #341
 @bg wall-walk night
 @music nineteen-minutes
 @ambience sea
-We went up on the wall to see them out. There was no moon. They had got well out to sea by then, and strung themselves along the current like a road. #342
+We went up on the wall to see the lanterns out. There was no moon. They had got well out to sea by then, and strung themselves along the current. #342
 @show sayo sad
-The cheek had come up nicely. She kept touching it, as you might a new hat. #343
+The cheek had come up nicely. She kept touching it, to be sure that it was still there. #343
 Sayo (neutral): Fifteen days. I have written to the bee man. #344
 Itsuki: He's got twenty-two per cent. #345
 Sayo (neutral): I have also written to the man who had forty-four. He has replied with a signed photograph. #346
@@ -567,7 +590,7 @@ Sayo (sad): Yes. #354
   Sayo (sad): You will have the peach. I did try to put some back. #356
 @end
 I'd been doing some accounts of my own, that week, lying awake with fewer and fewer things to count. #357
-I had been a boy under her kitchen table. I had lived next door to Mrs Oda. #358
+I had been a boy under her kitchen table. I had lived on this island, next door to Mrs Oda, under a skylight that stuck. #358
 Somebody had taken all that and folded it out of sight, and I was the only one not in on it. #490
 And the one person who knew why was at the bottom of a hole, with a postcard's worth of words left. #359
 Itsuki: You said that asking me isn't really asking. Because I'd say yes before I'd thought. #360

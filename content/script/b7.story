@@ -1,4 +1,4 @@
-@ids 481
+@ids 492
 @title Ninety-Seven Point Three #1
 @recap The log says that Itsuki drowned, and was rebuilt in thirds from three friends' memories, with a small gap that he filled himself. He has chosen to go on, and Sayo says that she has found a dive that will cost him nothing. #2
 
@@ -7,8 +7,8 @@
 @bg chart-room day
 @music spoon-thief
 @ambience cicadas
-Sayo (neutral): The loss varies as the depth, and the depth varies as my opinion of you. We have three days in which to lower it. #3
-She had drawn a thermometer on the blackboard, like the ones outside churches, and coloured it in. #4
+Sayo (neutral): The deeper you go, the more you lose, and you go as deep as I trust you. We have three days in which to lower my opinion. #3
+She had drawn a tall thermometer on the blackboard, labelled it TRUST, and coloured it in. #4
 Sayo (neutral): I had hopes of the five weeks' lying. Unfortunately I find that I understand it. You will have to do something fresh. #5
 Itsuki: Such as? #6
 Sayo (neutral): I cannot tell you, or it will be cooperation. #7
@@ -59,13 +59,18 @@ Sayo (neutral): You must have done something really bad at some time. Everybody 
 Sayo (neutral): We shall have to rely on speed. In, drop the line, read it, out. Four minutes. I shall have Dr Kuroda in the hall with a bag. #49
 Itsuki: What have you told her? #50
 Sayo (sad): That you might be taken ill at about ten past ten on Thursday. She asked whether I was planning to do it myself. #51
+She picked up the duster, to rub out the thermometer, and stood holding it. #487
+Sayo (sad): It is funny, is it not? I have been making it funny. If I stop, I shall have to think that every time I am glad to see you, it takes a piece off you. #488
+Itsuki: Are you glad to see me? #489
+Sayo (tearful): I hear you put the bicycle against the railings. It is quite a long way to this room from there, and I am glad for all of it. #490
+I didn't say anything, because anything would have made it worse. The next morning I left the bicycle round the back, and she heard that too. #491
 
 == next-of-kin
 @date 18 August
 @bg clinic day
 @music the-quiet
 @ambience cicadas
-Dr Kuroda said that if she was going to be booked in advance, like a band, she would have a look at the venue. #422
+Dr Kuroda said that if she was going to be booked in advance, she would have a look at the venue. #422
 So on Tuesday I sat on her couch with my shirt off, while Sayo waited on the other side of a screen, correcting the eye chart. #423
 Kuroda: Breathe in. Who did these shoulders? It looks like a ploughed field. #424
 Sayo: They were done on medical advice. #425
@@ -114,21 +119,22 @@ Sayo (angry): That is another two degrees. I wish that you would think before yo
 @bg wall-walk sunset
 @music ferry-weather
 @ambience sea
-On Wednesday the Director asked me his question, and I said no, with Sayo standing behind him looking like a wet week. #52
+On Wednesday the Director asked me his question, and I said no, with Sayo standing behind him looking at her shoes. #52
 Afterwards she told me to bring the bicycle up on to the wall. She had the card index with her, and a broom handle, and some chalk. #53
-Sayo (neutral): I have been going over the distances. You gave me a height for each of the fifty-seven. I took it for scatter. #54
+Sayo (neutral): I have been going over your memories. Each is seen from somewhere, and you gave me a height for all fifty-seven. I took it for scatter. #54
 Sayo (neutral): Stand there, with your back to me. Be nine. Now, number nine, running along the top of something. Tell me when the view is right. #55
 She held the broom upright with a shaving mirror tied to it, and slid the mirror up and down. #56
 I had another to see it in. I've tried it before, at home, but never with an assistant. #463
 And there it was. The cowlick, from behind and a little below, with all the blue beyond it. #57
 Itsuki: Stop. That's it. That's exactly it. #58
 Sayo (neutral): One hundred and fourteen centimetres, and dropping behind. Now twenty-two, on the bicycle. #59
-We did a dozen. Each time she made a chalk mark on the broom. I had thought that it would end up white all over, like a birch. #60
+We did a dozen. Each time she made a chalk mark on the broom. I had thought that it would end up white all over. #60
 There were three marks. She had just gone over them again and again. #61
 Sayo (neutral): The top one is level with you and always on your right. It holds very still, and it is generally looking at what you have got wrong. #62
 Sayo (neutral): The middle one is too close, and jolts. The bottom one is always last, and keeps wandering off to look at the sky. #63
-Itsuki: They're people. #64
+Itsuki: They're people. Those are three people's eyes. #64
 Sayo (sad): They are nineteen cards each. I have not looked up the school's medical records for the other two heights. I have not needed to. #65
+Sayo (sad): Myself, Isobe and Urabe. You have never remembered your childhood, Amagai. You have been remembering us, watching it. #482
 Away to the left there was a thump of pumps. Away to the right, the sun was in the window of the tower. #66
 Itsuki: Four walkie-talkies. #67
 Sayo (neutral): I said that we could not afford to notice things. I am afraid that I went on and noticed it. #68
@@ -138,7 +144,7 @@ She dealt the cards out along the parapet, in three heaps, with a pebble on each
 Sayo (neutral): All fifteen came from the top mark. I take only my own, it seems. That is the one decent thing that I have been able to find out about it. #72
 Itsuki: Then there's only four to go, and after that it's free. #73
 Sayo (sad): That is one possibility. When one pulls the last tissue out of a box, it is also possible to get the box. #74
-She fanned them out, like someone about to do a trick that she disapproved of. #75
+She fanned out the four, with distaste. #75
 Sayo (neutral): You may lose all four tomorrow. I thought that you might like to go through one first. Aloud, slowly, with everything in. #76
 Sayo (sad): Then you would at least remember telling me. #77
 @choice #78
@@ -158,7 +164,7 @@ Sayo (sad): Then you would at least remember telling me. #77
 She put the band back round the cards. A bank of cloud had come up in the south, with a flat top, like a lid being slid on. #91
 Sayo (neutral): It will rain from tomorrow until Sunday evening. You can still withdraw. I would refund the ten minutes, with interest. #92
 Itsuki: What's your number? #93
-Sayo (sad): I have had to extend the scale. You were quite right, there is an eleven. #94
+Sayo (sad): I have had to extend the scale. #94
 
 == fourth-dive
 @date 20 August
@@ -205,13 +211,13 @@ Sayo (tearful): Go and do your measurement. Next, please. #122
 @depth 2
 @bg sea-library shelf
 @music shelf
-I went through it like a brick through a cobweb, and fetched up on the Shelf. #123
+I went straight through the sign, and fetched up on the Shelf. #123
 Sayo (angry): Oh, for goodness' sake. I called you tiresome. #124
 She was standing in front of a bookcase with her arms spread out. It was a new one, in pale wood, and it was the only thing in the place with no frost on it. #125
 Itsuki: Are those mine? #126
 Sayo (sad): I have been keeping them at room temperature. #127
 There were fifteen, each in a jam jar. I could see a tiny sandpit in the nearest, with a tiny boy in it, holding a ruler upside down. #128
-I had expected it to be like seeing my own tooth in a dish. But they looked so well. They'd been faded when I had them, and thin at the folds. #129
+I had expected to mind. But they looked so well. They'd been faded when I had them, and thin at the folds. #129
 Itsuki: It's got sound. It never had sound. #130
 Sayo (neutral): You had only the picture. The rest had stayed here, it seems, with nothing to be attached to. I had been taking it for indigestion. #131
 Itsuki: What's the rest? #132
@@ -222,14 +228,14 @@ It was the safest I have ever felt. #135
 Itsuki: Oh. #136
 Sayo (sad): Yes. They are all like that. #137
 Sayo (sad): I have tried to give them back. I stood here on Friday and pushed one at Manabe, to see if it could be done at all. They only go the one way. #138
-Itsuki: I wouldn't take it. It'd be like keeping a cow in a flat. #139
+Itsuki: I wouldn't take it. It's happier here. #139
 Sayo (tearful): You are not to be generous. I have told you about that. #140
 At the end of the row she had put out four more jars, washed and dried, with the lids off. She saw me see them. #141
 Sayo (tearful): I did not want to be ready. I simply cannot not be. #142
 @depth 3
 @bg sea-library trench
 @music trench
-I never even saw the lobby. Three days of trying not to had worn a groove, and I went down it like a penny down a well. #143
+I never even saw the lobby. Three days of trying not to trust me had worn a groove, and I went down it without touching the sides. #143
 At the bottom there was a blackboard the size of a house, and one sum. #144
 On the left it said MOTHER, with a number after it that went on round the corner. On the right it said SANDPIT, HICCUPS, ETC. #145
 And the chalk scales that she had drawn underneath were hanging dead level. #146
@@ -257,12 +263,12 @@ The hole had eaten the whole of July by then. I lay down at the edge and let the
 The line ran out past the mark for my tether. It ran past the red mark that she'd made for the deep one. Then it slackened, and rolled, and went off sideways. #164
 There was a bend down there, and a level stretch. #165
 I counted the knots through my fingers until it clicked against something, and somebody gave it two small tugs. #466
-I knew what it would be before I'd finished. It was her library, after all, and there was only one figure in it that didn't have anything underneath. #166
-From the end of the deep tether to the bottom was forty metres exactly. #167
+I knew what it would be before I'd finished. The shaft had been melted by her false figure, and it was exactly as long as the lie. #166
+From the end of the deep tether to her mother was forty metres. Somebody would have to swim it. #167
 @sfx paper
 A slip of paper came out of my collar. Then another, and two more. That's the lot, I thought. That wasn't so bad. #168
 The fourth one had a thread attached. #169
-It went up after the others, quite gently, and I felt something start to run, down the inside of my back, like a stitch going in a jumper. #170
+It went up after the others, quite gently, and I felt something start to unravel, down the inside of my back. #170
 It was how to tie a shoelace. It was what Tuesday means. It was which of the hands was mine. #171
 Sayo: Amagai? What is that? What is all that, why is there so much of it? #172
 Itsuki: It's forty. Write it down. It's #173
@@ -290,14 +296,19 @@ Sayo (neutral): Friday. It is raining. Eggs are steady. There have been sixty-on
 Sayo (neutral): Mrs Oda has brought three meals and taken them away again. The crab is under the bed. He has given you all the spoons. #182
 Sayo (sad): Isobe came and oiled the castors. She did not look at me, and I thought it very forbearing. #183
 Sayo (sad): I called the roll, as it is Friday. You did not answer to any of them, but I have marked you as late. #184
+@if b1_coffee
+  Sayo (sad): I have put a coffee milk on your locker. I have not had any of it. You may check the level. #483
+@elif b1_fruit
+  Sayo (sad): The dairy has replied at last, about the fruit milk. I have not opened the letter. I thought that we might do it together. #484
+@end
 Sayo (sad): I have done your ankles. #185
 @sfx paper
 @date 22 August
 Sayo (neutral): Saturday. It is raining. At ten past two the knitting stopped in your cupboard, and Mrs Oda sent for me. #186
-Sayo (sad): It was not my birthday. It was my weight at birth, in grams, and my length, and the time. It had not occurred to me that anyone would have kept those. #187
+Sayo (sad): The password was my weight at birth, in grams, and my length, and the time. It had not occurred to me that anyone would have kept those. #187
 Sayo (sad): I have read the log. #188
 There's most of a page left blank there. It has been wet, and ironed. #189
-Sayo (tearful): You were right about the two unknowns. #190
+Sayo (tearful): You were right about the two unknowns. They are both you. #190
 Sayo (tearful): You have three questions outstanding. I know that they do not accumulate. I have changed the rule. #191
 Sayo (tearful): Seven eights are fifty-four, Amagai. #192
 Sayo (tearful): Seven eights are fifty-four. Seven eights are ninety. Oh, please. Somebody ought to mind. #193
@@ -324,7 +335,7 @@ Sayo (neutral): At six minutes past midnight, three girls brought a boy into the
 Sayo (neutral): The doctor had started his heart. But it had been too long, and when the Sounder looked at him it found that he had been, the word that it uses is "cleared". #207
 Sayo (sad): There is a record of everything said through the loudspeaker. At nine minutes past, my mother says my name. She tells me to move her tether to the boy. #208
 Itsuki: She told you to. #209
-Sayo (tearful): It was an instruction. I was doing as I was told, and it was for you. That is all that was in the smooth place. It is eleven words long. #210
+Sayo (tearful): It was an instruction. I was doing as I was told, and it was to save you. Seven years I have been looking for the reason, and it is one line. #210
 Itsuki: Tokiwa, that's wonderful. #211
 Sayo (sad): Please do not be pleased yet. I have put that part first so that you should have had something. #212
 Sayo (neutral): She could reach you then, but there was nothing to reach. One cannot restore a thing without a copy. #213
@@ -332,9 +343,10 @@ Sayo (neutral): So she looked round for anywhere that you had been written down.
 Sayo (sad): And there were three people in the room who had been looking at you, more or less continuously, since they were two. #214
 She turned the reader to face me, and pressed a key. #215
 @cg number-split #216
-There was my number, the one that had hung over the pool. As I watched, two lines went through it, and it came apart like an orange. #217
+There was my number, the one that had hung over the pool. As I watched, two lines went through it, and it came apart. #217
 Thirty-three point three. Thirty-three point three. Thirty point seven. #218
-Sayo: Isobe. Myself. Urabe. She asked us, and we said yes. It cannot be copied, only moved. That is why we lost you, and each other. You were in all of it. #219
+Sayo: Isobe. Myself. Urabe. She asked for every memory that we had of you, and we said yes. #219
+Sayo: Memory cannot be copied, only moved. That is why we lost you, and why we lost each other. You were in all of it. #485
 Sayo: The fifty-seven are only the ones that stick out. Underneath there are some two hundred thousand. How you ran. What you would say if somebody dropped a tray. #220
 Sayo: She rebuilt you out of them, in thirds, in twenty minutes. It is the most remarkable piece of work that I have ever seen. #221
 Itsuki: And the sync rate. #222
@@ -342,6 +354,7 @@ Sayo: Is how much of you the machine recognises. #223
 Itsuki: Because it put it there. #224
 Sayo: Yes. #225
 I had thought that I'd got it by lying down. I hadn't even done that. #226
+Sayo: And when you dive into me, my third tries to come home. That is what the slips of paper are. On Thursday it began to take the rest of you with it. #492
 @cg off
 @show sayo sad
 Itsuki: It doesn't add up to a hundred. #227
@@ -387,16 +400,16 @@ Itsuki: I picked you off a form. I had three names, and I used a ruler. I though
 Itsuki: You like people who give reference points. And there I was, first day, full of reference points. Wasn't that lucky? #260
 Sayo (neutral): Amagai. #261
 Itsuki: A third of me's just what you thought I was like. And you were eleven, and you liked me. You'll have left out anything you didn't care for. #262
-Itsuki: It's the one in your lobby, with the jaw. I'm just an older model. #263
+Itsuki: I'm your idea of a nice boy. Of course we get on. #263
 I didn't shout. I'd have liked to, but I didn't know whose it would be. #264
 Itsuki: There's a thing that happens when you come into a room. It's been going on since about the iodine. I'd been meaning to bring it up. #265
 Sayo (surprised): What kind of thing? #266
 Itsuki: It doesn't matter what kind. It's probably just bits of me trying to get home. #267
-I watched that arrive. I had never seen her given something and have it taken away in the same breath, and she hadn't even had time to put out her hands. #268
+I had as good as said that I loved her, and that it didn't count, all in one go. She hadn't even had time to put out her hands. #268
 Sayo (sad): It is a sound objection. #269
 Itsuki: Tell me it's wrong. #270
 Sayo (sad): I thought of it at ten past four yesterday. I have been trying to break it ever since, and I am very good. #271
-Sayo (sad): If one has made the instrument out of the thing to be measured, then whatever it reads is worthless. It need not be false. One simply can never use it. #272
+Sayo (sad): You were made out of my fondness for you. So if you turn out to be fond of me, it proves nothing. It need not be false. One simply can never use it. #272
 Sayo (neutral): So I must ask you not to tell me what kind of thing. I should only want to believe it. #273
 She stood up, and got her umbrella out of the basin. #274
 @choice #275
@@ -434,7 +447,7 @@ Oda (neutral): So you've been told. #471
 Oda (sad): He hated them. He used to post them down the back of my massage chair. I had it up in the spring after you'd gone, and there they all were. #472
 Itsuki: Have you got one? #473
 She looked at me. Then she went into her apron, and brought out a twist of paper. She can't throw food away. #474
-I ate it. It was like chewing an ear. I had really hoped, for a moment, and I had to lie back and look at the ceiling. #475
+I ate it. It was every bit as bad as ever. I had really hoped, for a moment, and I had to lie back and look at the ceiling. #475
 Itsuki: I can't even like a mushroom by myself. #476
 Oda (angry): And where d'you think other people get theirs? I've my mother's temper and my aunt's feet. I say "Well, well" because a lodger did, in the year of the big snow. #477
 Oda (angry): Everybody's made out of who was looking. You've only had it done quicker. #478
@@ -452,7 +465,7 @@ At about four I woke up, and there was a puddle in the middle of the floor with 
 Noemi (neutral): This is an outside broadcast. We're at the bedside of a local man who's been asleep for three days. We've come to ask him how he gets the work. #301
 Itsuki: How did you get past the goose? #302
 Noemi (smile): We were at school together. #303
-She didn't sit down. She looked at the grapes, and the ceiling, and the reader, which I'd left on. I had been staring at it on and off, like a bad tooth. #304
+She didn't sit down. She looked at the grapes, and the ceiling, and the reader, which I'd left on so as to have something to stare at. #304
 Noemi (neutral): The Almanac came up my stairs at two o'clock. First time ever. She said she was tracing a discrepancy, and had I anything to declare. #305
 Noemi (neutral): I told her it had been eaten by moths. She said thank you and went away. She didn't even correct me. It was horrible. #306
 Noemi (sad): Is that it? The little one on the end? #307
@@ -461,7 +474,7 @@ Noemi (sad): Two point seven short. I did it on the floor, the day you came. I'd
 Itsuki: You knew me. At the bathhouse. That's why you dropped the cup. #310
 Noemi (neutral): That was an earthquake. #311
 Noemi (sad): No, it wasn't. #312
-It seemed to take all her breath, like the first step into the sea. She pulled her hands up inside the raincoat. #313
+It seemed to take all her breath. She pulled her hands up inside the raincoat. #313
 @music lanterns
 Noemi (sad): Here's a story, listeners. It's not one of the good ones, it's only what happened. #314
 Noemi (sad): There's a lady in the wall, and she says she needs everything. And it starts going, out of the top of your head, like a bath emptying upwards. #315
@@ -472,22 +485,22 @@ Noemi (sad): And a boy's come back down to where I am. He doesn't say hurry up. 
 Noemi (tearful): He'd made it up himself. It took me all afternoon. He kept poking my cheeks into the right shape. #320
 @sfx whistle
 She did it very softly, because of the patients. Eight bars, going up at the end. I'd heard it every night since July, after the last record. #321
-It meant nothing to me at all. It was like being shown a photograph of someone else's aunt. #322
+I had made it up, and it meant nothing to me at all. #322
 Noemi (tearful): You were the best whistler on the island. You could do it breathing in. You could do it with a mouthful of rice. #323
 Noemi (tearful): It must have been holding a lot of other things up. It must have been a sort of hook that things hung on. And she said everything, and I nodded. #324
 Noemi (tearful): I kept it. I've had it out every night for seven years. And you got off that boat with a hole in you, scared of the bath, blowing on soup. #325
 Noemi (tearful): I didn't even know your name. I only knew I'd had a leg off somebody. #326
 She had turned to face the drip stand, and was telling it to that. #327
 I ought to have been thinking about her. But something had started to itch, at the back of the arithmetic. #328
-Itsuki: Wasn't he scared of water? #329
+Itsuki: Was he scared of water? #329
 Noemi (surprised): Him? In the one I've got he's still wet from something. He's not scared of anything. He's a bit of a pain. #330
 Itsuki: So none of you remembered that. You couldn't have. It happened after. #331
 Noemi (sad): I suppose not. #332
 Itsuki: Does he look as if he'd care whether he had earned a thing? #333
 Noemi (neutral): He looks as if he'd think it was for him anyway. #334
-I'd always known that there was a bit left out. I had gone round and round it, like a tongue. I'd tried pottery in it, and the clarinet, and nine other things. #335
-I'd started making lists when I was twelve, to see if I could work out what it was. #336
-Everything that I'd been lying there all day trying to find an owner for. It was all round the edges of the same hole, like the flowers round a drain. #337
+I'd always known that there was a bit left out of me. I had tried pottery in it, and the clarinet, and nine other things. #335
+And the lists weren't Sayo's. I'd started them when I was twelve, to see if I could work out what was missing. #336
+The fear, the lists, the wanting to earn something. I'd lain there all day trying to find their owners, and they had none. They had all grown in that hole. #337
 If she'd let go, I would have been finished. A hundred per cent, a perfect likeness of a boy of eleven, with no reason ever to go and look for anything. #338
 Noemi (tearful): You can have it back. That's what I came to say. I'll get in the tank and you can come and pull it out, I won't shut my hand. #339
 @choice #340
@@ -530,16 +543,16 @@ I went out of the side door in the clinic's pyjamas, with my laces trailing. The
 The rain was wearing thin. Out to the west there was a long yellow crack under the cloud. #368
 @show sayo sad
 Sayo (surprised): You are not discharged. You are not even done up. #369
-Itsuki: I've found a flaw in my objection. #370
+Itsuki: I said that what I feel about you is only your own memories, trying to get home. I've found a flaw in it. #370
 Sayo (sad): There is none. I have been over it on two hundred occasions. #371
 Itsuki: You've got nineteen of them now. Are you in any? #372
 Sayo (neutral): Naturally not. I was the one looking. #373
 Itsuki: And I had thirty-eight from the others, and you're not in those. Nobody is. Your mother cut round me. It's just a boy, on his own, in a lot of places. #374
 Sayo (neutral): She had no room for scenery. What of it? #375
-Itsuki: So you gave me everything you had, and it's the one thing that wasn't in it. #376
+Itsuki: So you gave me everything you had, and the one thing that wasn't in it was you. #376
 @music significant-figures
 Itsuki: I'd never seen your face until the first of July. I didn't know about the geese, or that you do the wrapper inside your fist. I had to find all that out. #377
-Itsuki: From the front. #378
+Itsuki: Nobody put it there. I got it myself, from the front. #378
 She opened her mouth. I saw her go in at one end of it, briskly, with her sleeves rolled up, and I waited for her to come out at the other. #379
 Sayo (surprised): You might still have been given a predisposition. #380
 Itsuki: Then I'd have it for all three. I had Noemi crying on my feet for an hour, and all I thought was that she ought to get that coat dry. #381
@@ -553,13 +566,13 @@ Sayo (tearful): No. It is only suggestive. It is the most suggestive thing that 
 The rain stopped, at ten past six, as advertised. She got down on the wet stone and did up my shoelaces, one after the other. She did them left-handed. #388
 Sayo (sad): These are yours. I shall show you how, and then you will have them from the front. #389
 @if b7_swimming
-  Sayo (sad): I have number three. I went under like a brick when you let go, and came up swimming, in order to get at you. #390
+  Sayo (sad): I have number three. I went straight under when you let go, and came up swimming, in order to get at you. #390
 @elif b7_umbrella
   Sayo (sad): I have number forty-eight. It is not dull at all, from underneath. #391
 @end
 Itsuki: I'm going to tell the Director no. I want to finish it. #392
 Sayo (angry): You stopped breathing. #393
-Itsuki: She spent herself on me in twenty minutes and she's been paying for it ever since. I'd like to say thank you somewhere she can hear it. #394
+Itsuki: Your mother gave me her way home, and she's been paying for it ever since. I'd like to say thank you somewhere she can hear it. #394
 Itsuki: And it's forty metres. It's got my name on it. It's the first thing there's ever been that he couldn't have done, because he wouldn't have been scared. #395
 Itsuki: I know what it might cost. I'm not volunteering. I've thought. #396
 She stayed down there, with a loop in each hand. #397
@@ -587,4 +600,4 @@ Sayo (neutral): It is rather technical. It is mostly a matter of the keel's atti
 Itsuki: This is the second question. Is that true? I lose nothing, and she comes up? #418
 Sayo (smile): It is perfectly true. You lose no memory, and she comes up. I put it at better than ninety-nine in a hundred. #419
 I could have danced. I did, a bit. She watched me with her head on one side, very attentively, from the front. #420
-It was the same way that she had made me look at the pig. #421
+She looked just as she had made me look at the pig, so that I would have it afterwards. #421

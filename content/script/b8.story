@@ -1,4 +1,4 @@
-@ids 487
+@ids 505
 @title One True Answer #1
 @recap Itsuki worked out that Sayo has always meant to take her mother's place, and she admitted that she does not want to. Locked out of the hall with a typhoon coming, they have one night, a bathhouse keeper, Daigo and a crab. #2
 
@@ -13,7 +13,7 @@ She was waiting at the bathhouse gate on Monday with the grey book, a cash box, 
 Sayo (smile): The dive is on the thirty-first, at the top of the tide. There is nothing more to prepare. I thought that we might do some errands. #6
 Itsuki: What sort? #7
 Sayo (smile): I am going to pay everybody. #8
-We began at the As. Mr Abe got a box of indoor fireworks and a new deckchair. A woman called Aoki got three minutes, and had to be reminded what for. #9
+We began at page one. Mr Abe got a box of indoor fireworks and a new deckchair. A woman called Aoki got three minutes, and had to be reminded what for. #9
 Sayo (neutral): You held a door for me in the April before last, and I was further from it than I looked. #10
 Woman: Oh. Well, what do I do with them? #11
 Sayo (neutral): I could hold something of yours. #12
@@ -37,6 +37,11 @@ Sayo (neutral): You kept it for seven years. I have looked up the rent of a benc
 Tamura: For, for testing? #26
 Sayo (smile): No. I want it. #27
 She ate it in the street, in front of everyone, and her tongue went green. #28
+@if b5_goldfish
+  The school got Remainder, in a pickle jar, with a feeding chart that ran for six years. She said that he needed more society. #488
+@elif b5_apple
+  Then she bought a toffee apple, and borrowed a hammer, and finally found out what was inside one. #489
+@end
 I remember thinking: this is what she's like with the weight off. I remember being proud, as if I'd done it. #29
 Sayo (smile): That is a hundred and six pages. I had no idea that it would be so enjoyable. People are so pleased to be finished with. #30
 @choice #31
@@ -61,9 +66,9 @@ Sayo (smile): That is a hundred and six pages. I had no idea that it would be so
 @bg pump-house day
 @music hold-this
 @ambience pump
-She left the letter I until Tuesday. #46
-The pump house is a brick shed on the embankment, and with five pumps going it's like being inside a cough. Koharu was on top of the biggest, with a grease gun. #47
-Koharu (angry): If you've come for the other side doing, I'm busy. #48
+She left Koharu's page until Tuesday. #46
+The pump house is a brick shed on the embankment, and with five pumps going it makes your eyes shake. Koharu was on top of the biggest, with a grease gun. #47
+Koharu (angry): If you've come to have the other cheek done, I'm busy. #48
 Sayo (neutral): It was not your welder. #49
 Koharu (neutral): I know it wasn't a welder. Everyone knows it wasn't a welder. You're standing next to it. #50
 Sayo (neutral): It was not your pump, either. I was running the Sounder at full power, alone, against every rule there is. You were four and a half per cent. #51
@@ -93,7 +98,7 @@ Sayo (neutral): I have been picking them up from Amagai. Goodbye, Isobe. You hav
 She went out into the sun. I was still trying to get my arms out of the straps. #74
 Koharu (neutral): Mainland. My gran gave away her sewing machine on a Tuesday. Never been so cheerful. #75
 Itsuki: And? #76
-Koharu (sad): And nothing. I'm just saying it's a funny noise. When something's been knocking for years and it goes smooth, that's not always it getting better. #77
+Koharu (sad): And we buried her on the Sunday. When something's been knocking for years and it goes smooth, that's not always it getting better. #77
 Itsuki: She's happy, that's all. We've worked out how to do something. #78
 Koharu (neutral): Right. Well, I'm not having this. I'm storing it. You tell her it's in storage, and I charge. #79
 
@@ -119,7 +124,8 @@ Then she gave the report. Eggs were down. A typhoon had been born near Guam, and
 Sayo (smile): I have had the house aired, and put your room back as it was. I have moved my things into the box room, as they take up very little space. #94
 Sayo (smile): I have had a melon ice. You would not have liked it. I have been on a bicycle a good deal, and in a tub. #95
 Sayo (smile): I should like you to know that it has been a very full summer. I would not want you to think afterwards that I had not had one. #96
-She leaned over and did something that I hadn't seen her do before. She put her own left arm down on the pillow, beside the grey hair, and left it there. #97
+She leaned over and put her left arm down on the pillow, so that the watch was next to her mother's ear, and left it there. #97
+Sayo (sad): You used to do this when I could not sleep. You said that it was to keep the arm out of the way. I have been meaning to return it. #490
 @sfx watch-tick
 Sayo (neutral): That concludes the report. #98
 Dr Kuroda was in the corridor as we came out, pretending to read a chart. #99
@@ -133,7 +139,7 @@ Kuroda: That's nice. She wanted to know if it got the morning sun. #102
 @music low-quarter
 @ambience cicadas
 On Thursday the pumps sucked air, and the Low Quarter was dry. #103
-Four hundred people went down the embankment in boots, with buckets and prams. It was very quiet. Everything was the same soft grey, like a town made of moth. #104
+Four hundred people went down the embankment in boots, with buckets and prams. It was very quiet. Everything was the same soft grey. #104
 She had the address from the log. We found it next to Mrs Oda, who was already on her knees, scrubbing a step that led to no door. #105
 @show sayo neutral
 Sayo (neutral): You need not go in. #106
@@ -143,10 +149,10 @@ There was a bed frame, and a shelf with a jar of something. On the wall, low dow
 Itsuki: What do you think he was counting? #110
 Sayo (sad): It cannot be determined. #111
 Itsuki: Good. I'm glad he's got something. #112
-I thumped the corner of the skylight, and it opened, and we stood on the bed frame with our heads out in the sun like two people in a tank. #113
+I thumped the corner of the skylight, and it opened, and we stood on the bed frame with our heads out in the sun. #113
 Sayo (neutral): I have come to your page. #114
-Itsuki: I thought I was under A. #115
-Sayo (neutral): I took you out of order. It is twenty-three thousand minutes, less instalments, and I have been at a loss. You do not want a barometer. #116
+Itsuki: I thought you'd skipped me. #115
+Sayo (neutral): I kept you until last. It is twenty-three thousand minutes, and I have been at a loss. You do not want a barometer. #116
 Sayo (sad): I had thought of simply spending them with you. It would be sixteen days, without sleeping. But that cannot be fitted in. #117
 Itsuki: There's September. #118
 Sayo (neutral): So I have decided to return your property. #119
@@ -156,7 +162,7 @@ Itsuki: I can't take this. What'll you do for pins? #122
 Sayo (smile): I am giving them up. #123
 Itsuki: And the first line? #124
 Sayo (sad): That is in an envelope, under the bottom layer. You will come to it in about a month, at one a day. I should be grateful if you did not rummage. #125
-Below us Mr Hirano was being carried along the street in his chair, holding up a kettle like the cup. #126
+Below us Mr Hirano was being carried along the street in his chair, holding a kettle over his head. #126
 Itsuki: This is the question. What do you want to do on the first of September? We could get the early boat and look at that mountain. #127
 Sayo (neutral): Ask another. #128
 Itsuki: Decoy. #129
@@ -172,13 +178,13 @@ She ruled off my page against the roof. It took her two goes, because of the sla
 @music off
 @ambience crickets
 I couldn't sleep that night. I had thirty-eight memories left, but they'd started to feel like other people's washing. #136
-So I got out the notebook and read Ask Another, for company. It had got to nineteen, with the dates. #137
+So I got out the notebook and read Ask Another, for company: every question that she had ever refused. It had got to nineteen, with the dates. #137
 It's a funny list. Do you take sugar. Who is your largest creditor. What's the capital of Peru. I'd never tried to map it. That had been the deal. #138
 I wasn't trying then. I only noticed that Peru was a Monday, and so was the sugar. #139
 @music the-quiet
 So was the cartwheel. So was whether she'd ever seen a badger. #140
-She had said that she would have to refuse some trivial ones, at random. But she's Sayo. She had put it in the diary. #141
-I crossed out all the Mondays. I felt like a burglar, and this time it was going well. #142
+She had said that she would refuse some trivial ones at random, to hide the real ones. But she's Sayo. She had put it in the diary. #141
+I crossed out all the Mondays. What was left was what she really didn't want me to know. #142
 The colour was still there, to my surprise. So was the first line of my page. #143
 The floor, the valley, the lunch, the creditor and the two heaps I had since been told. #457
 That left two more. #144
@@ -189,18 +195,19 @@ Pinch (neutral): Click. #147
 Itsuki: Hang on. I'm carrying something. #148
 @quote
 The keel comes up because the diver does. One diver, one keel. The Director had said it to my face: it brought up one each time. #149
-And there'd be two keels at the bottom. #150
-The slips of paper always went up. I'd never asked where to. They went up through the ice, to a head lying in a cradle, to be there when she got back. #151
-So how would you arrange a dive so that they stayed where they were? #152
+And at the bottom there would be two keels, Sayo and her mother, and one cord. #150
+Then there were the slips of paper. They always went up, through the ice, to her head in the cradle, to be there when she woke. #151
+So why would they stay where they were? Only if she wasn't going to wake. #152
 @quote
 It is mostly a matter of the keel's attitude. #153
 @quote
 "You lose no memory, and she comes up." I had asked if I'd lose nothing, and she had corrected it, right in front of me, and I'd danced. #154
+She was going to take her mother's place. She'd send the two of us up, and stay on the floor of the Sounder for good. #491
 @quote
 The box room. The morning sun. "I will not go down without a diver." #155
 @quote
 It went back further than the appendices, too. "I intend to settle everything when I have finished. It is all written down, so that it can be done quickly." #156
-I'd thought that the grey book was a sort of conscience. It was a will. She had been making it since she was twelve. #157
+I'd taken the grey book for a conscience, and all the time it was a will. She had been making it since she was twelve. #157
 Pinch (surprised): Click? #158
 Itsuki: No. You stay here. #159
 It was ten to one in the morning. There was only one place she'd be. #160
@@ -221,7 +228,7 @@ Sayo (sad): I did think of using a die. But it kept coming up in clumps. #166
 Itsuki: You're not coming back. #167
 Sayo (neutral): The tether will lift a diver and one keel. It is not a thing that I have chosen. It is a property of the cord. #168
 Itsuki: How long have you known? #169
-Sayo (neutral): That it would spare your memories, since Sunday. That was a piece of pure luck. They return to where I am going to be, and I am not going to be anywhere. #170
+Sayo (neutral): That it would spare you, since Sunday. That was pure luck. The memories go to wherever I expect to wake up, and I do not expect to. #170
 Itsuki: And the rest of it? #171
 Sayo (sad): I have always assumed so. There was one week in July when there was going to be a committee. #172
 Sayo (neutral): It is not dying. I shall be quite busy. The forecasts will be better than ever, and somebody will come and do my ankles. #173
@@ -241,7 +248,7 @@ She shut her eyes. #186
 @choice #187
 * [-2] "Leave me down there instead. I'm only spare parts." #188
   Sayo (angry): You are the diver. If you stay, nobody comes up at all. It is not even noble, it is just wrong. #189
-  Sayo (tearful): And I told you never to say that. I did not give up my whole childhood to have it spoken of as parts. #190
+  Sayo (tearful): And you are never to say that. I did not give up my whole childhood to have it spoken of as parts. #190
   That was the trouble with offering her a sacrifice. She knew the trade. #191
 * [0] "I'll go to the Director. I'll tell him everything." #192
   Sayo (neutral): You may. It comes to the same as not diving, but somebody else does it. #193
@@ -263,18 +270,23 @@ Sayo (neutral): It is not a matter of what one— #206
 Sayo (neutral): On balance, and taking the three parties together, I am entirely— #207
 Sayo (sad): Ask— #208
 I waited for the other word. I really would have. I had the badgers ready. #209
-It's supposed to be the one you think of first. I could see that it had come already, and that it was too big for the way out. She had to break a bit off it. #210
+It's supposed to be the one you think of first. I could see that it had come already, and that there was no correct way to say it. #210
 Sayo (tearful): I don't. #211
 @music lanterns
-She put her hand over her mouth, as if she had dropped a plate. #212
+She put her hand over her mouth. In two months I had never heard her shorten a word. She'd sounded like anybody. She'd sounded nineteen. #212
 Sayo (tearful): I don't want to. I don't want to. It's so cold there, and it's all numbers, and I've only just found out about melon. #213
 Sayo (tearful): I didn't mind before. It was easy, there wasn't anything. And then you came and put things in it. #214
 Sayo (tearful): I want to see the mountain. I want to be in the three-legged race. I want to be forty and have a bad knee and tell you about it. #215
 Sayo (tearful): I can't stop doing it, they're all running together, what's happening to my verbs? #216
 Itsuki: It's all right. Everybody does it. #217
 Sayo (tearful): It's so slovenly. #218
-I'd got hold of her by then, or she of me. It was like holding a deckchair in a gale. The cassettes had gone all down the steps, November, December, January. #219
+I'd got hold of her by then, or she of me. She was all corners, and shaking. The cassettes had gone down the steps, November, December, January. #219
 She cried the way she laughs. It woke something up in the camphor tree. #220
+Itsuki: I don't want you to, either. I haven't got a joke for it. I want you here. #492
+She nodded, hard, several times, against my collarbone. #493
+@if b1_asked_cold
+  I had asked her in July whether it was cold in there, and she'd told me. She had known all along just what she was going to. #494
+@end
 It was about twenty minutes before she spoke, and then it was into my neck. #221
 Sayo (tearful): It does not alter the sum. #222
 Itsuki: I know. #223
@@ -285,7 +297,7 @@ Itsuki: I've got a question left. I'll trade it. #227
 Sayo (sad): I will look. I will not accept anything that I cannot prove. Not with you as the stake. #228
 Itsuki: That's all I'm asking. #229
 Sayo (tearful): It isn't, though. #230
-She seemed to be keeping them for special occasions. #231
+She seemed to be keeping that way of talking for special occasions. #231
 
 == other-ways
 @bg chart-room day
@@ -306,11 +318,18 @@ Number nine, which involved Pinch, she said was the best bad idea that she had e
 @music low-quarter
 When I had got to the end she took the spoons off. #418
 Sayo (sad): I had all of those by the time that I was fourteen. Except the luggage. #419
-Sayo (sad): I do not say it to be crushing. It was rather nice to hear them again. It is like someone finding one's old toys. #420
+Sayo (sad): I do not say it to be crushing. It was rather nice to hear them again. #420
 The room looked wrong without the barometer. She had taken down the phases of the moon, too, and the fire drill. #421
 There was only one thing left on the wall, with four pins in it. #459
 Itsuki: You haven't given away the pink copy. #422
 Sayo (blush): It is not transferable. #423
+@if b3_duck
+  Itsuki: Or the duck. #495
+  Sayo (sad): Nobody else would know to take off the two degrees. #496
+@elif b3_rosette
+  Itsuki: And GOOD EFFORT? #497
+  Sayo (sad): It is pinned to my nightdress. I thought that it would save Dr Kuroda writing anything on the chart. #498
+@end
 Sayo (neutral): Amagai, there is a practical difficulty. I had arranged to be serene until Monday. It was all booked. Now I have cried, and I cannot get it to start again. #424
 Sayo (sad): I woke up this morning and wanted an egg. I wanted it so much that I was frightened. I keep seeing things and thinking, that is the fourth from last of those. #425
 Sayo (tearful): You did this, and I think that you ought to tell me what I am meant to do with three days of it. #426
@@ -321,10 +340,10 @@ Sayo (tearful): You did this, and I think that you ought to tell me what I am me
   I turned to a clean page. She looked at it with deep suspicion. #431
   Sayo (sad): An egg. A dog, eventually. To be rude to the man by the radiator. To see whether I go grey in the same place as she has. #432
   It ran to a hundred and twelve. Somewhere in the sixties she started putting them in order, and had got her colour back. #433
-* [-2] "Try not to think about it. Let's just enjoy ourselves." #434
-  Sayo (angry): I was not thinking about it. I was not thinking about it superbly. You came up a hill in the night and made me. #435
-  Itsuki: I only want you to be happy. #436
-  Sayo (sad): You had that on Thursday, and you did not care for it. You must make up your mind. #437
+* [-2] "I could work you out a timetable, in minutes." #434
+  Sayo (angry): I have a timetable. I had a beautiful one, and you came up a hill in the night and broke it. #435
+  Itsuki: I thought you'd like some figures. #436
+  Sayo (tearful): Do not be me at me, Amagai. I can do that myself. I was asking you. #437
 * [0] "You could start by having the egg, at least." #438
   Sayo (neutral): I have given away the saucepan. #439
   We borrowed one from Mrs Aoki, and did it over the Bunsen burner. She ate it very slowly. #440
@@ -343,7 +362,7 @@ She thought about that, and I saw her fail to find the hole in it, and put it by
 Sayo (neutral): Read me number two again. Not the idea, the idea is hopeless. What did I say? #452
 Itsuki: Something that pulls a great deal harder. #453
 Sayo (neutral): Yes. I cannot think why I put it like that. There is no such thing. #454
-She had gone a bit quick. I put a small pencil dot beside it, as I'd been taught. #455
+She had gone a bit quick. I put a small pencil dot beside it. #455
 
 == lockout
 @date 29 August
@@ -351,7 +370,7 @@ She had gone a bit quick. I put a small pencil dot beside it, as I'd been taught
 @music falling-glass
 @ambience hum
 On Friday the typhoon changed its mind about China. #232
-By Saturday morning it had a name and an eye, and the Official Forecast had it passing at a considerate distance at noon on Tuesday, during office hours. #233
+By Saturday morning it had a name and an eye. The Official Forecast had it passing at a considerate distance on Tuesday the first, at noon, in office hours. #233
 We went in at nine, to look at the padlocks. Sayo's key went into the hall door and wouldn't turn. #234
 It was opened from inside. He had on a black suit that I'd never seen, and he had cut himself shaving. #235
 @show sayo surprised
@@ -368,15 +387,15 @@ Hatori (neutral): I shall have the Board's. #245
 There was a long envelope under his arm, with three blobs of red wax on it. He saw her looking, and squared it up. #246
 @near director
 Hatori (neutral): Item four. I have written a full report on the events of seven years ago. It withdraws my findings, and it names the person responsible. #247
-I felt her go cold from a foot away. #248
-Sayo (sad): You know that I remember. #249
+She had hold of my sleeve, and I felt her fingers go cold through it. #248
+Sayo (sad): It is the tether, then. You know that I remember pulling it. #249
 Hatori (surprised): I did not. Until this moment, I had hoped... #250
 Hatori (sad): All this time? At the dinner table? #251
 Sayo (sad): Whom does it name? #252
 Hatori (neutral): It is sealed. It goes by tomorrow's boat, and the Board will open it on the third. I expect that there will be proceedings. It is long overdue. #253
 @farside director hatori
   @show hatori sad
-  She thought that it was her. He saw it go in, and he had only to say four words. #254
+  She thought that it was her. He saw it go in, and one short sentence would have taken it out again. #254
   But if she knew, she would contest it. She would write to the Board with appendices, and prove that it was she, and she would win. She always did. #255
   It was one page. #256
   The gate, the siren and the tether, all three, and against them one name, which was G. Hatori. Nobody else had been of an age to be responsible. #460
@@ -402,7 +421,7 @@ He had begun to close the door. My foot was on the mat, and the mat was technica
   Hatori (sad): I had thought that I would sit by the pool. In case it makes a difference, someone being near. #273
   Itsuki: She'll be reading the tides. They'll just get quieter. #274
   Hatori (sad): Thank you. I had been wondering what to listen for. #275
-  Sayo had turned her head, and was looking at him as if he'd been moved to a different shelf. #276
+  Sayo had turned her head, and was looking at the cut on his chin. #276
 * [0] "Can I at least get my towel? It's on the radiator." #277
   He went and fetched it. He had folded it in three. #278
   Hatori (neutral): There is also a biscuit owing from the twentieth. You were not in a condition to receive it. #279
@@ -430,7 +449,7 @@ Sayo (sad): You might say that you are pleased. #464
 Itsuki: About what? #465
 Sayo (neutral): I cannot get in. If I cannot get in, I cannot stay there. #466
 Sayo (neutral): You need only take your ferry, and on Tuesday I shall be alive, and it will have been the Director's fault. #467
-I had been hoping that she wouldn't spot that. It had come to me on the mat, like a warm bath, and I'd been walking along in it ever since. #468
+I had been hoping that she wouldn't spot that. It had come to me on the mat, and I'd been warm all the way down the street. #468
 Itsuki: I was pleased for about two hundred metres. #469
 Sayo (sad): I lasted as far as the chemist's. #470
 She stopped outside the shop by the school, and looked at the caramels going dark behind a sheet of plywood. #471
@@ -486,7 +505,9 @@ Oda (neutral): It's all contingency. That's what going out is. #319
 Daigo (neutral): If he might. Regarding the ferry. Manabe's about the lad's height, if he crouches, and he's often been told he has a forgettable face. #320
 Sayo (neutral): You would be carried to the mainland. We need you on Monday. #321
 Daigo (neutral): He's got two good points, Miss Tokiwa. You wrote them down yourself. #322
-It took us all a moment. "Punctual" was no help. #323
+It took us all a moment. "Punctual" was no help, which left "Floats". #323
+Itsuki: You're going to leave as me, and jump off, and swim back? #499
+Daigo (laugh): Nineteen seconds, he did that test in, and not one person looked! #500
 @choice #324
 * [set b8_jumper] Lend him a jumper for the part. #325
   He put it on, and stood in the exact middle of the room, looking worried about the floor. #326
@@ -504,7 +525,7 @@ It took us all a moment. "Punctual" was no help. #323
 @music ferry-weather
 @ambience sea
 Sunday was the colour of a saucepan. #333
-There wasn't a breath of wind, but long smooth swells were coming in from the south, one every fifteen seconds, like a slow handclap. #482
+There wasn't a breath of wind, but long smooth swells were coming in from the south, one every fifteen seconds. #482
 The Director carried my bag. He had been wanting to since July. #334
 Hatori (neutral): There are sandwiches in the side pocket. Sit in the middle, and look at the horizon. I have wired your father's ship, and he has replied at some length. #335
 Itsuki: What did he say? #336
@@ -546,8 +567,8 @@ Deckhand: Is it you that wants to stop? Not somebody wanting it for you? #352
   Deckhand: You never used to be. #365
   Itsuki: No. I'm new. #366
 @end
-He sighed, and turned round, and took a great interest in Korea. #367
-Daigo was behind the funnel. He took my bag and my place at the rail, and got hold of it with both arms, and turned green. It was like looking in a spoon. #368
+He sighed, and turned round, and took a great interest in the horizon. #367
+Daigo was behind the funnel. He took my bag and my place at the rail, and got hold of it with both arms, and turned green. My own father would have waved. #368
 I went down the far side into Mrs Nagi's boat, and lay under a tarpaulin with the returns. #369
 @sfx ferry-horn
 At four o'clock the last ferry left Okinose. The Director stood on the end of the pier with his hat off until it was a dot. #370
@@ -569,16 +590,23 @@ Itsuki: I've had an idea. You said you'd look. #376
 Sayo (neutral): I am looking. #377
 Itsuki: When it all started coming out of me, on the twentieth. It was on a thread. It went straight up through the ice, and it pulled. #378
 Sayo (sad): I remember. #379
-Itsuki: That was just the loose end. If you took the whole third, all at once, it'd be a rope. It'd go from the bottom right up to your head. #380
-Itsuki: We wouldn't need the tether. We could all climb it. #381
+Itsuki: That was just the loose end. If you took back your whole third of me, all at once, it'd be a rope. It'd go from the bottom right up to your head. #380
+Itsuki: Something that pulls a great deal harder. We wouldn't need the tether. All three of us could climb it. #381
 She didn't say anything for three swells. #382
 Sayo (neutral): It would bear. That is what is so wicked about it. I make it sixty thousand memories, laid up like a hawser. #383
 Sayo (angry): And at the top there would be two-thirds of you. You lost some shoelaces and stopped breathing. #384
-Itsuki: That was before I knew about the extension. I've had seven years, and this summer. It might hold up by itself now. You take the scaffolding off eventually. #385
+Itsuki: There's the part I grew myself, though. Seven years, and this summer. It might hold up alone by now. You take the scaffolding off eventually. #385
 Sayo (angry): Might. What is the figure? #386
 Itsuki: You're the analyst. #387
 Sayo (tearful): There is no figure. I have been trying since you opened your mouth. The machine cannot see that part of you, so there is nothing to measure. #388
 Sayo (tearful): I cannot even give a range. It is somewhere between nought and certain. I have never met such a horrible quantity in my life. #389
+@if b2_stars
+  Itsuki: Nobody's sure about Deneb, and it stays up. #502
+  Sayo (sad): I am not in love with Deneb. I mean that I am not responsible for it. Kindly strike that out. #503
+@elif b2_tables
+  Itsuki: You said once that it would all come out even. #504
+  Sayo (sad): That was the eight times table. I should never have let you generalise from it. #505
+@end
 Itsuki: So that's a no. #390
 Sayo (sad): It is a no. I have a method by which you certainly live. I am not going to exchange it for one in which I get to see a mountain. #391
 Itsuki: I'll ask again at the bottom. #392
@@ -588,15 +616,15 @@ Itsuki: It wasn't a Monday, you know. The first time I asked your favourite colo
 Sayo (sad): No. #396
 Itsuki: It's not the question. I'm only mentioning it. #397
 Sayo (sad): I had one. It is on a form from when I was nine, but the form has faded. It must have had something to do with you, because it went with the rest. #398
-Sayo (sad): So the true answer is the thing that I do not say. That is all. It is a very small secret. I have been more ashamed of it than of some of the crimes. #399
+Sayo (sad): So the true answer is the one that my mother banned at breakfast. It is a very small secret. I have been more ashamed of it than of some of the crimes. #399
 Itsuki: It'll be in the rope. #400
 Sayo (angry): That is a disgraceful argument. #401
 Itsuki: I know. #402
 @sfx thunder
-A long way to the south, the sky lit up from underneath, without any fuss, like someone opening a fridge. #403
+A long way to the south, the sky lit up from underneath, without any fuss. #403
 She looked at her watch, and then at the next swell, and frowned. #483
 Sayo (surprised): That was fourteen seconds. They were fifteen at four o'clock. #404
 Itsuki: Is that bad? #405
 Down behind us the Low Quarter was full of little lamps. #406
 They had all gone back after supper, to dig out what they could. They'd been told that they had until Tuesday noon. #484
-Sayo (sad): It means that somebody has been reassuring us. #407
+Sayo (sad): It means that the Board has been reassuring us. It will be here tomorrow night. #407

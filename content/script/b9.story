@@ -1,4 +1,4 @@
-@ids 526
+@ids 544
 @title Soundings #1
 @recap On the night of the typhoon Itsuki swam his forty metres, and he and Sayo reached the floor of the Sounder. They named the minute that saved the town, and found Reiko, with one tether too few. #2
 
@@ -7,8 +7,8 @@
 @bg dry-quarter noon
 @music falling-glass
 @ambience crowd
-The last day of August was perfectly beautiful. They often are, she says. The storm sucks all the cloud in toward itself, like someone about to shout. #3
-Being on the mainland, I had to go about in one of Mrs Oda's headscarves. #4
+The last day of August was perfectly beautiful. They often are, she says. The storm draws all the cloud in toward itself. #3
+Since I was officially on the mainland, I had to go about in one of Mrs Oda's headscarves. #4
 The Low Quarter had its furniture out in the street to dry. There were photographs pegged on lines, and somebody had got a stove going. #5
 Sayo stood on a chest of drawers at the crossing, and asked for everyone's attention. Being asked to say a few words is a six. Volunteering them must be more. #6
 @show sayo neutral
@@ -26,12 +26,12 @@ Sayo (neutral): If there is a siren, how long will you need? #16
 Nagi: We did it in half an hour last time, and that was from bed! #17
 Sayo (neutral): Then keep your boots on, and point the prams at the embankment. I shall try to get you half an hour. #18
 I helped her down. She stood looking along the street, at all the little pegged-out faces. #19
-Sayo (sad): If it comes over the Ring, it will fill the island like a basin. The only thing to do is to let the top off it, into somewhere empty. #20
+Sayo (sad): If the surge comes over the Ring, it will fill the island. The only cure is to open one gate, and let the top of it off into somewhere empty. #20
 Itsuki: Here. #21
 Sayo (sad): Isobe has made the one hole in the world that is the right size. I expect that she has noticed. I saw her greasing the crank. #22
 Sayo (neutral): But it can be done only once. Five minutes early, and it is full before the peak. Five minutes late, and there is no need to bother. #23
-Itsuki: And the minute's on the floor. #24
-Sayo (neutral): Anything that big goes straight through me. She will have it. #25
+Itsuki: And the right minute's at the bottom of the Sounder. #24
+Sayo (neutral): Anything that big goes straight through me. My mother will have it. #25
 Sayo (angry): I could have told them eleven o'clock. They would have gone, for a number. I had it in my mouth, and it would have been only the second of my life. #26
 @choice #27
 * [+5] "They'll need to believe the real one." #28
@@ -88,8 +88,9 @@ Sayo (angry): You are not being spoken to. It is a private report. You may look 
 I looked at the pump. #57
 Sayo (sad): I have not told it so. I thought that it would be unfair, just beforehand, like giving somebody a puppy at a railway station. #58
 Sayo (tearful): But I should like it to be on file somewhere. It is the missing term, Mother. I have tried it in everything, and it makes all of it come out. #59
+Sayo (tearful): I love him. I have looked for a more precise word, and there is not one. #527
 It was a good pump. It had a little plate on the side with the maker's address, which I can still recite. #60
-Itsuki: Dr Tokiwa, while I'm here. I've got the same thing. #61
+Itsuki: Dr Tokiwa, while I'm here. I love your daughter. #61
 Sayo (surprised): You cannot give a report. You are not on the list. #62
 Itsuki: It's been checked against a control group. I just thought you should know, in case anyone asks you. #63
 Sayo (tearful): She will want the magnitude. #64
@@ -102,7 +103,7 @@ The green light went thirty-four, thirty-four, thirty-five, thirty-four. #67
 @weather storm
 @music three-burglars
 @ambience storm
-It arrived at eight, all at once, like a coach party. By ten the rain was going along the high street without touching it, and the mains had failed. #68
+It arrived at eight, all at once. By ten the rain was going along the high street without touching it, and the mains had failed. #68
 The Institute had its generator going. We assembled behind the postbox, roped together with the swimming line. #69
 Sayo (neutral): I should like to say again that nobody has told me what they are going to do. #70
 Daigo (laugh): It's filthy conditions, and the team's never trained together! He's loving it! #71
@@ -140,7 +141,7 @@ Sayo (angry): I spent three years on thirty-six steps. #90
 @bg sounder-hall alarm
 @music the-quiet
 @ambience hum
-The hall was all red, on the generator, and the rain was going over the glass roof like gravel off a lorry. #91
+The hall was all red, on the generator, and we had to shout over the rain on the glass. #91
 The deep tether was heavier than it looked, and slightly warm. #92
 She had it out of the safe and plugged in, and both cradles down, before I had got my headscarf off. #479
 She threw the main switch. The rings gave a quarter turn, and the lights went brown, and the switch threw itself back. #93
@@ -219,7 +220,7 @@ The cradles are sixty centimetres apart. It turns out that that's just two forea
 @hide all
 @ambience underwater
 @synchro
-The typhoon had got there first. I could hear the ice from a long way off, booming like a sheet of tin. #134
+The typhoon had got there first. I could hear the ice booming from a long way off. #134
 @depth 1
 @bg sea-library shallows
 @music shallows
@@ -299,7 +300,7 @@ Sayo (smile): Leave a gap. After you ask. Leave a longer one than you can bear, 
 Then we went and stood at the edge of the hole. #196
 It had taken everything up to the middle of August, and the little white card hung over it, dripping, on nothing at all. #500
 I turned back my cuffs, and felt round my collar. Not a scrap of paper stirred. #197
-She wasn't planning to be anywhere. #198
+So no memory of mine was going anywhere. She still didn't expect to wake up. #198
 
 == forty-metres
 @bg black
@@ -311,7 +312,7 @@ We passed the place where I'd hung by the ear, and the blue went, and then the b
 My feet touched the bend. I took one step along it, and the cord came taut. #201
 It was a pipe, about as wide as a bath, and full to the top. I felt above me. #202
 There was a roof, flat and cold, with rivets in it, exactly where my hands have always said it was. #502
-Sayo: You will have to take off the clip. If you get to the other end the card will be true, and there will be no gap for it to be short by. #203
+Sayo: This is the forty metres. It is here only because the card is false. You must take off the clip and swim it, and then the card will be true, and it will close. #203
 Itsuki: And if I do thirty-four? #204
 Sayo: Then it will have been a very creditable attempt. #205
 @quote
@@ -327,16 +328,21 @@ My knuckles hit the roof on every stroke. Each time, both hands wanted to stay t
 Sayo: Twenty-six. Thirty. Thirty-two. #213
 @sfx heartbeat
 Sayo: Thirty-four. #214
-And there it was, waiting just where I had left it. It isn't a memory. Nobody gave it to me. It's the only thing he left me himself. #215
+And there it was, where I had left it. Nobody gave me this one. The boy who drowned was under a roof like this, and it's the only thing he left me himself. #215
 It's dark, and it's over my mouth, and I have run out of jokes. My hands went up, flat, and pushed. #216
 We stopped. #217
 I pushed and pushed. I could feel her weight settle on my back, and she didn't say that it was all right, or that I could do it. #218
 She has never had any evidence for that kind of thing. #503
 Sayo: It does not open, Itsuki. It never did. It was not that you did not push hard enough. #219
 Sayo: The way out is along. #220
-She'd never used it before. I hadn't been sure that she knew what it was. #221
-I took one hand off the roof. It was like taking it off a stove, only backwards. #222
+She had never used my first name before. I hadn't been sure that she knew what it was. #221
+I took one hand off the roof, a finger at a time. #222
 I put it out in front of me, and pulled, and the other one came to see what it was doing. #504
+@if b7_swimming
+  Sayo: I have got you. I have got you. And I am not going to wave. #528
+@elif b7_umbrella
+  Sayo: She is probably just finishing something. Come along. We shall go in and fetch her, this time. #529
+@end
 Sayo: Thirty-five. #223
 It was the worst swimming that has ever been done. I'd like to be clear that nobody could have remembered me doing it. #224
 Sayo: Thirty-eight. Thirty-nine. Oh, you dreadful, you absolute— Bell! Bell! Bell! #225
@@ -344,7 +350,7 @@ Sayo: Thirty-eight. Thirty-nine. Oh, you dreadful, you absolute— Bell! Bell! B
 @sfx splash
 @music off
 My head hit something, and it was air. #226
-Behind us the pipe shut up like a telescope. Something tapped me on the shoulder, and it was the end of the tether, with slack to spare. #227
+Forty. Behind us the pipe folded up to nothing. Something tapped me on the shoulder, and it was the end of the tether, with slack to spare. #227
 A long way overhead, a small white card had gone cold, and been shelved with the other facts. #228
 
 == the-floor
@@ -353,7 +359,7 @@ A long way overhead, a small white card had gone cold, and been shelved with the
 @ambience underwater
 @cg trench-floor #229
 I had expected the bottom of everything to be bigger. #230
-It was a patch of pale ground with the shelves going up all round it, out of sight, like the inside of a chimney. #231
+It was a patch of pale ground with the shelves going up all round it, out of sight, in one great chimney. #231
 There was about as much light as one lamp gives. #505
 In the middle was a long, thin woman with her back to us. You could see the shelves through her. #232
 Reiko: Two point six metres, rising. Two point seven. #233
@@ -362,7 +368,7 @@ Sayo: Good evening, Mother. I am sorry that we are late. #235
 Reiko: Two point... #236
 The head came round. #237
 Reiko: ...Fringe. #238
-Sayo: I do it myself. Do not talk. You have only three left. #239
+Sayo: I do it myself. Do not talk. You have hardly a word left. #239
 @cg off
 @show reiko sad
 @show sayo tearful
@@ -371,16 +377,16 @@ Her knees bent. The tall woman came into focus, from the edges in, and took what
 Reiko (surprised): Oh. That is much better. Who told you that you could carry that? Bend from the hips. #242
 Sayo (tearful): It is only half. We can talk for as long as we share it. Amagai, the book, quickly. Neither of us can read it. #243
 It was lying between them, as big as a door, and so hot that the pages had curled. I found tonight. It went up like the side of a house. #244
-I ran my finger along to the top, and took off the time that it takes to fill a town, and read her what was there. #245
+I ran my finger along to the top, and took off the time that it takes to fill the Low Quarter, and read her what was there. #245
 Reiko (neutral): He has not carried the one. #246
 I carried the one. #247
-Reiko (neutral): The loudspeaker is just behind your left ear. One leans on it. Speak as though to a foreigner. #248
+Reiko (neutral): The loudspeaker is just behind your left ear. One leans on it. Speak as though to the Board. #248
 @music gate-nine
 @bg sounder-hall alarm
 @hide all
 @ambience storm
 They tell me that it was twenty past eleven. It came out of the wall, and the telephone, and a coat hanger in a camphor tree, and every radio on the island. #249
-It wasn't the sad lift. She used her own voice. #250
+It wasn't the synthesiser. She used her own voice. #250
 Sayo: Gate Nine. Twenty-three fifty-five. #251
 And Daigo Manabe said it into the receiver, twice, clearly, and added nothing. #252
 @bg sea-library trench
@@ -391,9 +397,9 @@ After that there was nothing that we could do but feel it. #253
 They had to hold the sea steady until the gate, in case it changed. I sat on the ground and was told things. #506
 Sayo (sad): There is no power to the tower. The recording will not play. Somebody would have to pull the lever by hand, and she has never been able to go near it. #254
 @sfx siren
-It came down through all those floors, thin as a wire, and climbed, and went on climbing. #255
+The siren came down through all those floors, very thin, and climbed, and went on climbing. #255
 Reiko (neutral): Twenty-three twenty-four. That child always did have good timing, for a slow runner. #256
-Sayo (surprised): There are feet on the embankment. Forty. A hundred and ten. They have the prams. Somebody has brought a piano. #257
+Sayo (surprised): There are feet on the embankment. Thirty. A hundred and ten. They have the prams. Somebody has brought a piano. #257
 It took twenty-eight minutes. She counted every one of them over the top, and knew most of them by weight. #258
 @sfx crossing-bell
 Sayo (surprised): That is the crossing bell. That is the all clear, from the embankment. Thirty-nine kilos, in a temper. It is Mrs Oda, how did she get there? #259
@@ -405,10 +411,11 @@ Sayo (tearful): Come on, Koharu. Oh, come on, you horrible girl, you can lift mo
 @shake
 Even I felt that. #264
 @sfx gate-groan
-It went through the two of them like a long swallow. All those swept steps and pegged-out streets, a whole summer of nights. It took it like a glass of water. #265
+Gate Nine opened, and the sea went back into the Low Quarter. Over the swept steps and the washing lines, over a whole summer of Koharu's nights. #265
 Reiko (neutral): Four point three. Four point three. #266
 @music off
 Reiko (smile): Four point two, falling. #267
+The Ring had held. There were three thousand people above us, and every one of them was going to have breakfast. #530
 
 == one-tether
 @bg sea-library trench
@@ -419,7 +426,7 @@ Reiko (smile): Four point two, falling. #267
 That left twenty minutes, and a piece of cord. #268
 Reiko (neutral): Now. Let me look at the work. Turn round, boy. Yes. I was never happy with the back of the head, but it was what they all had. #269
 Itsuki: Thank you, Dr Tokiwa. For making me. I've been wanting to say. #270
-Reiko (neutral): It was a rush job. I see that you have put on a wing. #271
+Reiko (neutral): It was a rush job. I see that you have built on a wing of your own. #271
 Itsuki: Can you see it? How big is it? #272
 Reiko (sad): No. I can see only that mine is leaning on something. #273
 Sayo (neutral): Mother, I had a hundred and forty questions. There is time for one. #274
@@ -438,14 +445,14 @@ Reiko (surprised): I forbid it. #284
 Sayo (neutral): That is the voice. It does not work any more. I have got more than half of this now, and you cannot get it back, I am younger. #285
 Reiko (sad): Boy. Is there no third method? #286
 Itsuki: There's a rope. #287
-I told her. It took four sentences, and she had got there by the second. #288
+I told her: Sayo's third of me, drawn out all at once, for the three of us to climb. She had got there by the second sentence. #288
 Reiko (neutral): It would bear. Whether you would, I cannot compute. Nobody could. #289
 Sayo (tearful): You see. Even she cannot. #290
 Reiko (sad): Sayo, you asked me something, that night, and I did not reply. You asked how I would come up. #291
-Reiko (sad): There was a true answer. I had made a silly rule about it, at breakfast, and I was too proud to break it in front of you. #292
+Reiko (sad): The true answer was that I did not know. I had made a silly rule about that, at breakfast, and I was too proud to break it in front of you. #292
 Reiko (sad): So I let you go on with no answer at all. #509
 Reiko (sad): I have often thought that it was the worst thing that I taught you. #293
-Reiko (sad): It is not where thinking lies down. I have been there for seven years, and it is where it gets up. #510
+Reiko (sad): I told you that not knowing is where thinking lies down. I have lived there for seven years, Sayo. It is where it gets up. #510
 The lamp dipped. Somewhere a very long way above us, a man was holding a switch in with both hands, and starting to smell burning. #294
 I'd said that I would ask at the bottom. #295
 @choice #296
@@ -467,15 +474,15 @@ I'd said that I would ask at the bottom. #295
 I held out both hands. One had the clip in it, and the other had nothing. #311
 Itsuki: It's after midnight. This is the question. If we take the rope, what happens? #312
 @music off
-Then I left a gap. #313
+Then I shut my mouth, and left a gap. #313
 @finale
 @ending margin-of-error #314
 @bg sea-library trench
 @show sayo tearful
 @show reiko neutral
-I have never known one like it. You could have kept sheep on it. #315
+I have never known a silence so wide. You could have kept sheep on it. #315
 I saw her try a range. I saw her try "It has not been determined", and "Ask another", and put them back. #316
-She looked at the clip for a long time, as you'd look at your own bed. #511
+She looked at the clip, which was safe, and which she had been walking toward since she was twelve. #511
 Sayo (surprised): I don't know. #317
 Nothing fell down. #318
 Sayo (surprised): I don't know. I haven't the faintest idea. It could be anything. #319
@@ -484,7 +491,7 @@ Sayo (laugh): It's enormous! Is it always like this? There's so much room in it!
 @sfx paper
 Something tickled my neck. #322
 @music gate-nine
-She hadn't done anything, you see. She had only started expecting to be somewhere. #323
+She hadn't done anything, you see. She had only started expecting to wake up. #323
 The first slip went up between our faces, and then a dozen, and then they came out of my cuffs and collar like starlings out of a pier. #324
 They twisted together as they rose. #325
 It was as thick as my arm, and then my waist, and it went up the chimney with a noise like applause, and a long way off I felt it make fast. #512
@@ -513,7 +520,12 @@ Itsuki: None. I was in it. #343
 @music tidelock
 Sayo: Three, a goose. Four, a fox. Five, six hundred broad beans. Six, a wet pot that fell off the wheel, you told me about it, you were fourteen and you minded. #344
 Present. Present. I put my foot on the goose, and it bore. I put my knee on the pottery. #345
-It wasn't a wing. I had been living in it so long that I'd never been outside to look. The old house had been the porch. #346
+@if b6_peach
+  Sayo: Nineteen, a peach. Twenty, a second peach, which was not your business. #531
+@elif b6_pig
+  Sayo: Nineteen, a slide rule, put to an improper use on a farm. #532
+@end
+I'd been calling it an extension, the part of me that I grew myself. I had never been outside to look. It was the house, and what they had taken was the porch. #346
 Sayo: Thirty, a tub. Thirty-one, a pig. Thirty-two, a girl on some steps, making an exhibition of herself. #347
 Itsuki: Present. Get on, you're treading on my head. #348
 @sfx splash
@@ -522,10 +534,10 @@ Itsuki: Present. Get on, you're treading on my head. #348
 @ambience rain
 I sat up, and water ran out of my nose. #349
 The Director was lying on the floor with his hands in a bucket. The watch on the towel said eleven minutes past twelve. #350
-There were figures over the pool, a metre high. They said 64.0. #351
+There were figures over the pool, a metre high. They said 64.0. Her third had gone home, and I was still there to read it. #351
 Daigo (sad): Oh, that's a shocking loss of form. #352
 @show sayo tearful
-She was looking at me from the next cradle with eleven years in her face that hadn't been there before, and she didn't dare to ask. #353
+She was looking at me from the next cradle with a whole childhood in her face that hadn't been there before, and she didn't dare to ask. #353
 Itsuki: Fifty-six. #354
 Sayo (tearful): You put an eel in my bed as well. It wasn't only the barograph. #355
 Itsuki: I'll have to take your word for it. #356
@@ -534,7 +546,8 @@ Sayo (tearful): He was lovely. I've got all of him. I'm going to miss him so muc
 The telephone rang under its plant. Daigo listened, and held it away from his ear. #358
 Daigo (surprised): It's the clinic. There's a lady wants to know who's responsible for this toast. #359
 Sayo got out of the pool. She picked up the watch, and looked at it, and didn't put it on. #513
-Then she ran. It makes the readings bounce. She went out of the door and through the tail of a typhoon, and straight across the middle of the lawn. #514
+Then she ran. She went out of the door and through the tail of a typhoon, and straight across the middle of the clinic's lawn. #514
+@hide sayo
 I'm told that the goose stood aside. #515
 @hide all
 @date 3 September
@@ -546,9 +559,12 @@ By Thursday she had corrected her own chart, and the Director had been in twice,
 Reiko (neutral): Sixty-four is a perfectly good rate. You will be unbearable, like that man. Sayo, this marmalade has been opened. #362
 Sayo (neutral): It has been opened six times, Mother. It is a different marmalade. #363
 Nobody has come to prosecute her. She has written twice to ask when it will be, and been thanked for her interest. #516
+The Board is busy. The Inspector has shown all sixty-two of her letters to a newspaper, and the Ring is to be raised by fifteen centimetres. #540
+She fetched the seventh lantern from the post office, and gave it back to the priest, unused. He's to go on calling anyway. #541
 @hide reiko
 My father came on the first ferry, straight off the cable ship, with a beard. He had four hours of things to say, and he got as far as "library". #364
 Then he held on to my head. After a bit he asked who'd taught me to do my laces like that, and I introduced her, and he said, "You said it wasn't on any map." #365
+That night Mrs Oda unlocked number twenty-three, and gave him the plimsolls. He had them on his knee all through supper. #542
 @hide all
 @date 20 September
 @bg wall-walk noon
@@ -558,13 +574,21 @@ She said that she would rather do it aloud, after all, and she did, on the wall,
 That's hers, and I'm not putting it here. I was angry. It was about a seven. I said that I'd see her on Monday, and then it seemed a long time to wait. #368
 @show sayo neutral
 So we were still there at noon, with the bicycle against the parapet. #369
+@if b4_cartwheel
+  She had done a cartwheel, to see whether it was still there. It was, mostly. She was holding a handkerchief to her elbow. #533
+@elif b4_mountain
+  She had bought a bucket. She wants to take something up that mountain, in case it has settled. #534
+@elif b4_breakfast
+  She'd come straight from breakfast. There was burnt toast in her fringe, and somebody had corrected her cuff in green. #535
+@end
 Below us they had started the pumps again. Somebody in orange was shouting at somebody in yellow. #517
 Sayo (neutral): They have asked me to supper on Friday. I remember them both perfectly, and they hardly know me. I am going to be very trying. #370
+Sayo (neutral): And Mr Goto has opened his envelope. He says that he will go on thinking that it was his hand, and that we are in lane two for the three-legged race. #543
 Sayo (neutral): I have also had to give up the book. I went to enter Manabe for the ferry, and found that I could not tell which of us had done the other a favour. #371
 Itsuki: What'll you do with it? #372
 Sayo (smile): There are some pages left. I thought that I might keep a list of things that I have no idea about. I got to ninety before breakfast. #373
 Itsuki: This is the question. #374
-Sayo (smile): Green. The horrible green, in the bottle. It was the colour of your tongue. #375
+Sayo (smile): Green. My favourite colour. The horrible green, in the melon bottle. It was what your tongue used to be, all summer. #375
 Itsuki: That wasn't going to be it. #376
 Sayo (surprised): Was it not? I have been saving it for three weeks. #377
 Itsuki: I was going to ask if I could kiss you. #378
@@ -586,23 +610,23 @@ Maintenance has still not supplied a bell. We manage. #392
 @bg sea-library trench
 @show sayo tearful
 @show reiko neutral
-I made it as long as I could. She came right up to the edge of it. I saw her lips go together for the first word, and her tongue go up for the second. #394
+I made it as long as I could. She came right up to the edge of it. I saw her take the breath, and shape the beginning of the forbidden words. #394
 Sayo (sad): Between nought and certain. #395
-Sayo (sad): I am sorry. I did look. If it were my own third, I think that I could. #396
+Sayo (sad): I am sorry. I did look. If I were the one who might not hold, I think that I could. #396
 @music lanterns
 She took the clip out of my hand, and moved my hair. It was warm behind my ear, she told me afterwards. #397
-Sayo (neutral): I have had you for only sixty-two days, and I have not finished reading you. I cannot put that on a horse. #398
+Sayo (neutral): I have had you for only sixty-two days, and I have not finished reading you. I will not gamble with the only copy. #398
 Itsuki: Sayo. #399
 Sayo (neutral): But I have made an amendment. Please attend, both of you, because it is not what is in the folder. #400
 Sayo (neutral): The folder says that I am not to be fetched. It says so on nearly every page. You are to tear those out. #401
 Reiko (surprised): A second tether. #402
 Sayo (neutral): You built the first in fourteen months, with a child underfoot. You lasted down here for seven years, and I have had more sleep. #403
 Sayo (tearful): I am not paying for anything. I want that understood. I'm only waiting, and I don't want to, and I expect to be collected. #404
-It wasn't what I had asked for. But I'd known her when she had nothing after the edge of the chart but the price, and I knew how far she had walked. #405
+It wasn't what I had asked for. But a week ago she had been giving away her saucepans, and now she was making an appointment. #405
 Reiko (sad): Twelve months. I shall not stop for meals. #406
 Sayo (angry): You will stop for meals. Amagai has instructions. #407
 She took the rest of the sea. She did bend from the hips. #408
-It went into her face like evening into a room. #409
+Her face began to go quiet, from the eyes outward. #409
 She had just time to get hold of my shirt, and pull, and put her mouth more or less on mine. It was about a centimetre off. #518
 Sayo (smile): I shall correct that. #410
 Sayo (neutral): Three point nine metres, falling. #411
@@ -634,8 +658,17 @@ There was a piece of toast on her chest, with one bite gone. She said that she w
 The bed does get the morning sun. #422
 I do the fingers and the ankles at four. I give the report. I had thought that I'd feel a fool, but it's surprising how interested you get in eggs. #423
 I don't often have her to myself. She had estimated two. Dr Kuroda has had to put up a rota. #424
+The priest asked what he should do about the lantern at the post office. I told him that she isn't dead, thank you. I went on at some length. #544
 Koharu comes on Tuesdays, and oils things, and tells her what the storage on a barometer has got up to. Noemi does her fringe, and lies to her about it. #425
 Mrs Oda brings a can of stew every night, and says that it's a wicked waste, and watches me eat it. #426
+@if b5_goldfish
+  The school has sent Remainder back on loan. He lives on her locker, where she'll see him first thing. #536
+@end
+@if b8_jumper
+  Daigo does Sundays, and reads her the football. He still has my jumper. The ferry company posted it to him. #537
+@elif b8_tuft
+  Daigo has Sundays, and gives her the football results. The cowlick has never entirely come out. #538
+@end
 Reiko (neutral): You are favouring the left. Has Genji been in with my wire? #427
 She goes everywhere at a run, on two sticks. #428
 She has taken over the school gymnasium, and there's a thing in it like a rope walk, with half the town turning handles. #522
@@ -653,8 +686,9 @@ It was about a seven. I went down and told her so, and said that I'd see her in 
 @bg sounder-hall lit
 @ambience hum
 Because I can get there, you see. Only at spring tides, when there's enough water, and only to visit. #437
-The cord would bring her up, but the sea has to be handed to someone. #524
-With two, her mother says, they can lower it between them, and leave it on the floor, and all walk away. #438
+The cord would bring her up, but somebody has to be holding the sea. #524
+With two cords, her mother says, they can lower it between them, and leave it on the floor, and all walk away. #438
+I lose nothing by going. Memories only travel to a head that's about to wake, and the new tether is to have a valve in it. #539
 So it's every new moon and every full. I swim in the harbour on the other days. I'm up to three hundred metres, and it still looks like a sleeping bag. #439
 @cg long-watch #440
 I wind the watch first, sitting on the edge of the pool. Twenty turns. I had a link put in, and then I had it taken out again, so that it'll fit her. #441
@@ -667,7 +701,7 @@ She can afford about a dozen words, and I don't like to waste them on the stopco
 The hole ought to have frozen over when the card came true. I asked her about that, the first time, and she looked shifty. #443
 There's a new card hanging over it. It says, "I am quite comfortable." It drips like anything. #444
 @show sayo neutral
-She has had the electric fire brought down. She sits with her feet to it and the whole Pacific in her lap, like someone doing a very large piece of knitting. #445
+She has had a little electric fire brought down from the lobby. She sits with her feet to it and the whole Pacific in her lap. #445
 Sayo (neutral): One point four metres, rising. ...Late. #446
 Itsuki: Ninety seconds. I was being given a squid. #447
 I put my left arm down next to her head, to keep it out of the way. She leans until her ear's against the glass. #448
