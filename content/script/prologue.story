@@ -1,4 +1,4 @@
-@ids 505
+@ids 533
 @title The Back of My Own Head #1
 @recap Itsuki came to Okinose for a summer job, and the whole town was much too kind about it. The Sounder recognised 97.3% of him, and he had until morning to choose a keel. #2
 
@@ -329,7 +329,7 @@ Sayo (sad): The Trench. What she keeps from herself. It is largely theoretical. 
 Sayo (neutral): Even there she may hold one door shut. You will not force it. That is the only rule here that was not written by a committee. #273
 Itsuki: What if there's no diver? Can a keel go in and fetch it herself? #274
 Sayo (neutral): She can go in. #275
-She reached past me for a pair of callipers, and her sleeve slid back. A man's-size steel watch, or a tall woman's. It said ten past twelve. #276
+She reached past me for a pair of callipers, and her sleeve slid back. A watch on a brown strap, too big for her, with an extra hole punched in it. It said ten past twelve. #276
 Her elbow caught a tin marked PINS. It went off the edge of the desk and burst, and about thirty milk caramels skated away across the floor. #277
 @show sayo surprised
 One of them came to rest against the cross. #278
@@ -495,6 +495,40 @@ Hatori (neutral): Subject to a swimming test on Friday, which I expect to be rig
 Hatori (sad): Form 12. A diver works with one keel. Write her name in the box, and have it on my desk by morning. Manabe will take the other two. #391
 Daigo (surprised): Both? It's a punishing schedule for the lad. #392
 Hatori (sad): And dry your hair. You always... One always catches cold, in here. #393
+
+== medical
+@bg clinic day
+@music okinose-morning
+@ambience cicadas
+He had one more idea before I'd found my socks. All new staff, it turned out, had to pass a medical. The notice about it was still warm. #506
+Kuroda: Kuroda. Shirt up. I've had the Director on the telephone, hoping that you've got a murmur. #507
+Itsuki: Have I? #508
+Kuroda: Stop talking and we'll both find out. #509
+The clinic was one room. Half of it was behind a curtain, where a machine breathed in and out and somebody had put fresh water in a vase. #510
+She warmed the stethoscope in her armpit first. Then she put it straight on a spot to the left of my breastbone, without hunting. #511
+There's a small dent there. My father says I was born with it. #512
+Kuroda: That's knitted well. #513
+Itsuki: Knitted? #514
+Kuroda: It's a medical term. It means that it's a rib. Any serious illnesses? #515
+Itsuki: I had a fever when I was eleven. I missed a term. #516
+Kuroda: Is that what it was? And since? #517
+Itsuki: Nothing. I'm a bit dull, physically. #518
+Kuroda: Friends? Hobbies? Do you laugh at things? Is there any food that you've taken up on your own? #519
+Itsuki: Olives, last year. Is this on the form? #520
+Kuroda: Olives. Well, well. #521
+She listened to my heart for a full minute by the clock. Then she shut her eyes and listened to it for another one. #522
+Kuroda: I could give you a murmur, you know. It's one tick. You'd go home on full pay, and nobody would think the worse of you. #523
+Itsuki: Would it be true? #524
+Kuroda: No. It's the best heart I ever had anything to do with. #525
+Itsuki: Then I'd like to stay, please. I've only just been good at something. #526
+Kuroda: You're eighteen, and you've asked me nicely. I can't see a way round either. #527
+@sfx paper
+She signed, and blotted it, and kept her hand on the paper when I tried to take it. #528
+Kuroda: I don't like that machine. If you get headaches, you come here. If you get tired, or lose your way home, you come here. I live upstairs and I don't sleep. #529
+Itsuki: Who's behind the curtain? #530
+Kuroda: A colleague. She's resting. Take a sweet from the jar, and shut the door quietly. #531
+The jar had a label on it saying UNDER TWELVES ONLY. I pointed this out. #532
+Kuroda: You've got one owing. #533
 
 == the-wall
 @bg wall-walk sunset
