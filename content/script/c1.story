@@ -1,4 +1,4 @@
-@ids 509
+@ids 516
 @title Slack Water #1
 @recap Noemi made Itsuki the producer of her midnight show, at a wage of three lies a night. He saw her tie an unsigned wish for him to go home, and has not told her so. #2
 
@@ -33,7 +33,7 @@ Noemi (neutral): He's brought aubergine, listeners. He was warned in three place
 Itsuki: Are we on? #18
 Noemi (neutral): No. I like to keep them informed. #19
 She was lying across two chairs with her hood up. I put the dish on her stomach, there being nowhere else. #20
-Noemi (neutral): Now. You meant to write Isobe. It's easily done, they've both got a b in. #21
+Noemi (neutral): Now. You meant to write Isobe. It's easily done, you were tired, the pen ran away downhill. #21
 Itsuki: I pressed quite firmly. #22
 Noemi (sad): I know. I've seen my copy. You can read it from the back, with your finger. #23
 Noemi (neutral): Here's what we'll do. You'll develop an ear. Divers get them. Dr Kuroda writes a note, you're paid until September, and you go and lie in a field. #24
@@ -78,7 +78,7 @@ Noemi (smile): Three lies a night. Made fresh, just for you, on top of what I te
 She held out a sleeve. I shook it. There was a hand in there somewhere, a long way back, keeping still. #62
 Noemi (neutral): Sit there. Not there, that's the cormorant's. Wear these. When I point at you, look as though it's going well. #63
 @sfx radio-tune
-The clock's hands closed like scissors. The red light came on, and she sat up. #64
+The clock's hands closed on twelve. The red light came on, and she sat up. #64
 I hadn't seen her do it before. It turned out that she had been saving it all day. #65
 Noemi (smile): This is Slack Water. It's midnight, the Ring is holding, and I can hear you eating that. #66
 Noemi (neutral): We have a producer tonight. He came with the aubergine. If you notice any improvement, ring in and we'll have it seen to. #67
@@ -86,8 +86,8 @@ Noemi (neutral): First, the ferries. There's one at nine and one at two. They're
 She looked at me throughout the ferries. #69
 Noemi (neutral): Postcards. Bad Knee writes, "Is it me or is the moon closer?" It's you, Bad Knee. You've moved your bed. #70
 Noemi (neutral): Widow of the Parish asks how to get a husband out of a cardigan. She means the smell. Don't, Widow. Get another cardigan. #71
-It went on like that for an hour. I did nothing at all, and came out of it as tired as if I'd been carrying her. #72
-At one the red light went off, and she slid back down the two chairs like something going off a slipway. #73
+It went on for an hour. I was meant to be watching the telephone, and I couldn't have told you afterwards what colour it was. #72
+At one the red light went off, and she slid back down the two chairs until only her boots were left. #73
 Noemi (neutral): Wages. One, I have a twin in the navy. Two, this tower was grown from a cutting. #74
 Noemi (sad): Three, it's nice to have the company. #75
 I wrote them down on the stairs. I started a new page for it, and after some thought I left the heading blank. #76
@@ -128,7 +128,7 @@ She read it with one finger on the glass. Then she looked behind the case, in ca
   She had expected the false figure to look different from the others. It sat in its column like any of them. That was what made her feel ill. #94
   Twenty-five would have passed, and drawn no notice. But that meant altering the four, and he had worked so hard for the four. #95
   Below her, Amagai was measuring the harbour with his hands. That was within expectations. #96
-  Urabe was not. Urabe had come down the street almost skipping, and now stood as though someone had handed her a telegram. #97
+  Urabe was not. Urabe had come down the street almost skipping, and had now not moved for fifty seconds. #97
   @show sayo sad
   Sayo had costed this carefully. One examiner, embarrassed. One Director, thwarted. One diver, retained. There had been no line for Urabe. #98
   She took out the grey book and found a clean page. It was seven years since she had had occasion to write that name. #99
@@ -171,7 +171,7 @@ Itsuki: I'm as surprised as you are, sir. #130
 Hatori (neutral): That is not possible. Item. The cradles are due for descaling. Item. So is the pool. There can be no paired dives before Tuesday night. #131
 Itsuki: What happens on Tuesday night? #132
 Hatori (sad): The Board's deadline. And I run out of things to descale. #133
-He and Noemi looked at each other for a moment, like two people who have been pushing the same door from the same side. #134
+He and Noemi exchanged a look. They had both been pushing the same door, and neither could think who had been pulling. #134
 @hide hatori
 Noemi (neutral): Four days. That's eight ferries. #135
 Itsuki: I'll have to unpack. #136
@@ -246,7 +246,7 @@ Noemi (neutral): Now then. Six minutes of dredger left. Wet your lips. #193
 Itsuki: Sorry? #194
 Noemi (neutral): It's in your contract. All staff must be able to whistle the closedown, in case I'm taken ill. It's only eight bars. #195
 @sfx whistle
-It was the tune I'd heard the first night. Close to, it had a little hitch in the fifth bar, like a step that's higher than the rest. #196
+It was the tune I'd heard the first night. Close to, it had a little hitch in the fifth bar, and she took great care over the hitch. #196
 Noemi (neutral): Tongue behind the bottom teeth. Think of a small, cold coin. #197
 @sfx whistle-fail
 A postcard stirred on the wall. #198
@@ -287,7 +287,7 @@ The front window had a pane missing, with a bit of cereal packet in its place. T
 Itsuki: That's him. The one who rang up on Saturday and didn't say anything. #225
 Noemi (neutral): He's one of our most loyal contributors. #226
 The card was blank on both sides. She read it through with attention, and nodded. #227
-Itsuki: Somebody ought to fix that window for him. I could do it, glazing's number four. #228
+Itsuki: Somebody ought to fix that window for him. I could do it. I once did half a course in glazing. #228
 Noemi (neutral): The Spanner's offered. She went round with the glass under her arm, and he chased her down the path with a rake. #229
 The breathing had come closer. I had the feeling that there was an eye at the edge of the cereal packet, and that it was going over me from the feet up. #230
 Itsuki: Good morning. #231
@@ -327,7 +327,7 @@ Noemi had stopped with the spoon in her mouth. She watched one of them up the st
 Itsuki: Were you at school together? #258
 Noemi (neutral): Same bench, six years. I'm told we were inseparable. #259
 Itsuki: You're told? #260
-Noemi (neutral): Well, it turned out we weren't. It's like those tables that are really two tables. You take the cloth off and there's nothing holding them. #261
+Noemi (neutral): Well, it turned out we weren't. You know those long tables, at weddings? You take the cloth off, and it's three small tables. #261
 Itsuki: What was the cloth? #262
 @sfx spoon
 @show pinch smile
@@ -384,7 +384,9 @@ LET HIM GO HOME BEFORE THE TIDE. #300
 @reveal wish
 There was no name on it. There didn't need to be. Noemi had written it, and it had made her cry so hard that she couldn't tie a bow. #301
 I've been not wanted before. I've been picked last for things, and once not picked, when the numbers were odd. I know what it looks like. #302
-It doesn't look like that. #303
+Nobody had ever wanted me gone so badly that she had to blow her nose. #303
+She was afraid for me. She had known me for six days, and something was going to happen to me here, and she couldn't say what. #510
+A sensible person would have gone and looked up the ferries. All I could think was that I wanted to see those hands do something easier. #511
 I got out the notebook, and turned to Odd Things, and held the pen over it while the page went soft. #304
 Then I put it away again, and went and found the socket. #305
 
@@ -462,7 +464,12 @@ Noemi (neutral): Do you know why it's called slack water? #359
 Itsuki: Because of the presenter? #360
 Noemi (smile): It's the bit between tides. It's finished coming in and it hasn't started going out. About twenty minutes. Nothing's being taken anywhere. #361
 Noemi (neutral): Grandpa used to take his boots off for it. He said it was the only time the sea wasn't up to something. #362
-Itsuki: And then it turns. #363
+Itsuki: What did he do, with his boots off? #512
+Noemi (neutral): Nothing. I did it with him. We got very good. #513
+Itsuki: Is it now? #514
+Noemi (smile): Not for hours. But I don't suppose anyone's checking. #515
+So we did nothing. The eaves dripped. Her eyelids were still a little pink, and I looked at the squid so that she could have them in private. #516
+Itsuki: And after the twenty minutes, it turns. #363
 Noemi (neutral): Well, yes, if you're going to read to the end of things. #364
 Down in the town the Institute had all its lights on. At half past nine we saw a small orange figure march in at the door, and a tall one trail after it. #365
 Noemi (sad): Caller, what's your best memory? From being little. Quick, don't choose. #366
@@ -483,7 +490,7 @@ Hatori (neutral): Miss Urabe, the coat. #375
 Noemi (neutral): It's waterproof. #376
 Hatori (sad): So you have always said. #377
 @hide hatori
-She lay down in the next cradle, raincoat and boots and all. It spread out round her on the water like a fried egg. #378
+She lay down in the next cradle, boots and all. The raincoat spread out round her on the water, with her face for the yolk. #378
 The technician did my clip. The rings began to turn. Forty centimetres crept into my ears, and my heart started trying the doors. #379
 Noemi (neutral): Caller. House rules. Stay in your seat. Don't talk to the driver. #380
 Noemi (sad): And if you see anybody waiting at a stop, don't ring the bell. Whatever they look like. However wet they are. #381
@@ -558,7 +565,7 @@ Her voice was as sleepy as ever. But the water between the cradles was covered i
   Noemi (neutral): It's just how they were taken. #437
   Itsuki: How many are there? #438
   Noemi (sad): They weren't there at all until you got in. It's been a lovely clear line for years. #439
-  She had the bell cord wound twice round her fist. At each lamp the tram leaned toward the stop like a dog, and she hauled it on. #440
+  She had the bell cord wound twice round her fist. At each lamp the tram leaned toward the stop, and she hauled it on. #440
   The cord had cut a red line across her knuckles, and we had been going for three minutes. #441
   Itsuki: I could take a turn at that. #442
   Noemi (surprised): You? You're the last person. #443
@@ -646,6 +653,6 @@ I put in the butter. #504
 @ambience crickets
 It had cleared by the time I got home. Somewhere over the boiler flue the two lovers were presumably looking at their watches. #505
 I lay down, and went to pick a memory to fall asleep to. I had the kite, and the wheelbarrow. #506
-I had a feeling that there'd been another I was fond of. I'd mentioned it to someone, quite recently, over a squid. #507
+I had a feeling that there'd been a third, the best of them. I had told it to someone only that evening, over a squid. #507
 @music off
 It would come to me. #508

@@ -1,4 +1,4 @@
-@ids 500
+@ids 505
 @title Decimal Point #1
 @recap A voice on a dead channel gives Noemi the true tides, and her best correspondent turned out to be Sayo. When the town went dark, Itsuki pedalled the show on to the air and saw every torch go looking for him. #2
 
@@ -13,7 +13,7 @@ Noemi read it out quite straight, and then had to put a record on and lie with h
 Noemi (laugh): Available. Oh, my ribs. Oh, I'd like to keep them in a hutch. #5
 Itsuki: How long have they been writing? #6
 Noemi (smile): Three years in November. One a day, Sundays included. They've got their own wall. #7
-It was the stretch between the window and the ladder. Every other card in the room overlapped like fish scales. These she had pinned in rows, out of respect. #8
+It was the stretch between the window and the ladder. Every other card in the room was stuck up anyhow. These she had pinned in rows, out of respect. #8
 I'd been reading them in the dull parts of the dredger. #9
 Postcard: I have been told to treat myself. I have done so, and the symptoms persist. #10
 Postcard: Today I waved back at a person who was cleaning a window. We are both going to have to live here. #11
@@ -50,7 +50,7 @@ She'd sit there, writing "Nothing to report" with her right hand. And her left w
 @bg radio-booth night
 @music off
 @ambience hum
-On Friday I left my own headphones on. I didn't hide it. I just sat there in them, with my hands folded, like someone waiting for a bus. #39
+On Friday I left my own headphones on. I didn't hide it. I just sat there in them, with my hands folded. #39
 Noemi (neutral): Show's over, Caller. #40
 Itsuki: My ears are cold. #41
 Noemi (neutral): It's July. #42
@@ -60,7 +60,7 @@ Noemi (neutral): If you scream, do it into the egg boxes. #44
 @ambience static
 She reached under the desk, to a grey marine set I had been using as a footrest, and turned its dial down past the last number to where the paint was still new. #45
 Noemi (neutral): Channel nought. It was for the lightship. They towed the lightship away before I was born. #46
-There was nothing on it but a long, soft hiss, like the sea heard from inside a cupboard. #47
+There was nothing on it but a long, soft hiss. #47
 Then the hiss leaned back to make room. #48
 @music the-quiet
 @near voice
@@ -79,7 +79,7 @@ The hiss closed over it. But the carrier stayed on for a few seconds more, as if
   It could not say "good night". The nearest it had was "conditions fair until morning". #58
   She had typed that on the ninth of May, and looked at it, and deleted it. It was not always going to be true. #59
   A transmitter has no way of telling whether it is heard. For the first four nights she had read the sea's intentions to the inside of a cupboard. #60
-  On the fifth, she had walked to work past the slipway, and every van on it had been moved up six feet. Someone was saying that it was because of Virgo. #61
+  On the fifth, she had walked to work past the slipway, and every van on it had been moved up two metres. Someone was saying that it was because of Virgo. #61
   @show sayo angry
   Virgo. Three decimal places, smuggled out at the risk of prison, and that was what Urabe had done with them. #62
   @show sayo smile
@@ -107,7 +107,7 @@ Noemi (neutral): Go on, then. You're Institute. You've got a little card with yo
   Noemi (surprised): Gemini? #82
   Itsuki: It's a lot of sacks for one Taurus. #83
   Noemi (smile): "Gemini will meet an old man in an ice house, and hurt his back." Yes. I can see it quite clearly. #84
-  She wrote it down. Then she pushed the grey set an inch toward me with her boot, so that I could have my footrest back. #85
+  She wrote it down. Then she pushed the grey set toward me with her boot, so that I could have my footrest back. #85
 * [-2] "Tell people straight. They've a right to know." #86
   Noemi (neutral): Straight. "The sea's coming, everybody, get out of bed." #87
   Itsuki: If it is. #88
@@ -156,7 +156,7 @@ Hatori (neutral): I have met him. In addition, I am asked to say that the Instit
 Noemi (smile): What are you, Director? Just in case. #123
 Hatori (sad): Capricorn. I keep some boxes in the basement. #124
 Noemi (neutral): I'd have a change of scene about the seventeenth. #125
-He wrote that on his clipboard. Then he turned to me, and did what he always did, which was to look at me like a man checking a ceiling for damp. #126
+He wrote that on his clipboard. Then he turned and checked me over for damp, as he did whenever we met. #126
 Hatori (neutral): Amagai. Name three things that you did at the age of eight. #127
 Itsuki: Fell asleep in a wheelbarrow. Got a bead up my nose. And, um. #128
 It was odd. I could feel the shelf, and my hand going along it. #129
@@ -245,21 +245,25 @@ Noemi (neutral): They need an answer by tomorrow. I've done you one. It only wan
 It was stamped, and it said that I'd be delighted. She had got my handwriting very well, even the smear. #427
 She held it out across the desk. She had hold of rather a lot of it, for someone handing a thing over. #428
 @choice #429
-* [+5] "I can't. I'm wanted in the mountains, over the bear." #430
+* [0] "I can't. I'm wanted in the mountains, over the bear." #430
   Noemi (surprised): It had family? #431
   Itsuki: It was a magistrate. #432
   Noemi (smile): Oh, how stupid of me. And I've gone and put it in writing. #433
-  Itsuki: You weren't to know. It was a very good try. It's the best one so far. #434
-  Noemi (sad): It was, wasn't it? I was up at eleven for that. #435
-  She steamed the stamp off, over the kettle, and she was humming. #436
+  Itsuki: You weren't to know. #434
+  Noemi (neutral): Never mind. If it's only the mountains that are the trouble, I'll try the plains. #435
+  She steamed the stamp off, over the kettle. It had been a nice bit of business, and she still didn't know whether I wanted to stay. #436
 * [-2] "If you want me gone, say so, and I'll go." #437
   Noemi (neutral): I want you gone. #438
   It came out pat. We both waited to see what I would do. #439
   Itsuki: I didn't think you'd say it. #440
   Noemi (sad): I can say anything, Caller. It's no way to find things out. Oh, sit down, you look like a hatstand. #441
-* [0] "I'll think about it." #442
-  Noemi (neutral): That's what people say to encyclopaedias. #443
-  I put it in my notebook, where it made a useful bookmark. The goats wrote twice more, and then appointed somebody's nephew. #444
+* [+5] Take the other end of the envelope, and don't pull. #442
+  We sat there with it between us. It would have come away if either of us had sneezed. #443
+  Noemi (blush): You're supposed to take it. #501
+  Itsuki: You're supposed to let go. #502
+  Noemi (blush): It's the gum. It's a very close night. #503
+  Itsuki: I like it here, Noemi. I wake up in the morning and work out how long it is until the stairs. #504
+  In the end I let go, and she said that since I'd been so obstinate she would have to keep it. It went under the short leg of the desk. #444
 * [+5 far voice] "Who'd help you say thank you to the lightship?" #445
   Itsuki: I've been thinking. It can't hear on nought, but it might have an ordinary radio. You could tell it that the salt's dry. #446
   Noemi (surprised): On the air? In front of everybody? #447
@@ -394,7 +398,7 @@ Sayo (sad): I had not heard her make that noise since we were eleven. I did not 
 Sayo (neutral): So I sent another, as a control. #217
 Itsuki: And nine hundred more. #218
 Sayo (neutral): I merely write down what has happened that day, as accurately as I can. It appears to be hilarious. #219
-She turned the card over, and looked at it as you might at something you had coughed up. #220
+She turned the card over by its edges. #220
 @if c2_read_card
   Sayo (neutral): You have read this. #221
   Itsuki: Outside the ironmonger's. I'm sorry. #222
@@ -408,7 +412,7 @@ She turned the card over, and looked at it as you might at something you had cou
 She read it out in the voice she used for barometric pressure. #228
 Postcard: Dear Slack Water. When you say "good night, all of you", I have been dividing by forty. Please say if this is not how it is meant. Decimal Point. #229
 The air conditioning hummed. Down the corridor somebody was laughing at something else. #230
-Sayo (neutral): It comes to two and a half per cent. One can manage on that. I only wanted to check the working. #231
+Sayo (neutral): Forty listeners, one good night. My share comes to two and a half per cent. One can manage on that. I only wanted to check the working. #231
 Itsuki: You live four hundred metres from her. You could go up the stairs. #232
 Sayo (neutral): I have been as far as the second notice about the wasps. #233
 Sayo (sad): She likes Decimal Point, Amagai. She has met me. When we are in a room together there is a sort of hole in it, and we both stand well back from the edge. #234
@@ -419,7 +423,7 @@ Sayo (neutral): You will want something for your silence. I can offer money, or 
 Itsuki: Just send tomorrow's. She's been reading out gutters. #239
 Sayo (surprised): That is not a payment. That is a thing I was going to be unable to stop myself from doing. #240
 Itsuki: Put it down as a bargain, then. #241
-She wrote for some time. At the door I looked back, and she had the dolphin card over the waste-paper basket, and was not letting go of it. #242
+The entry took her four lines. At the door I looked back, and she had the dolphin card over the waste-paper basket, and was not letting go of it. #242
 Sayo (neutral): What does she think I am like? #243
 Itsuki: About seventy. Like a horse that's been to university. #244
 Sayo (smile): Which university? #245
@@ -433,7 +437,7 @@ Sayo (smile): Which university? #245
 Postcard: Dear Slack Water. I apologise for the gap. I was not dead, but I appreciate that it would have been the better excuse. Decimal Point. #246
 Noemi carried it up the ladder in her teeth, an hour before the show, so as to read it again in the fresh air. #247
 I hadn't been on the roof before. It was a flat lead circle with a rail round it. The four horns were bigger than baths, and one had a nest in it. #248
-In the middle stood something about waist high, under a canvas cover laced down like a boot. She went round it without looking, by a path worn in the lead. #249
+In the middle stood something about waist high, under a tightly laced canvas cover. She went round it without looking, by a path worn in the lead. #249
 Noemi (smile): "The better excuse." Two days, I've been going through everything I ever said. I'd got back as far as March. #250
 We sat with our legs through the rail. There was no moon. The town lay below us in its dish, with the street lamps on, like something left to soak. #251
 Noemi (neutral): You were a long time getting the post yesterday. #252
@@ -441,7 +445,7 @@ Itsuki: There was a parcel. #253
 Noemi (neutral): And today there's a card. And when I got to "not dead", you didn't laugh. You looked fond. #254
 Itsuki: I've got a fond sort of face. #255
 Noemi (surprised): Oh, no. Oh, you haven't. You know. #256
-She actually moved away from me, about a foot, along the rail. #257
+She actually moved away from me along the rail. #257
 Noemi (angry): It's all over you. It's like sitting next to someone who's been at a bonfire. Is it a man? Don't tell me. Is it somebody I've been rude to? Don't. #258
 Noemi (sad): Have they got anyone? You can tell me that. No, you can't, there's only about six people who haven't, I'd work it out. #259
 Noemi (neutral): Right. I'm going to ask you once, properly, and I want you to think very hard about what I'm like. Caller, who's Decimal Point? #260
@@ -467,7 +471,7 @@ Noemi (neutral): Is it the whistling? Because I'm not the weak link there. #278
 Itsuki: You say "good night, all of you". I wondered if it could be "each". #279
 Noemi (neutral): What's the difference? #280
 Itsuki: I think some people divide. #281
-She didn't ask. I watched her not ask; it took her whole body, like carrying a full basin across a room. #282
+She didn't ask. I watched her not ask; it took her whole body. #282
 Noemi (sad): What, and just have their bit? #283
 Itsuki: It's only a note. #284
 Noemi (sad): They're supposed to get the whole thing. It's radio. It doesn't run out, that's the only good thing about it. #285
@@ -481,6 +485,8 @@ Itsuki: You lived here on your own? At twelve? #292
 Noemi (neutral): Officially I lived at Mrs Oda's. I was just always out. My mother's in Marseilles, being about to send for me. #293
 Itsuki: Is that one of tonight's three? #294
 Noemi (neutral): I've never been sure. Ask her. #295
+@bg radio-booth night
+@ambience hum
 At one o'clock she read the shipping forecast, apologised to Really Though, and leaned in until her lip brushed the sock. #296
 Noemi (smile): The Ring is holding. Good night, each of you. That's one apiece, whole. No sharing. #297
 From the window I could see the Institute, where a light was on at the end of the ground floor. #298
@@ -492,7 +498,7 @@ It stayed on. But someone came and stood in it for a while. #299
 @music okinose-morning
 @ambience hum
 On Friday I came up early, and I brought the bicycle. Noemi had decided that The Polite Town needed a sound effect, and that nothing else sounded like one. #300
-It had taken me from nine until half past. I was lying on the floor. #301
+Getting it up the stairs had taken me from nine until half past. I was lying on the floor. #301
 She was in the hammock, spinning the back wheel with her toe, and saying it wasn't quite right. #454
 @sfx power-down
 @music off
@@ -500,7 +506,7 @@ She was in the hammock, spinning the back wheel with her toe, and saying it wasn
 @bg radio-booth dark
 At twenty to ten the hum stopped. #302
 I hadn't known there was so much of it. #303
-The lamp went, the dials went, and outside the window the whole town went, street by street, like a cloth being pulled off. #455
+The lamp went, the dials went, and outside the window the whole town went, street by street. #455
 Itsuki: Was that us? #304
 She didn't answer. I heard the hammock turn over, and boots cross the floor. #305
 Noemi (surprised): It's all of it. It's the gates too. It's never the gates, they've got their own line. #306
@@ -535,7 +541,7 @@ Noemi (neutral): They've stopped. They're getting torches out. That's it, go bac
 Noemi (surprised): Where are they going? #332
 There was a shaving mirror on the wall, for seeing the clock from the hammock. By leaning, I could get a slice of the window in it. #333
 There were a couple of hundred sparks down there. They weren't going home, and they weren't going to the steps. #334
-They were running together, like drops on a pane. #457
+They were running together, into one bright clot. #457
 They went to the bathhouse. They stayed for about as long as it takes to ask a question. #335
 Then they came out again, much faster, in a long string, up past the Institute and along the wall. #336
 One was far out in front, very low down, about counter height. #458
@@ -560,7 +566,7 @@ Noemi (neutral): Say something, producer. #341
 @end
 @music off
 In the mirror, the string of lights slowed, and bunched, and stopped. #355
-The one in front went on for a few more yards. Then it sank down to the ground, and stayed there, pointing at nothing, until some others came and helped it up. #356
+The one in front went on a little further. Then it sank to the ground, and stayed there, pointing at nothing, until some others came and helped it up. #356
 One by one they were switched off, to save the batteries. #357
 Noemi (surprised): Oh. #358
 Itsuki: What? What's happened now? #359
@@ -581,13 +587,14 @@ Noemi: Everybody's standing along the wall with their heads back. Somebody's hol
 Noemi: I can't think of anything to add to it. That's just what's there. #371
 @bg radio-booth dark
 I've seen the Milky Way since, with my own eyes, several times. It's all right. #372
-My legs had gone past pain into a kind of rumour. I would have ridden to the mainland. #373
+My legs had gone past pain. She had left out every joke she could have made, so that I would get it exactly, and I would have ridden to the mainland. #373
+I have been asked when it started. I generally say the wasps. But it was then, facing an egg box, with my back to her. #505
 @sfx power-up
 @bg radio-booth night
 @ambience hum
 At one minute to ten the lamp came on, and the whole town said "Oh," in a disappointed way, and I fell off. #374
 She came and stood over me, with her hair hanging down. #375
-Noemi (neutral): Nineteen minutes. You did about six miles. #376
+Noemi (neutral): Nineteen minutes. You did about ten kilometres. #376
 Itsuki: That was all true. What you said. #377
 Noemi (blush): It was an emergency. It won't happen again. #378
 She got down on the floor, and took the logbooks out from under the wheel one at a time, and wiped each with her cuff. #379
@@ -605,5 +612,5 @@ Oda (angry): I tripped over the cat. #386
 Itsuki: We haven't got a cat. #387
 Oda (sad): Rule twenty. When you go out early, you say. #388
 She had hardly any voice left. She had worn it down to the thread, calling for whoever it was. #389
-I lay awake going over the sound of it, as it had come up to the tower from two hundred throats. Three syllables, I decided. Short, short, long. #390
-It's a common enough shape, for a name. #391
+I lay awake going over the sound of it, as it had come up to the tower from two hundred throats. Short, short, long. #390
+It's a common enough shape, for a name. Mine, for instance. #391

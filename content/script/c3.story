@@ -1,4 +1,4 @@
-@ids 514
+@ids 526
 @title The Crossing #1
 @recap An inspector made Noemi sign a form to say that her grandfather is dead, and a minute later the drowned crossing bell rang. She and Itsuki rowed out in the fog and found nobody there. #2
 
@@ -30,7 +30,7 @@ She sewed it on with me inside the shirt. She had been doing a lot of that kind 
 Noemi (angry): What's that round your neck? #20
 Itsuki: It's for if I fall in anything. #21
 Noemi (angry): It's cheating, is what it is. It's got a pea in it. Give it here. You'll lose the incentive. #22
-It went into the raincoat. I heard it land, some time afterwards. #23
+It went into the raincoat. I never heard it land. #23
 I had been keeping a list of things that I'd seen come out of that coat. It stood at fifty-three, and included a boiled egg, a tuning fork and a smaller coat. #24
 Itsuki: What do I need for tomorrow? I thought we'd set up on the harbour office roof. You can see all three buoys. #25
 Noemi (neutral): We go behind the ice house. #26
@@ -95,7 +95,7 @@ Noemi (neutral): Over the crossing, and the gates are up for him. And it's the B
 Noemi (laugh): And it's Old Needle! By a handle! For the seventh year running, and he isn't even breathing hard! #73
 The real crowd had gone to lunch some time before. Her voice rang round the back of the ice house, and a cat looked out of a barrel. #74
 @music okinose-morning
-She loosened her hood, and came out pink and damp, like something being unpacked. #75
+She loosened her hood, and came out pink and damp. #75
 Noemi (neutral): Who won? #76
 Itsuki: Koharu, I think. #77
 Noemi (smile): Oh, good. She does like to. #78
@@ -113,7 +113,8 @@ Noemi (smile): We were all worried. #84
 Hirano: It was the short cut that did it. I'd forgotten that dog. #85
 Noemi (neutral): Biscuit. #86
 Hirano: Biscuit! That's him. Horrible animal. #87
-He turned the new egg cup round in his fingers. They were bent sideways at the top joint, all the same way, like trees on a cliff. #88
+He turned the new egg cup round in his fingers. Sixty years of nets had bent them all the same way. #88
+So this was Old Needle. He hadn't been in a tub since the flood, or on his feet. Once a year she took him home by wireless, and let him win. #515
 Hirano: She did throw a fig, you know. Fifty-one years ago. I don't recall telling you that. #89
 Noemi (neutral): You put it in a card about slugs. #90
 Hirano: Did I? #91
@@ -129,7 +130,7 @@ Noemi (surprised): Is that the time? I've left a cormorant on. #99
 Hirano: It wouldn't take a minute. #100
 Noemi (smile): Save it for the memoirs. Lovely race. Keep off the beans. #101
 @hide noemi
-She didn't run. She just went away up the street, very smoothly, like a piece of furniture on castors. #102
+She didn't run. She just went away up the street, very smoothly, on castors. #102
 The old man watched her go. He put the egg cup in his lap and covered it with the towel. #103
 Hirano: Seven times I've started that sentence. I got as far as "door" this year. That's two words up. #104
 Itsuki: You could put it on a postcard. #105
@@ -147,7 +148,9 @@ Noemi (neutral): I've had it all in the post. Seven years of cards about slugs. 
 Itsuki: What do you think he wants to tell you? #114
 Noemi (sad): Last words, I should think. People feel that you'd like to have them. #115
 Itsuki: Wouldn't you? #116
-Noemi (neutral): It depends what he'd just been made to get out of bed for, doesn't it? And by whom. #117
+Noemi (neutral): It depends. Grandpa carried that man out on his back, and a few minutes later he was drowned. He may have had remarks to make about somebody. #117
+Itsuki: About who? #516
+Noemi (neutral): Did I say drowned? I meant delayed. #517
 She yawned, hugely, until her eyes watered. #118
 Noemi (neutral): It's a public holiday. You're owed an exaggeration. #119
 Itsuki: Go on, then. #120
@@ -185,7 +188,7 @@ She went round the guy wires with her spanner, very fast, keeping her head down.
 Noemi (angry): That's been done. #455
 Koharu (neutral): It's on my sheet. #456
 Noemi (neutral): Then tick it. #457
-They looked at each other. It was like watching two people on a narrow path, each with a full bucket. #458
+They looked at each other. It was a small roof, and neither had anywhere else to look. #458
 Koharu ticked it. #459
 Koharu (sad): He used to give me peppermints. Your grandad. They had fluff on. #460
 Noemi (surprised): Did he? #461
@@ -199,7 +202,7 @@ Noemi (sad): She can't stand me. She works three minutes away, and she goes roun
 Itsuki: That wasn't your doing. #467
 Noemi (smile): No, it was a lucky fault. It's on the plaque. Pass me that vest. #468
 It was the last thing in the basket. It had been washed so many times, with nobody in it, that you could have read through it. #469
-As she shook it out, it went. It didn't even tear; it just parted, all down one side, like a cloud. #470
+As she shook it out, it went. It didn't even tear; it just parted, all down one side. #470
 She was left with half in each hand. #471
 Noemi (surprised): Oh. #472
 Noemi (sad): That's his second best. He's wearing his best. #473
@@ -210,7 +213,7 @@ Noemi (sad): I've worn it out. He never did it any harm in twenty years, and I'v
   Noemi (sad): It won't do him much good like that. #478
   Itsuki: It's still got to dry. #479
   Noemi (smile): Yes. That's so. You can't make any decisions about a thing while it's wet. #480
-  She moved one peg a quarter of an inch, so as to have had a hand in it. #481
+  She moved one peg very slightly, so as to have had a hand in it. #481
 * [0] "Mrs Oda could probably sew it." #482
   Noemi (neutral): She'd want to know why it was clean. #483
   Itsuki: We could say that it was mine. #484
@@ -222,6 +225,12 @@ Noemi (sad): I've worn it out. He never did it any harm in twenty years, and I'v
   She put both halves in her pocket, wet. #490
 @end
 We sat against the south horn, in the shade of the drawers, and waited for things to dry. #491
+Noemi (neutral): You've not asked why I don't just give them to the jumble. #518
+Itsuki: My father's still got my mother's umbrella. He takes it to be re-covered. #519
+Noemi (surprised): Does he? Does he ever put it up? #520
+Itsuki: No. He gets wet. #521
+Noemi (smile): I should like him. You can come next month, if you want. I've never had anyone to hold the basket. #522
+It was the first time that she had mentioned next month with me in it. I kept quite still, in case she noticed. #523
 @if c1_wish_whistle
   Noemi (neutral): Any word from heaven, about your mouth? #492
   Itsuki: Only an acknowledgement. #493
@@ -258,7 +267,7 @@ Noemi (neutral): That's one of tonight's, obviously. #134
 @bg black
 @ambience underwater
 @synchro
-  The dark had got to know my weight by now. I went down through it like a letter going into a box. #135
+  The dark had got to know my weight by now, and hardly slowed me down. #135
   @sfx tram-bell
   Two strokes of the bell, and the slats of the seat. #136
 @depth 1
@@ -347,8 +356,8 @@ Noemi was already squelching toward the door, saying something over and over und
 @bg radio-booth day
 @music three-burglars
 @ambience cicadas
-The inspector had been expected to spend the afternoon at the Institute. #202
-But he had been over it from top to bottom with a meter, and had found nothing whatever. #500
+The inspector had been expected to spend the whole afternoon at the Institute. #202
+But by three he had been over it from top to bottom with a meter, and was asking the way to the tower. #500
 We saw him start up the hill at four. That gave us time to put the grey set in the hammock, under a blanket, with a hot-water bottle. #203
 @sfx knock
 Inspector: There are no wasps. #204
@@ -375,10 +384,11 @@ Inspector: This is very well kept. It's a pleasure to see. "Ring holding, nothin
 @music off
 Noemi (neutral): He's popped out. #224
 Inspector: I can wait. #225
-Noemi (neutral): He may be some time. #226
+Noemi (neutral): I shouldn't. He's a slow walker. #226
 Inspector: He signed this last night, so he can't have gone far. I have him down as keeper since before I joined. He must be, let me see. #227
 He turned up a page in his folder, and did the subtraction. Then he turned up another page, from a different part of the folder, with a black edge. #228
 I watched him look from one to the other. They had been in the same folder for seven years, and had never met. #229
+I had read that log every night for three weeks, and never looked at the end of the line. She had been signing it as her dead grandfather. #524
 @music the-quiet
 Inspector: Miss Urabe, there's a Tatsuo Urabe in the report on the Gate Nine incident. #230
 Noemi (neutral): It's a common name. #231
@@ -425,7 +435,7 @@ In the end she put the jar on top of it, so that it wouldn't blow away, and open
 @bg radio-booth night
 @music off
 @ambience hum
-The fog came on Friday, as per my ticket. By ten it had filled the town to the top of the wall, and the tower stuck up out of it like a spoon out of porridge. #263
+The fog came on Friday, as per my ticket. By ten it had filled the town to the top of the wall, and only the tower stuck out. #263
 The form hadn't blown away. The last collection for Saturday's boat was at six in the morning. #264
 Noemi had cleaned both turntables. She had put the records in order, and they had been in order. At half past eleven she asked if I'd like my hair cut. #265
 Itsuki: Not by you, in this mood. #266
@@ -452,9 +462,9 @@ Noemi (surprised): There isn't. #284
 @music low-quarter
 Noemi (surprised): It's at the bottom of the Low Quarter. There's just the top of the mast sticking out. There's been no wire to it for seven years. #285
 Itsuki: The wind, then. #286
-We both looked at the fog. It was lying against the glass like a cheek. #287
+We both looked at the fog. It lay against the glass without stirring. #287
 @near bell
-Noemi (tearful): It only works with a key. There's only ever been one key, and it lived on that nail, and he took it with him. #288
+Noemi (tearful): It only works with a key. There's only ever been one key, and it lived on that nail, and Grandpa took it with him. #288
 @sfx telephone
 The telephone started. I lifted it, and a woman's voice said, "Did you," and couldn't go on. I put it down, and it started again. #289
 Itsuki: It's two minutes to. I can put the lighthouse on. You don't have to do anything. #290
@@ -530,23 +540,23 @@ Noemi (neutral): You needn't come. It's water. It's quite a lot of water, and it
 @sfx oars
 I rowed. It meant that I could face backwards and hold on to two things. #331
 I had never rowed before, and I was rather put out to find that I could. My wrists did a little turn at the end of each stroke that I hadn't asked for. #332
-The embankment went out like a match. After that there was a circle of black water about as big as a room, and we took it along with us. #333
+The embankment went out. After that there was a circle of black water about as big as a room, and we took it along with us. #333
 Noemi (neutral): Left a bit. This is Dairy Street. Mind the chimney. #334
 Itsuki: How deep is it here? #335
 Noemi (neutral): Ankle. #336
 Itsuki: Thank you. #337
 A telephone pole came by, with a wet band round it a metre high, as if the water had lately been further up. It had been a dry summer, people said. #338
-Somewhere off in the white, something was thudding, slow and regular, like a heart in a mattress. #339
+Somewhere off in the white, something was thudding, slow and regular. #339
 Itsuki: What's that noise? #340
 Noemi (neutral): Frogs. Straight on. #341
 @music lanterns
 @cg fog-boat #342
-She knelt in the bow with the lamp held out. The fog took the light and made a sort of room of it, and into the room, by degrees, came the mast. #343
+She knelt in the bow with the lamp held out. The fog took the light and kept it close, and into it, by degrees, came the mast. #343
 It was striped black and yellow. It had two crossed boards, and two dead red eyes, and on top, under a little tin hat, the bell. #344
 There was nobody there. There was no boat, and no ripple where a boat had been. #345
 I shipped the oars, and we drifted up until she could put her hand on it. #346
 Noemi: It's warm. #347
-I reached past her. The iron was as cold as you would expect. But the little box beneath, where the coil is, was like a seat that someone has just got out of. #348
+I reached past her. The iron was as cold as you would expect. But the little box beneath, where the coil is, was as warm as a hand. #348
 All round the lip of the bell, the rust had been knocked off in one bright spot the size of a thumbnail. #349
 Noemi: Hello. It's me. I've grown. #350
 The water ticked against the planks. #351
@@ -573,6 +583,7 @@ Noemi: He knocked on a hundred and thirty doors. Then he rang this, to say that 
 Noemi: There's a switch for it up on the embankment, in the dry. And there's one in a hut, about three metres under your bottom. #372
 Itsuki: Which did he use? #373
 Noemi: Well, he's not on the embankment. #374
+So he had rung it from the hut, at the very bottom, with the sea about to come in. I lifted my feet off the planks, and then felt rude, and put them back. #525
 @cg off
 @show noemi sad
 The lamp had begun to hiss. She turned it down, and the room got smaller. #375
@@ -620,12 +631,13 @@ Itsuki: The third one's always about me. #409
 Noemi (neutral): Is it? I'm running out of material. #410
 Itsuki: I like him, that boy. I wish I'd been more like that. I don't seem to have done much, when I look back. #411
 She said nothing to that. After a bit I felt something warm soak through my sleeve, but it was a very wet fog. #412
+I had seen the embankment some minutes earlier, over her head. I'm terrified of water, and I rowed us round again. #526
 @if c3_aunt
   Noemi (neutral): We must get back. Your aunt's been in that hammock since yesterday. #413
 @elif c3_cormorant
   Noemi (neutral): We must get back. Somebody ought to turn the cormorant. #414
 @end
-Itsuki: You're still going to send it? #416
+Itsuki: The form's still on the desk. Are you going to send it, now that he's rung? #416
 Noemi (smile): Oh, yes. It doesn't matter now, does it? It's just another thing I've told the government. #417
 @music off
 @sfx clank

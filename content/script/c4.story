@@ -1,4 +1,4 @@
-@ids 497
+@ids 505
 @title Requests #1
 @recap The song requests are a code: the Low Quarter's families saw Koharu open the gate, and secretly buy the parts for her pump. At the drill, Itsuki found that Noemi's siren is a tape, because she cannot touch the lever. #2
 
@@ -23,7 +23,7 @@ Noemi (smile): That was Hold Me Tight, and so were those. Now here's one from A 
 Noemi (neutral): Just the once, but he says could it be the thick version. #15
 Itsuki: Is there a thick version? #16
 Noemi (neutral): I'll play it slower. #17
-While it dragged itself round, I went to the window with a glass of water, like a man who wants some air. #18
+While it dragged itself round, I took a glass of water to the window and pretended to want some air. #18
 Down in the high street, over the ironmonger's, a light came on. It stayed on for about as long as it takes to find a pencil. #19
 Itsuki: The ironmonger's fond of music. #20
 Noemi (neutral): He lives for it. #21
@@ -68,9 +68,9 @@ The only hard fact I had was that sixty-one, twice, had been followed in three d
 @hide pinch
 @sfx knock
 Daigo (sad): Manabe's been told there's a fan in here. He's not asking for a go of it. He'd just like to see it. #52
-He lay down along the only strip of bare matting, like a draught excluder. He had oil in his ear. #53
+He lay down along the only strip of bare matting. He had oil in his ear. #53
 Itsuki: How are your two? #54
-Daigo (sad): It's a gruelling double-header. The one's had me carry a very heavy sewing machine up to the shrine, in the dark. I don't think it was a sewing machine. #55
+Daigo (sad): It's a gruelling double-header. The one's had me sharpen sixty pencils to the same length. She sent back nine. #55
 Daigo (neutral): And the other falls asleep standing up. Mid-sentence. Then she wakes up and finishes it, and it's always about a gasket. #56
 Itsuki: What does she need gaskets for? #57
 Daigo (neutral): The lad doesn't ask. He's a squad player. He just gets it all going round in his head, and it comes out when he's shopping. #58
@@ -110,8 +110,8 @@ I took a blank postcard, and disguised my handwriting by using my right hand, an
   The bottom of that page had been under the fridge, and was hard to read. It seemed to be some kind of hook. #91
   Three hundred was a hymn called Stay Where You Are. I asked for it only once, to be on the safe side. #92
 @end
-Noemi read it out that night without a flicker. Then she shut the microphone and looked at me with something like awe. #93
 @hide daigo
+Noemi read it out that night without a flicker. Then she shut the microphone and looked at me with something like awe. #93
 She said that it had been lovely knowing me. #94
 
 == music-lovers
@@ -133,7 +133,7 @@ Nagi: Yours Sincerely, A Keen Listener! Nobody on this island has ever been sinc
 @ambience off
 There was a card on the bathhouse door that I'd seen every Wednesday and never wondered about. CLOSED FOR MUSIC APPRECIATION. #101
 About thirty people were sitting in the front room, on stools, in the heat. #102
-Mr Tamura had a cash box. Mr Hirano had been put on top of the counter, like a clock. #389
+Mr Tamura had a cash box. Mr Hirano had been put on top of the counter, where he could see. #389
 The tram driver was there with his wife. So was Noemi, in the massage chair, with a flannel over her face. #103
 Nagi: Here he is! Here's the keen listener! Eighteen thousand, that cost! #104
 Tamura: It was the whole of the August hose money. #105
@@ -143,14 +143,14 @@ Oda (angry): He was always shown the door, when he did this sort of thing. I exp
 Oda (neutral): Well, he knows half. Half's worse than all, he'll go about tripping over the other end of it. Somebody tell him. Tell him the part that's tellable. #109
 There was a silence, in which thirty people went over the part that was tellable, feeling for the edges. #110
 Tamura: We're the Low Quarter. We were, I mean. One from each street. #111
-Nagi: She's pumping it out! That's what! That child! There's an old drainage pump on the embankment, and she's been at it every night since the spring, on her own! #112
+Nagi: She's pumping it out! That's what! The Isobe child! There's an old pump on the embankment, and she's been at it every night since the spring, on her own! #112
 Itsuki: The frogs. #113
 Noemi (neutral): I did my best. #114
 Itsuki: The whole quarter? With one pump? #115
 Nagi: With one pump made of rubbish! She was cutting washers out of her own boots! So we see that things wash up. #116
 Itsuki: But that's wonderful. Why is it a secret? Why aren't you all down there with her? #117
 The tram driver had been turning his cap round. #118
-He was a slow, wide, quiet man, and I had never connected him with anybody. Then he frowned, and it was her frown. #390
+He was a slow, wide, quiet man, and I had never connected him with anybody. Then he frowned, and it was Koharu's frown. #390
 Isobe: Because she'd want to know why we weren't surprised. #119
 @music low-quarter
 Isobe: It says on the plaque that the gate failed. #120
@@ -164,14 +164,14 @@ Hirano: It's made for two men. #127
 Isobe: Gate Nine never failed. It's never failed in its life. My daughter opened it, when she was eleven, and we all stood there and watched our houses go. #128
 The boiler knocked. No one shouted at it. #129
 Itsuki: Why would she do that? #130
-I have never been not looked at so hard. It was like standing in a wind that blew outwards. #131
+I have never been not looked at so hard. #131
 Oda (sad): She had a reason. #132
 Itsuki: What reason? #133
 Oda (angry): A good one. #134
 Nagi: The best there is! I'd have done it myself! I'd have done it with my teeth! I had a new kitchen, and I'd put it under again tomorrow, and I'd— #135
 Tamura: Have a milk, Mrs Nagi. #136
 Misaki: When the inquiry came, they asked each of us what we had seen. Four hundred and twelve statements. Everybody had been looking the other way. #137
-Misaki: Nobody arranged that. I've always been rather proud of it. #138
+Misaki: Nobody told them to. They just did, for my girl. I still can't go in a shop without wanting to cry. #138
 Hirano: There's not one of us ever blamed her. Not for an hour. I'd like that minuted. #139
 @reveal crates
 Tamura: It's minuted every week, Mr Hirano. We saw, and we don't blame her, and we can't say so. So we send in for a song, and she gets a bearing. #140
@@ -234,7 +234,7 @@ Noemi (neutral): Had a late night. Ssh. She's coming out. #186
 @show koharu sad
 I'd only ever seen Koharu Isobe going somewhere. I hadn't known what she looked like when she thought that she was between places. #187
 She came down the steps one at a time, holding the rail. She sat on the bottom one, and let her hands hang off her knees, and her head went down by jerks. #188
-The crate bumped her boot. It bumped it three or four times, like a calf. #189
+The crate bumped her boot. It had to do it three or four times. #189
 Koharu (surprised): No. #190
 @sfx clank
 Koharu (surprised): Six. That's, no. That's six. And the thick one. #191
@@ -264,8 +264,8 @@ Itsuki: I think I'd want to be asked. If I was the somebody. #211
 Noemi (neutral): "Excuse me, there's a thing that'll kill you if you know it, would you like to know it?" It's a hard one to word. #212
 Itsuki: It's a bit of a giveaway. #213
 Noemi (smile): You see the difficulty. We've had our best people on it. #214
-The pump thudded. #215
-It came up through the ground, and I could feel it in my ribs, and I suppose she could in hers, so that for once we were keeping the same time. #391
+The pump thudded up through the ground. #215
+I could feel it in my ribs, and I suppose she could in hers, so that for once we were keeping the same time. #391
 Itsuki: Her reason. The one they can't tell. It's the same thing as the torches, isn't it? And Free Wednesday. #216
 Noemi (neutral): There's a glow-worm by your ear. #217
 There was, too. That was what made her so hard to deal with. #218
@@ -279,7 +279,7 @@ That left the eighteen thousand. The Society wouldn't hear of my paying it, so I
 Mrs Nagi took me on for afternoons, in the ice house, at six hundred an hour. She kept trying to make the hours shorter by moving the clock. #393
 It was the only cool place on the island. By Thursday it had a population. #394
 Noemi (neutral): I'm here in a supervisory capacity. #395
-She was lying full length on a block of ice, in the raincoat, with her hands crossed, like a bishop on a tomb. She slid very slowly toward the drain. #396
+She was lying full length on a block of ice, in the raincoat, with her hands crossed on her chest. She slid very slowly toward the drain. #396
 Daigo (laugh): And here's Manabe, for his prawn! It's been another big night at the office, Isobe's been saying some very hard things about an impeller— #397
 Nagi: An impeller! Fancy! What bore? #398
 Daigo (surprised): She's looking at me in that way again. Itsuki, is this the thing that we found out? #399
@@ -307,14 +307,15 @@ Noemi (surprised): I might say that we're a bit crackly. #417
 She sat up. I had only been making conversation. I'd have given the twelve hundred to have it back. #418
 Noemi (sad): It's got dust on it. Every time. Somebody's been putting the dust on. #419
 Noemi (sad): That's my seaweed. I taught them that. #420
+The town had been floating crates to her, too. She had run the whole scheme for Koharu, and it had never entered her head. #498
 Itsuki: I might be wrong. #421
 Noemi (angry): I'm the pipe. You can't do it to the pipe. Who do they send the cards to? #422
 Noemi (sad): The hammock was in a tree. I thought it had blown there. Oh, my God, the second turntable. #423
 She had got both sleeves pressed against her cheeks. #424
-I thought that she might be going to laugh, and then I saw that it was the same look that I'd seen from the long grass. #425
+I thought that she might be going to laugh. Then I saw that it was Koharu's face, from the night before, on the pump house step. #425
 Noemi (tearful): But they think I'm a poor little thing whose grandpa was a hero. That's what it's for. It's all been got under false pretences. #426
 Itsuki: What's false about it? #427
-Noemi (neutral): Nothing. I'm a very large thing. I'm six foot four. #428
+Noemi (neutral): Nothing. I'm a very large thing. I'm two metres tall. #428
 @choice #429
 * [+5] "It might just be that they want the programme." #430
   Noemi (surprised): What? #431
@@ -344,7 +345,7 @@ She ate the crab stick in very small bites, and made it last until the clock sai
 @bg wall-walk moon
 @music slack-water
 @ambience sea
-On Friday she washed her hair. She denied it, but it had gone a different shape, and there was a comb stuck in the back that she had lost track of. #219
+Friday was a week since the bell, and she washed her hair. She denied it, but there was a comb stuck in the back that she had lost track of. #219
 At half past eleven we went down to the wall, on the Low Quarter side, with the key of the tower and four minutes allowed for the stairs. #220
 The moon was one night short of full. You could see the mast quite plainly, far out, with a black smear of reeds and shadow behind it. #221
 Noemi (neutral): He may not come. He never said he would. I did rather spring it on him. #222
@@ -365,9 +366,9 @@ She put a finger and thumb on either side of my mouth, and pushed gently, as you
 She smelled of Mrs Oda's soap and hot oilskin. She was frowning at my lower lip from about ten centimetres, with total professional attention. #235
 Noemi (neutral): Rounder. Bit forward. Now do what I'm doing. #236
 She did it, to show me. #237
-So there we both were. #238
-I saw it reach her. #239
-It started at the collar and went up like a tide gauge, and her eyes, which had been on my mouth, very unwisely came to see how I was taking it. #452
+So there we both were, in the moonlight, a hand apart, with our lips pushed out. #238
+I had wanted to kiss her since the blackout, and had been filing it under other headings. Now I saw the same idea reach her. #239
+It started at the collar and went up, pink, and her eyes, which had been on my mouth, very unwisely came to see how I was taking it. #452
 Noemi (blush): This is a recognised method. #240
 @choice #241
 * [+5] Blow. #242
@@ -465,8 +466,7 @@ I looked at it until ten past one. I kept thinking about that glass of water. #4
 @ambience cicadas
 Once a month, at the full moon, Okinose shuts all twelve gates to see if it still can. The siren goes at two, and everybody carries on with their lunch. #270
 It was thirty-six degrees. The lead on the roof had gone soft, and took the print of my sandals. #271
-I only meant to hand something in and go away again. #272
-I thought that she might like an ice. #454
+I only meant to hand something in and go away again. Nobody could call an ice a kind look. #272
 She wasn't in the booth, so I had gone up the ladder, with an ice in each hand, using my elbows. #273
 I'd been looking forward to seeing the cover come off. I had worked out by now what was under it. #274
 The cover was on. Noemi was crouching behind the north horn, as far from it as the roof allowed, with her back to me and her eye on her watch. #275
@@ -483,7 +483,7 @@ Noemi (surprised): It's your day off. #282
 Itsuki: I brought you a salt one. #283
 Noemi (neutral): This is just a backup. The real one's at the cleaner's. #284
 @sfx gate-groan
-All round the island the gates had started to move, with a noise like furniture in the flat upstairs. #285
+All round the island the gates had started to move, with a long, low grumble. #285
 From there you could see every one, each with its dot of crew. #455
 Nine was the nearest, almost under us. Its dot was orange, and had climbed down into the track to look at something. #286
 @sfx clank
@@ -501,7 +501,7 @@ She crossed the roof. I'll always say that for her; she went straight across, of
 It was just a lever. It was red, with a wooden grip, worn pale. #295
 She put out both hands, and they stopped. #296
 They stopped about a centimetre short, with the fingers curved to fit. She leaned on them. I saw her boots slide backwards, she was pushing so hard. #297
-It was like watching somebody try to press two magnets together. #298
+There was nothing in the way. I could see daylight between her hands and the wood. #298
 Noemi (tearful): Go on. Go on. Oh, please. It's a real one, it's a real one, go on. #299
 I had dropped the ices and was halfway there, and I wasn't going to be in time either. Over her shoulder I saw the dot look up. #300
 @sfx gate-groan
@@ -512,9 +512,9 @@ Then the dot sat down. Then it got up again, and kicked the gate, and very small
 Itsuki: She's all right. Noemi. It stopped, I don't know how. She's all right. #304
 Noemi (sad): Oh, good. #305
 She was still holding the air round the lever. #306
-Her face was perfectly dry, and so was the rest of her, and it came to me that in that coat it shouldn't have been. #456
+Her face was perfectly dry. In that coat, in that heat, she had stopped sweating, and I'd done enough first aid to know what that meant. #456
 Noemi (neutral): That concludes the drill. #307
-She folded up sideways, from the bottom, like a deckchair. #308
+She folded up sideways, from the bottom. #308
 
 == heatstroke
 @bg radio-booth day
@@ -531,7 +531,7 @@ Itsuki: You're cooking. It's doctor's orders. #315
 Noemi (tearful): Somebody's got to be in it. If he comes and there's nobody in it, he'll think I didn't wait. #316
 @choice #317
 * [0] Leave it on, and pour the water down the neck. #318
-  It took four kettles. The coat held it beautifully; she lay there like a goldfish coming home from a fair. #319
+  It took four kettles. The coat held it beautifully, and didn't lose a drop. #319
   It worked, in the end, though it was an hour before she stopped calling me Bishop, and Dr Kuroda had things to say. #320
   Noemi (neutral): I've got a wet egg. #321
 * [+5] "I'll be in it. I'll keep your place." #322
@@ -548,11 +548,12 @@ Noemi (tearful): Somebody's got to be in it. If he comes and there's nobody in i
 @end
 @music low-quarter
 By five the sun had gone round to the other side of the tower. She was sitting up, with a jam jar of salt and sugar, making it last. #333
-Noemi (neutral): It's the June drill, from the year before. He taped it to send to a man in Norway who collected them. #334
+Noemi (neutral): The tape's a June drill, from the year before the flood. Grandpa made it for a man in Norway who collected them. #334
 Itsuki: That's him clearing his throat. #335
 Noemi (neutral): Eighty-two times I've played it. I thought somebody'd be bound to say, that siren's got a frog. But you know what they're like. #336
 Itsuki: Have you ever touched it? The lever? #337
 Noemi (sad): Once. #338
+Noemi (sad): And never since. I can't. I tell my hands, and they get that far, and stop. #499
 She drank some of the jar. #339
 Noemi (neutral): I oil it. I do it with a feather, on a stick. It's in lovely condition. It runs off an air bottle, so it doesn't even need the electric. #340
 Noemi (sad): I always thought that it was only drills I couldn't do. Because they're pretend. I thought, when it's a real one, it'll be different, my hands will know. #341
@@ -572,7 +573,13 @@ Itsuki: Five minutes a night, straight after my whistling. You can go on being h
 Noemi (sad): And if it's the thirty-first, and I can't? #355
 Itsuki: Then I'll be standing next to you, and I'll pull it. I'm not going to be anywhere else, am I? #356
 I've gone back to that sentence a good many times. I really did think it was a safe thing to say. #357
-Noemi (neutral): You might be on a ferry. #358
+Noemi (sad): Why would you? I've done nothing but try to post you somewhere. #500
+Itsuki: When you fell over, I couldn't find your pulse. I was looking in the sleeve. It was about ten seconds. #501
+Itsuki: I've been giving things marks out of ten all my life, and I didn't have a number for that. #502
+She looked into the jam jar. I watched her try two or three jokes, and put each of them back. #503
+Noemi (blush): I'm sorry I frightened you. #504
+Itsuki: Drink your salt. #505
+Noemi (neutral): You might be somewhere else, though. You might be on a ferry. #358
 Itsuki: I might be on a ferry. #359
 Noemi (smile): They're very good. #360
 She had left them out of the programme twice that week. I hadn't mentioned it, in case she put them back. #361

@@ -1,4 +1,4 @@
-@ids 491
+@ids 495
 @title The Folded Edge #1
 @recap Every photograph in Okinose has one side folded back, and Itsuki has seen whose elbow is in the crease. On fireworks night he and Noemi took a snapped tape and a book of 2,300 signatures from the archive. #2
 
@@ -9,9 +9,9 @@
 @ambience cicadas
 @sfx paper
 Postcard: Dear Slack Water. I have been shown a photograph of myself enjoying something. I have asked for it to be checked. Decimal Point. #3
-Once you have seen one, it's like learning a word. By Monday lunchtime I had found nineteen. #4
+Mrs Oda's was not the only folded photograph on Okinose. By Monday lunchtime I had found nineteen. #4
 There was one behind the till at the ironmonger's: a sack race, with three lanes and a bit. There was one in the tram, over the driver's head. #5
-The barber had a row of Satisfied Customers, with a gap in it like a pulled tooth. The post office had a nativity play with two wise men and a hand. #6
+The barber had a row of Satisfied Customers, one of them an ear. The post office had a nativity play with two wise men and a hand. #6
 None of them had been cut. I kept coming back to that. A pair of scissors would have done it in a second, and for good. #7
 They had all been folded, carefully, against a ruler, and put back in the frame with the extra part behind, facing the wall. #8
 Tamura: That? That's just the day I got the new machine. That's the three girls, having the first ones out of it. #9
@@ -42,10 +42,10 @@ Itsuki: It's always the same side of you three. It's always about a quarter. #30
 Noemi (neutral): It's a local custom. We fold a bit back for the gods. #31
 Itsuki: From when you're about five until you're about eleven. Before that and after, the gods don't want any. #32
 Noemi (neutral): They like them chewy. #33
-Itsuki: There was a fourth one. That's the cloth, isn't it? On the two tables. There was another child, and something happened, the night of the flood. #34
+Itsuki: There was a fourth one. That's the cloth, isn't it? On the three tables. There was another child, and something happened, the night of the flood. #34
 Itsuki: And I look like him. #35
 The noodles stopped. #36
-I had been up most of the night with it, and I was proud of how it fitted. It covered thirty-eight of the forty-four Odd Things. #37
+I had been up most of the night with it, and I was proud of how it fitted. It covered all but six of the Odd Things. #37
 Itsuki: He died, and nobody can bear to talk about it. #38
 Itsuki: And then I get off the boat with the same ears or something, and the whole town goes to pieces and gives me squid. #430
 Noemi (surprised): That's very good. #39
@@ -68,7 +68,7 @@ Noemi (sad): You could stop there, you know. It's a lovely theory. It's got a ga
 * [+5] "I can't. But I won't ever ask you." #56
   Noemi (surprised): Why not? I'm the obvious person. I'm practically ajar. #57
   Itsuki: Because you'd have to lie, and it wouldn't be one of the fun ones. #58
-  She looked into the noodle packet for some time, as if there might be a toy. #59
+  She searched the noodle packet, right down to the corners. #59
   Noemi (sad): That's a rotten thing to do to somebody. I'd got all my answers ready. #60
   She moved the umbrella over, so that half of it was on me. #61
 @end
@@ -94,7 +94,7 @@ Noemi (neutral): Has he got photographs? #75
 Itsuki: They were lost in the move. #76
 Noemi (neutral): Which move? #77
 I opened my mouth. We had always lived there; and the photographs had been lost in the move. I'd known both of those for years. They had never been introduced. #78
-Itsuki: I had a fever when I was eleven. It's all a bit shuffled, round there. #79
+Itsuki: I was ill for a term, at eleven. It's all a bit shuffled, round there. #79
 Noemi (sad): And what were you like after? At twelve, say. I haven't got any of, I mean, I can't picture it. #80
 Itsuki: Polite. I used to stand at the edge of the playground, as if I'd been told to wait there. I had a feeling that some people were coming. #81
 Itsuki: I'd get four of things. Four lollies, four bus tickets. I didn't know I was doing it. The school sent a letter. #82
@@ -102,15 +102,15 @@ The sandwich had started to slide. She held it on with one finger. #83
 Itsuki: Then I took up lists. And pottery and so on. It's not a sad story, nothing happened. That's more or less the story. #84
 Noemi (sad): What did you do with the other three lollies? #85
 Itsuki: Held them, mostly. #86
-A cicada started up right over us, like a tiny road works, and we both waited for it to get to the end of its shift. #87
+A cicada started up right over us, and we both waited for it to get to the end of its shift. #87
 Noemi (neutral): I used to leave a gap. On benches. I'd sit down and there'd be this much between me and the next person, and if anyone went to sit in it, I bit them. #88
 Itsuki: Did the school send a letter? #89
 Noemi (smile): There was nobody to send it to. I've got it somewhere. I answered it myself, I said that I'd be having a serious talk with me. #90
 Itsuki: How big a gap? #91
 She held her sleeves apart, without looking. Then she took the sandwich off one eye, and looked at me, and moved them out a bit. #92
 Noemi (blush): It's only an estimate. It'd have grown. #93
-I had promised not to ask. It's a strange feeling, to sit beside somebody who is leaking like a basket, and hold your hands behind your back. #94
-Itsuki: Eight millimetres last night. #95
+It was exactly as wide as I am. I could have asked her then, and I think that it would all have come out. I sat on my hands. #94
+Itsuki: Eight millimetres from the lever, last night. #95
 Noemi (neutral): You had the ruler crooked. #96
 Itsuki: It was eight. You're ahead of schedule. #97
 Noemi (neutral): And you made a noise like a very distant kettle. I nearly rang the papers. #98
@@ -136,7 +136,7 @@ Itsuki: I'm not him, you know. I'm sorry. I've just got his ears. #110
 He looked at me with one eye, and then, in case it was faulty, with the other. Then he took hold of my sock and pulled. #111
 He lived, when he wasn't living with me, in a storm drain under the ticket hut. I had to lie on my side and put my arm in up to the shoulder. #112
 @sfx spoon
-It was like reaching into a cutlery drawer during an earthquake. There must have been a thousand of them. #113
+Something gave way, and went on giving way, with a noise of spoons. There must have been a thousand of them. #113
 Itsuki: Yes, they're lovely. You've done very well. #114
 Pinch (surprised): Click! #115
 He climbed over my face, went in, and threw spoons about. When he backed out he was carrying a flat tin, the kind that throat sweets come in. #116
@@ -151,24 +151,24 @@ The front was the three of them, about nine years old, on top of the wall. Kohar
 Noemi was on the end, next to the crease, with her eyes wide open. I'd never have known her. She had hold of someone's elbow. #124
 It went round the corner of the paper. It had a plaster on it, coming off, and above the plaster were two moles and a small white scar like a tick. #125
 I didn't unfold it. I want to be accurate about this. People assume that I did. #126
-I just turned my left arm over, and looked at something that I'd always been told was from a tin of peaches. #127
+I just turned my left arm over. Two moles, and a small white scar that I'd always been told was from a tin of peaches. #127
 @music the-quiet
 You can have somebody's ears. It happens all the time. #128
 @hide pinch
 The sun went on going down. A man came and locked the ticket hut, and said good evening, and saw what I was holding, and walked into a bollard. #129
-I went through my memories, the way you pat your pockets. #130
-There didn't seem to be as many as I was used to. The wall one was there. The cowlick, going up and down. #431
-All that blue. #131
-I wasn't like the dead boy. There went the theory, garden and all. #132
+I went through my memories, in a hurry, patting each one. #130
+There didn't seem to be as many as I was used to. But the one where I'm running was there, with the cowlick going up and down. #431
+All that blue was the sea. I was running along the top of the Ring. #131
+I didn't look like the fourth child. I was the fourth child. I had grown up here, with those three, and every person on the island knew it. #132
 But they had folded him back, and they didn't say his name, and they wept when he bought an ice. They ran to Gate Nine in the dark. #133
-And a girl with a broom had been telling me since the fourth of July, twice a week, at twenty past twelve, in words of one syllable. #134
-She'd said that I would be doing up my shoe. It was a sandal, in the end, and it had only been a month. #135
+And twice a week, at twenty past twelve, Noemi had been telling me a story about a ghost who gets off a boat and doesn't know that he's dead. #134
+I had thought it wasn't very frightening. I'd been making notes on the pace. #135
 I put two fingers on my wrist. There was something going on in there. But then there would be, if everybody was being polite. #136
 @choice #137
 * [set c5_kept_photo] Keep the photograph. #138
   Itsuki: Can I borrow this? I'll leave a deposit. #139
   I gave him the deckhand's lunch box. He got into it, as far as he would go, and seemed to think it was fair. #140
-  The tin went in my shirt pocket. It clinked against the spanner at every step, like a goat coming down a mountain. #141
+  The tin went in my shirt pocket, where it clinked against the spanner at every step. #141
 * [set c5_returned_photo] Give it back to Pinch. #142
   Itsuki: You'd better have it. You've looked after him so far. #143
   He took it in both claws, and went backwards down the drain. I heard him cover it up, spoon by spoon. #144
@@ -197,12 +197,14 @@ Itsuki: That's what I wanted to ask the author. Because I can't see how it works
 Itsuki: So I wondered if he's definitely dead. In the story. I'm not asking you anything, I just think the listeners will want to know. #160
 My voice had gone up at the end, and I'd had to take hold of the desk. #161
 She dropped the cable. She came round the turntables, knocking over the jar, and got my head between her sleeves, and put her ear flat against my chest. #162
-She stayed there for a good ten seconds, with her eyes screwed up, like someone finding Argentina. #163
+She stayed there for a good ten seconds, with her eyes screwed up, tuning in. #163
 Noemi (angry): He's not dead. It's a stupid story. It's a figure of speech, it's by a person with no education. #164
 Noemi (angry): He's the least dead person in it. He's going like a sewing machine. Who's been letting him think that, all by himself, on a pier? #165
 Itsuki: How do you know it was on the pier? #166
 Noemi (tearful): The man who locks the hut rang up. He's broken his toe. #167
-She didn't seem to be going to move. I spoke to the top of the hood. #168
+Noemi (tearful): You're alive. Never mind him, I mean you. You're alive, and I'm sorry about the story. #492
+I hadn't known how much I needed somebody to say it. My knees went, and she had to prop me against the record library. #493
+She didn't seem to be going to move. When I could, I spoke to the top of the hood. #168
 Itsuki: So why can't they tell him? #169
 Noemi (sad): The girl with the broom only heard one thing. She was under a coat at the time, on a wet floor, and it came out of a wall. #170
 Noemi (sad): It said that if he's remembered, it'll hurt him. That's not the words. She can't say the words, in case they count. #171
@@ -233,7 +235,7 @@ Something in the depths of the raincoat went clink, like a conscience. #191
   Noemi (angry): They took the tape out of this room, Caller. They took the last page out of his log. You're not the only one who was in that night. #196
   I'd forgotten. I had honestly, for four hours, forgotten that anyone else was. #197
 * [+5] "What did they take of yours?" #198
-  She looked at the shelf. I'd noticed that one of the green books had a gap in it, like a missing tooth, and that there were four screw holes in the desk. #199
+  She looked at the shelf. I'd noticed that one of the green books was short of a page, and that there were four screw holes in the desk. #199
   Noemi (sad): There used to be a recorder there. It ran all night, in storms. It took down everything on every channel, and everything in the room. #200
   Noemi (sad): Two men came for it the day after. I'd have been on it. I'd have been saying why. #201
   Itsuki: Why what? #202
@@ -270,7 +272,7 @@ Noemi (neutral): Now that you've seen an elbow, you might think you recognise so
 @bg black
 @ambience underwater
 @synchro
-  I went down with my left arm held against my side, like something I had stolen. #223
+  I went down with my left arm held tight against my side. #223
   @sfx tram-bell
   The bell was going before I had even landed. It sounded hoarse. #224
 @depth 1
@@ -290,7 +292,7 @@ Noemi (neutral): Now that you've seen an elbow, you might think you recognise so
   Noemi (blush): Oh. You might have put up a bit of a fight. #236
   She had missed her grab for the cord. She got it at the second try, and the man from Lisbon set up a camera on three legs, and told everyone to squeeze in. #237
   We squeezed. I was on the end. Her hand came out of its sleeve, by itself, and took hold of my elbow, with the thumb just on the scar. #238
-  It fitted like a foot in a stair. #239
+  It had been there before. It knew just where to go. #239
   @flash
   Noemi (sad): I don't know why I did that. #240
   The picture came out of the front of the camera, and she shook it dry, and looked at it for a good while. Then, from habit, she began to fold it. #241
@@ -301,8 +303,8 @@ Noemi (neutral): Now that you've seen an elbow, you might think you recognise so
 @depth 2
   @bg sea-tram shelf
   @music shelf
-  The stops were every fifty metres now. They went by like railings, lamp, lamp, lamp, and at each there was a bench and a small back. #246
-  She was standing in the flooded aisle with the cord over her shoulder, like someone towing a barge. #247
+  The stops were every fifty metres now. Lamp, lamp, lamp, and at each there was a bench and a small back. #246
+  She was standing in the flooded aisle, bent double, with the cord over her shoulder. #247
   Noemi (sad): Advertisements. #248
   But I had seen the cowlick. I don't know how I had ever not. There were dozens of it, all the way to the horizon, each under its own lamp. #249
   One had a fishing net. One was in a paper crown. One was being sick, and somebody out of sight was holding his hat. #250
@@ -379,8 +381,8 @@ Noemi (sad): What if it's somebody else who's going to get the lid off for him? 
 Kuroda: I'd ask whether she was sleeping. #447
 Noemi (neutral): I'm famous for it. #448
 Kuroda: You're famous for lying down. Show me your hands. #449
-Noemi didn't. The doctor waited, and then went up the sleeve after one, like somebody drawing a chicken. #450
-She looked at the bandage, and at what was under it. She seemed to know what it was, though there's nothing in a cradle that could do that. #451
+Noemi didn't. The doctor waited, and then went up the sleeve after one. #450
+She looked under the bandage. It was a rope burn, from a bell cord that didn't exist. #451
 Kuroda: Twice a week? #452
 Noemi (sad): It's only a few minutes. #453
 Kuroda: And does it make any difference? #454
@@ -437,7 +439,7 @@ The curtain of the women's side moved, and thought better of it, and moved again
 @show noemi blush
 I had been going to say something funny. I'd had it ready since lunch. #303
 Somebody had found out where her hair went. There was a neck. #304
-There were two wrists, and a whole outline, and she was standing inside it like a person in a draught. #482
+There were two wrists, and a whole outline, and she was standing inside it, feeling the draught. #482
 Noemi (blush): It's a disguise. Nobody'll know me. I walked past the mirror just now and said "Sorry". #305
 Itsuki: Where's the coat? #306
 Noemi (neutral): Mr Hirano's in it. He's sitting in the porch. I'm paying him by the hour. #307
@@ -491,13 +493,13 @@ Noemi (neutral): Is there one of mine? #486
 There was. It was the thinnest in the box. It said that the witness, aged eleven, had been asked what she remembered, and had stated that she was a cormorant. #487
 Noemi (sad): So that's where that started. I'd always thought I got it out of a book. #488
 Itsuki: It says, "No further questions." #489
-Noemi (sad): No. There never were, after that. It was like finding the one key that fits everything. #490
+Noemi (sad): No. There never were, after that. I remember thinking, well, that's handy. #490
 She put it back in its place, between a Ueda and a Usami, and patted the edges level. #491
-The one marked TOWER was on the bottom shelf, and was tied with tape like a cake. #340
+The box marked TOWER was on the bottom shelf, tied up with string. #340
 She knelt down in Mrs Oda's hem, and undid it, and sat back. #341
-It was a reel about as wide as a saucer. The label said 31 AUG, in the log's handwriting; he must have put it on that evening, when the glass began to fall. #342
+It was a reel of tape, as wide as a saucer. The label said 31 AUG, in the log's handwriting; he must have put it on when the glass began to fall. #342
 It had been played, once, by somebody. You could tell, because he had stopped it so hard that it had snapped, and had gone on pulling. #343
-The bottom of the box was full of it, in curls, like a barber's floor. #344
+The bottom of the box was full of it, in brown curls. #344
 Noemi (sad): There's about two hundred bits. #345
 Itsuki: Can it be mended? #346
 Noemi (neutral): With a razor and sticky tape. You have to listen to each one, to see what it goes next to. A fortnight, if I didn't sleep in the day. #347
@@ -506,7 +508,7 @@ I had gone along to the end of the bay. There was one more thing there, not in a
 @sfx paper
 It was a big cloth ledger, the sort that a bathhouse might use for its accounts. The first leaf had been taken out, very neatly, with a blade. #350
 So there was no heading. It just began, at the top of the second leaf, with "Fumi Oda". #351
-Then "Genji Hatori". Then Kuroda, Nagi, Tamura, two Isobes. Hirano, like a dropped net. The postmistress, the priest, the barber, Mr Goto. #352
+Then "Genji Hatori". Then Kuroda, Nagi, Tamura, two Isobes. Hirano, all over three lines. The postmistress, the priest, the barber, Mr Goto. #352
 They went on down the page, and over. They were in biro and pencil and brush. Some were thumbprints. Every one had the same date, the third of September. #353
 Itsuki: They're numbered. It goes up to two thousand three hundred. #354
 Noemi (surprised): That's everybody. That's everyone who was over fifteen. #355
@@ -515,7 +517,7 @@ Noemi (sad): I've never seen it. I didn't know there was a book. I thought they'
 There were round, puckered places on the paper, here and there, where the ink had run. Mr Tamura's was hardly legible. #358
 Some had put a word or two after their names, though there wasn't a column for it. "Gladly." "If it helps." "He owes me for a window." #359
 The last signature was by itself, on a page of its own, and had gone through to the cover. #360
-I'd seen it on every school report I ever had. He makes the first stroke like a man cutting a cable. #361
+I'd seen it on every school report I ever had. He always presses too hard, but I had never known him tear the paper. #361
 Noemi (sad): Caller? Eyelid. #362
 Itsuki: That's my father. #363
 Noemi (sad): Eyelid. Please. #364
@@ -526,7 +528,7 @@ She came and sat down by me, rustling with tape. She didn't leave a gap. #367
 @sfx firework
 @cg archive-fireworks #368
 They had got to the big slow ones, that open and hang there and come down like willows. The window was just the shape for them. #369
-The sound arrived late, through the thick glass, like someone moving about in another part of the house. #370
+The sound arrived late, through the thick glass, and hardly seemed to belong to them. #370
 Noemi: I've never seen them from underneath. From the tower they're just sort of opposite. #371
 Itsuki: Two thousand three hundred people. #372
 Noemi: I know. #373
@@ -540,6 +542,8 @@ Noemi: It's got nothing to do with how you take the fish out of the bag. Or that
 Noemi: I don't listen for you on the stairs. I don't know that you always stop at the sixtieth and read the notice again, and laugh, as if it might have changed. #381
 Noemi: And when you go home I shall be perfectly all right. #382
 A white one went up, and for a second I could see every eyelash. #383
+She had only the one way of saying things. I turned each sentence over, as she meant me to, and read what was on the back. #494
+It was me that she wanted, and it had nothing to do with the photograph. I had never been so happy, and it was in the middle of a burglary. #495
 @choice #384
 * [-2] "Say it properly. Just once, the right way round." #385
   Noemi: That was properly. #386
@@ -558,7 +562,7 @@ A white one went up, and for a second I could see every eyelash. #383
   Noemi: How long has this been going on? #399
   Itsuki: Since about the wasps. #400
   Noemi: Oh, dear. Oh, that's dreadful. What a good thing we found out. #401
-  Her little finger had come across the floor, and hooked itself over mine. We both went on looking at the window, like people on a bus. #402
+  Her little finger had come across the floor, and hooked itself over mine. We both went on looking at the window. #402
 @end
 @sfx firework
 @cg off
@@ -585,7 +589,7 @@ Noemi (neutral): I didn't see that coming. I'll have to think what happens next.
 The telephone didn't ring. I had never heard it not ring like that. #415
 @music low-quarter
 After closedown she cleared the desk, and laid out a razor blade, a roll of white tape, and a little steel block with a groove in it. #416
-She had pegged the pieces on threads, across and across the room. It was like sitting in a noodle factory. #417
+She had pegged the pieces on threads, across and across the room, so that we had to go about bent. #417
 @if c5_kept_photo
   I stood the throat-sweet tin open on the shelf, where she could see it. She looked at the girl with her eyes open, and said that she seemed nice. #418
 @elif c5_returned_photo
@@ -600,4 +604,4 @@ And then a child, very close, out of breath, and cheerful. #424
 Boy: —no, listen, listen, you'll like this one. There's this octopus— #425
 The end of the tape flicked through. #426
 @music off
-I had never heard that voice in my life. You don't, of course. It sounds quite different from inside. #427
+I had never heard that voice in my life. You don't know your own, of course. It sounds quite different from inside. #427

@@ -1,4 +1,4 @@
-@ids 494
+@ids 499
 @title A Lantern That Stays #1
 @recap Noemi told Itsuki that she pulled the siren while the Ring was holding, and sent her grandfather down. Her lantern for him would not leave the shore, and she has given up the whistling lessons. #2
 
@@ -19,7 +19,7 @@ Father: Good. That's what you want. Been near anything? #9
 Itsuki: Not really. #10
 Father: You sound as if you're in a cupboard. #11
 Itsuki: It's the local history section. #12
-I had been doing this for six weeks, and had got a good deal better at it lately, with tuition. #13
+I had been lying to him for six weeks, and had got a good deal better at it lately, with tuition. #13
 I'd given the library a leaking roof and a man who ate in Periodicals. #420
 But I had never before done it with his signature on my knees. I'd brought the ledger home to look at. It was open at the last page. #14
 Itsuki: Dad, I've been wondering about my elbow. #15
@@ -32,7 +32,7 @@ Father: Have you been having headaches? Losing things? You'd say, if you'd been 
 Itsuki: What sort of things? #22
 Father: Gloves. #23
 Behind him I could hear the big drum going round, paying out cable into the dark, three miles down. He mends the lines that other people talk on. #24
-He'd had a boat of his own once. I knew that, the way you know where the stopcock is. He had sold it and gone to live behind a tyre warehouse. #25
+He'd had a boat of his own once. I had always known that, and never wondered where he kept it. He had sold it and gone to live behind a tyre warehouse. #25
 I had always put it down to a lack of imagination. #26
 Itsuki: Did you ever have any friends? Before I was, when I was small? You never mention anybody. #27
 Father: One or two. #28
@@ -68,13 +68,13 @@ Oda (neutral): Third along, with the ball in the gutter. #49
 Noemi (neutral): And whose is the one next door, that's joined on? #50
 Oda (sad): Some people. #51
 It had a skylight. There was a sticker on the inside of the glass, bleached white, in the shape of a rocket or a carrot. #52
-I looked at it as hard as I could. It was like pressing a foot that has gone to sleep. #53
+That was my house, then. I looked at it as hard as I could, and nothing looked back. #53
 Oda (angry): And they never came for their ball. #54
 @hide oda
 We went along the rows. Noemi knew every roof before she was told, from the slugs. She introduced people to their own sheds. #55
 She was in tremendous form. She had been up for two days with a razor blade, and it had given her a sort of glitter. #56
 But she did the whole broadcast walking sideways, and I worked out that it was so as to keep her hood between herself and the middle of the water. #57
-The mast had grown. It had two metres of striped leg showing now. And beside it, just under the surface, was a small dark square, like a trapdoor. #58
+The mast had grown. It had two metres of striped leg showing now. And beside it, just under the surface, was a small dark square: the roof of the crossing hut. #58
 @sfx tape-click
 Itsuki: That's the end of the reel. #59
 Noemi (neutral): How long, do they think? Till it's all out? #60
@@ -114,7 +114,7 @@ Noemi (neutral): They still haven't told her, you know. They've just gone from n
 @music the-quiet
 @ambience hum
 We did the tape in the afternoons, with the blinds down. She cut and I labelled. #88
-It's like a jigsaw in which all the pieces are the same shape, and you have to put each one in your ear. Most were wind. We had a whole thread just for wind. #89
+It's a jigsaw in which all the pieces are the same shape, and you have to put each one in your ear. Most were wind. We had a whole thread just for wind. #89
 The rest I wrote on bits of stamp paper. I still have some. "Crab, distant." "Boots on stairs." "Girl says forty turns." "Me (?), bagpipes." #90
 Noemi (neutral): A hundred and six. Ready? #91
 @sfx tape-click
@@ -129,10 +129,10 @@ We had made it a rule not to guess. You could put those scraps together to mean 
 So we matched them by the cut ends, and by the wind, and didn't play the joins. When it was whole, we would hear it once, from the beginning. #99
 Noemi (neutral): Eyelid. #100
 Itsuki: Mrs Ando. #101
-It had become a sort of noise that we made, like pigeons. #102
+It was her test of whether I still had my memories: the name of my first teacher. We did it so often that it had become a sort of cooing. #102
 The truth is that since Monday's dive I had only had the name. I knew there was a thing on her eyelid because I'd said so, so often. #103
 I had gone to have a look at her on Monday night, and there had been a classroom-shaped place, swept. #104
-I'd then done something that I had been putting off, and counted. I had always said about two hundred. I went through them twice, with a pencil. #105
+I'd then done something that I had been putting off, and counted my childhood. I had always said about two hundred memories. I went through them with a pencil. #105
 There were a hundred and sixty-one. #106
 @if c5_kept_photo
   I'd got out the throat-sweet tin, and looked at the elbow until it was light. It's odd to be jealous of your own arm. #107
@@ -142,11 +142,11 @@ There were a hundred and sixty-one. #106
   Of course, I might always have been rounding up. #109
 @end
 I had thought it must be the ledger, or the elbow: all that finding out. If I told her, she would shut the box. #110
-So I said "Mrs Ando", and she said "Good", and bent over the razor again, and I felt like someone who has put a crate in the water. #111
+So I said "Mrs Ando", and she said "Good", and bent over the razor again. That was two people I had been kind to since Sunday. #111
 Noemi (neutral): A hundred and eight. It's a long one. #112
 @sfx tape-click
 @ambience static
-A door. Somebody's breath, going in and out like a saw. And then a man's voice, slow and furry with sleep, not at all close. #113
+A door. A child's breath, sawing in and out. And then a man's voice, slow and furry with sleep, not at all close. #113
 Tatsuo: Now then. #114
 Tatsuo: Where's it broken, Noemi? Which gate? #115
 The breath went in, and stayed there. #116
@@ -171,7 +171,7 @@ She had been down to four millimetres. That night it was fifteen. #127
 @music bathhouse-rules
 @ambience crickets
 On Okinose the dead come home on the thirteenth of August, and stay three nights. #128
-They are seen off from the quay with a lantern each so that they don't hang about. #422
+Then they are seen off from the quay, with a lantern each, so that they don't hang about. #422
 You make your own. Mrs Oda had the tables pushed together, and a pot of rice paste on the ring, and half the street was in there getting it in their hair. #129
 Daigo (sad): It's his fourth attempt, and it's come out as a sort of hat. It's for a hamster, so there's no great pressure. #130
 Oda (angry): Wet the bamboo first. Were you brought up in a cave? You, who's yours for? #131
@@ -239,12 +239,12 @@ She said that she would take it home and do it there, where the light was worse.
 @bg wall-walk night
 @music off
 @ambience pump
-On Friday there was no moon and hardly any water. What was left lay in the streets, between the roofs, like the lines on a hand. #184
+On Friday there was no moon and hardly any water. What was left lay in the streets, between the roofs. #184
 We had the deckchairs out by half past eleven. It was too dark to see the mast. #185
 Five to twelve came, and went. There was a sort of distant sucking noise, and a scrape, that went on for a long time. #186
 @sfx crossing-bell
 He was two minutes late. He did the nine, slowly, with a rest after the fifth. #187
-Then, when we had already begun to fold the chairs, there was one more. It was very soft, hardly a stroke at all. It was more like a pat. #188
+Then, when we had already begun to fold the chairs, there was one more. It was very soft, hardly more than a pat. #188
 Noemi (sad): Ten. #189
 Itsuki: He might have lost count. #190
 Noemi (sad): He never lost count of anything. That's him giving notice. #191
@@ -261,7 +261,7 @@ Noemi (sad): He never lost count of anything. That's him giving notice. #191
 @music slack-water
 She took the show very fast. She did the ghost story in four minutes, and cut the dredger off in its prime. #196
 At ten to one she began the shipping forecast, and I sat back, as I always did. She could make "moderate or good" last as long as a toffee. #197
-She read it like an auctioneer. It was over at seven minutes to. #198
+She read it without taking a breath. It was over at seven minutes to. #198
 @music off
 We both looked at the clock. #199
 Noemi (surprised): Well, this has never happened. We seem to have got to Really Though. #200
@@ -277,7 +277,7 @@ Noemi (sad): It's not for if you think it might, or you're frightened. He made m
 Noemi (sad): I remember coming up the ladder. I had one boot. I remember looking all the way round, because he'd taught me to, at every gate, one to twelve. #208
 Noemi (sad): And it was holding. It was the biggest sea I ever saw, and it was holding beautifully. There wasn't a cupful coming over. #209
 Noemi (sad): I saw that. I'd like to be able to say that I made a mistake. And I got hold of the lever, and took my feet off the floor. #210
-The accordion was going round and round on the turntable with nobody listening, like a goldfish. #211
+The accordion had run out, and the needle was going round and round in the last groove. #211
 Noemi (sad): He came up in his vest. That's number a hundred and eight. "Where's it broken, Noemi? Which gate?" #212
 Noemi (sad): And I told him something. I can see my mouth going. There's no sound on that bit, it's been taken out, like a page. #213
 Noemi (tearful): But I know what I was like. I'd had a wolf that week already. It'll have been something really good. #214
@@ -294,6 +294,7 @@ She blew her nose, off microphone. #222
 Noemi (neutral): So I thought I'd better go on telling them. Lots and lots. Then if it ever slipped out, it'd just be one more. #223
 Noemi (neutral): I've said it on the air, you know. Twice. Between the twin and the cormorants. "I killed my grandfather." I had a card to say it wasn't up to my usual standard. #224
 Noemi (sad): That's all we have time for. The lines are open. #225
+I had thought that she lied because she enjoyed it. She had been hiding one sentence for seven years, and had grown a whole forest to put it in. #495
 There was a telephone on the desk by my elbow, and an extension on the wall by the door, for when she was making toast. #226
 @choice #227
 * [+5] Go to the extension, and ring in. #228
@@ -393,7 +394,7 @@ Noemi (smile): You're coming on, you know. That was very nearly invisible. #480
 @ambience crowd
 Sunday evening was so still that the harbour looked as if it had been poured and left to set. #249
 Mr Hirano was minding the coat again. Noemi carried the lantern in front of her in both hands, with the written side turned in against her sash. #250
-She had been shy with me since Friday, and very polite. She had twice asked me if I'd had a pleasant journey, meaning the stairs. #251
+She had been shy with me since the melon, and very polite. She had twice asked me if I'd had a pleasant journey, meaning the stairs. #251
 Noemi (neutral): There's a lot of people. #252
 Itsuki: There's a lot of dead. #253
 Noemi (neutral): They do mount up. #254
@@ -419,7 +420,7 @@ I had expected it to be sad, and it was more like the end of a party. People wer
 I put my mother in off the bottom step. I said that it had been nice to meet her. #264
 She went straight out, with her morning glories, like someone with a train to catch. #481
 The ebb had just begun. It took them all the same way, hundreds and hundreds, in a long gold crowd toward the harbour mouth. #265
-A great many had the same name on. Every family from the Low Quarter makes two, one for their own and one for him. They've always done it. #266
+A great many said Tatsuo Urabe. Every family from the Low Quarter makes two, one for their own and one for him. They've always done it. #266
 Noemi (neutral): He'll be mortified. He'll think he has to write back. #267
 She had gone to the very end of the slipway, away from everybody. She tucked up her hem, and lit the candle at the third match. #268
 Noemi (sad): Well. Mind how you go. #269
@@ -438,7 +439,8 @@ Itsuki: It's an eddy. It's the shape of the slipway. #281
 Noemi: He's read it, and he won't take it. #282
 It had come round with the written side toward me. She'd had three days, and a whole square of paper, and it was very small, down in one corner. #283
 It said, "There wasn't a wolf." #284
-People had begun to notice, and to look away, in that way they had, all together, like a field of barley. #285
+It was her confession. She had cried wolf, and he had gone and looked, and she was owning up at last. #496
+People had begun to notice, and to look away, all together, as only Okinose can. #285
 @choice #286
 * [-2] Wade in and carry it out to the current. #287
   I got in up to the waist. It was a nine. I set it down among the others, and gave it a shove, and stood there shaking. #288
@@ -457,7 +459,7 @@ People had begun to notice, and to look away, in that way they had, all together
   Itsuki: I think it's an eddy. But it's a very firm one. #301
   She made a noise that had a bit of everything in it. #302
 @end
-In the end the harbour was dark again, all but that one square foot. Far out, beyond the mouth, there was a faint stain on the sea like a town. #303
+In the end the harbour was dark again, all but that one small square. Far out, beyond the mouth, there was a faint gold stain on the sea. #303
 She crouched there with her arms round her knees, and the light coming up under her chin, and the lantern nudging and nudging at the stone. #304
 Noemi: All right. All right, you stubborn old man. You can stay till the end of the month. #305
 @cg off
@@ -482,7 +484,7 @@ We went home by the wall, the long way, with the lantern for a torch. She had fo
 It made a small, swinging room, and the moths came along in it with us. #317
 Noemi (neutral): You didn't get a ferry. After Friday. I did wonder. #318
 Itsuki: I looked at one. #319
-Noemi (neutral): I thought that might be what did it. I thought, well, I've tried wasps, I'll try the truth. And you turned up next night with a melon. #320
+Noemi (neutral): I thought that might be what did it. I thought, well, I've tried wasps, I'll try the truth. And you turned up next day with a melon. #320
 Itsuki: It was going cheap. #321
 Noemi (smile): It was free, Caller. Everything's free, you're the dead boy. #322
 Somewhere about Gate Five she took my arm, by the elbow. I don't think she noticed which. #323
@@ -500,7 +502,7 @@ Itsuki: Small cold coin? #333
 Noemi (neutral): Never mind the coin. Don't try. Just listen, and when it gets to the fifth bar, come in, as if you were showing me. #334
 @music off
 @sfx whistle
-I had heard it every night for six weeks, and I'd never heard it like that. She did it quite softly, straight at me, like someone holding out a coat. #335
+I had heard it every night for six weeks, and never until then had it been addressed to me. She did it quite softly, holding it out. #335
 She got to the hitch in the fifth bar, and left a space. #336
 And I did feel something. I felt how much she wanted it. I thought, if a person could whistle from that alone. #337
 I wet my lips. I didn't try. I let it out. #338
@@ -512,7 +514,7 @@ Itsuki: It's this kimono. Let me stand up. #341
 Noemi (sad): No. #342
 Itsuki: One more. I think if I— #343
 Noemi (sad): It isn't there. #344
-She said it quite calmly. She was looking at my face, all over, one part at a time, like someone going through a house before handing in the keys. #345
+She said it quite calmly. She was looking at my face, all over, one part at a time. #345
 Noemi (sad): It's not gone down the back. I've been telling myself that it would take, like a cutting, if I just kept on putting it in. But it doesn't go that way round. #346
 Itsuki: It's only whistling. I've managed for eighteen years. I can always shout for a taxi. #347
 @near whistle
@@ -578,7 +580,7 @@ Noemi (sad): If you're ever in any water, blow it, and I'll come and be no use. 
 @outfit noemi everyday
 @music slack-water
 @ambience hum
-Mr Hirano had sent the coat up by the tram driver, with a bill. She got into it like someone getting into bed. #395
+Mr Hirano had sent the coat up by the tram driver, with a bill. She got into it and pulled it up to her chin. #395
 @if c6_lantern_window
   We put the lantern in the window, with a new candle. From the town it must have looked as if the tower had finally got a listener of its own. #396
 @elif c6_lantern_nail
@@ -592,7 +594,7 @@ Noemi (neutral): I owe you for three nights. I'll do you the third ones, and you
 She told me about a boy in a paper crown, and a boy who was sick on a school trip. She told me about a teacher who let him touch her eyelid, for a dare. #404
 I wrote them down. I had got to "eyelid" before my hand understood, and slowed, and I had to make it go on. #405
 She didn't know that I had lost Mrs Ando. I had been so careful. #406
-So how had she known to give her back? #407
+So how had she known to give her back? And how did she come to have her? #407
 Noemi (sad): Have you got all that? #408
 Itsuki: Yes. It's a good one. #409
 Noemi (neutral): Eyelid. #410
@@ -605,7 +607,10 @@ Noemi (sad): Good. #413
 @ambience crickets
 At home I got out the notebook, and turned to the page with no heading. It had run on to thirty pages by then. #414
 I went down it with a ruler, reading only every third line. #415
-The railings. The kite. The goldfish, the wheelbarrow, the bead. Forty-odd stories about a boy I'd wished I had been. #416
+The railings. The kite. The goldfish, the wheelbarrow, the bead. Page after page about a boy I'd wished I had been. #416
+They weren't lies. They were mine. Each one had gone out of my head, and a night or two later she had sat there and told it back to me. #497
 Then I got out my pay slips, and put the dates of the dives beside them. #417
-It wasn't the ledger that was doing it, or the elbow. It never had been. #418
-The next one was in eight hours. I set the alarm. #419
+It wasn't the ledger that was doing it, or the elbow. It was the dives. Every time I went into her mind, some of my childhood stayed there. #418
+That was what the wasps had been for, and the goats, and all those ferries. That was why her hands bled. #498
+I ought to have been frightened, and I did get round to it. But first I read the railings again, and thought: she put in the butter. #499
+The next dive was in eight hours. I set the alarm. #419

@@ -1,4 +1,4 @@
-@ids 514
+@ids 516
 @title The Quiet #1
 @recap Itsuki collapsed, and woke to learn that the town had sworn never to speak of him, to keep him alive. The mended tape gave Noemi her reason, and showed that only the dives ever did him harm. #2
 
@@ -9,12 +9,12 @@
 @ambience hum
 @sfx paper
 Postcard: Dear Slack Water. My knee says there is something big on the way. It has not been like this since you know when. Please tell it to stop. Bad Knee. #3
-I dived on Monday, and said nothing, and lost a snowman. #4
+I knew now that every dive took some of my childhood and gave it to Noemi. I dived on Monday anyway, and said nothing, and lost a snowman. #4
 I know that it was a snowman because I had it back by half past one that night, with a carrot. I laughed in the right places. She watched me laugh. #5
-We were being lovely to each other. I brought her things, and she saved me the ends of loaves. It was like two people carrying a sheet of glass. #6
+We were being lovely to each other. I brought her things, and she saved me the ends of loaves. Neither of us made any sudden movements. #6
 If I told her that I knew, she would have to stop, and they'd give me to Koharu or Sayo, and I would lose it all to somebody who didn't even write it down. #7
 That was my reason. I had others, if that one wore out. #8
-The real one was her face, on Mondays and Thursdays, in the second before she remembered to be sorry. #9
+The real one was her face, when she came up with a new piece of him, in the second before she remembered to be sorry. #9
 Noemi (neutral): A hundred and seventy-four. Wind. #10
 Itsuki: Wind. #11
 Noemi (neutral): Thirty to go. We'll have it by the weekend. You've put that label on your thumb. #12
@@ -23,7 +23,7 @@ I had started to make small mistakes. It turns out that you lean on those old th
 @sfx knock
 Nobody ever knocked. We both looked at the hammock, to see if there was time to put anything in it. #15
 Hatori (neutral): There are no wasps. I have known that for some years. May I sit down? #16
-He took the cormorant's chair. He looked at two hundred pieces of stolen evidence, hanging all round his head, and moved one aside like a man in a willow. #17
+He took the cormorant's chair. Two hundred pieces of stolen evidence were hanging round his head, and he moved one aside in order to see us. #17
 Hatori (neutral): I have not noticed these. Item. The disturbance to the south has been given a name. #18
 Hatori (neutral): Item. The Board would like to know where it will be on the thirty-first. That is eleven days out. The Sounder is rated for four. #19
 Noemi (neutral): Then the Board will have to have a surprise. #20
@@ -58,7 +58,7 @@ She had come round behind him and was making enormous faces at me. She still tho
 * [-2] "You don't get a say. It's my head." #47
   Noemi (surprised): It's my tram. #48
   Itsuki: Then drive it. #49
-  I'd been frightened for three days, and it had to come out somewhere. She took it without a word, as though it had been on order for some time. #50
+  I'd been frightened for three days, and it had to come out somewhere. She took it without a word, as though she had ordered it. #50
 @end
 I gave the Director back his pen. I've always volunteered a moment before thinking, but this time I had done the thinking too, and it made no difference. #51
 It was rather a let-down. All those years, I had assumed that it would. #52
@@ -72,7 +72,7 @@ When he had gone she got out the bandages, and began doing her hands, round and 
 @bg sounder-hall lit
 @music falling-glass
 @ambience rain
-It had started to rain in the night, straight down, like something settling in for a long illness. #56
+It had started to rain in the night, straight down, and had plainly come to stay. #56
 Dr Kuroda was in the hall, with a trolley. She said that she often came by on a Thursday, with a trolley. #57
 Koharu had found something wrong with number one cradle, and then with number two, and had been made to put them back together. #58
 Sayo was at the desk. She had written something on a slip of paper and was holding it out to the Director, and he was shaking his head. #59
@@ -91,7 +91,7 @@ Noemi (neutral): Blue. Right. I'll run that one over, if I have to. #68
 @bg black
 @ambience underwater
 @synchro
-  It was ten o'clock exactly. I remember thinking that I'd be out in time for elevenses. #69
+  It was ten o'clock exactly. I remember thinking about the wafer. #69
   @sfx tram-bell
   The seat came up to meet me, and we were already going very fast. #70
 @depth 1
@@ -103,7 +103,7 @@ Noemi (neutral): Blue. Right. I'll run that one over, if I have to. #68
   Itsuki: You've gone to a lot of trouble. #74
   Noemi (smile): It's no trouble! Sing, you brutes! #75
   They sang. For ten minutes it was the best ride I ever had. Days went by outside like stations, Friday, Saturday, each with its own weather. #76
-  At twenty minutes the twin from the navy went out, like a bulb. There was just a hat on the seat. #77
+  At twenty minutes the twin from the navy went out. There was just a hat on the seat. #77
   Noemi (neutral): She's been posted abroad. #78
   Then the man from Lisbon. Then the cormorants, one at a time, folding their shawls. She couldn't keep them all up and hold the cord too. #79
   Itsuki: Tell some more. Quick. Tell me about the whales. #80
@@ -120,7 +120,7 @@ Noemi (neutral): Blue. Right. I'll run that one over, if I have to. #68
   @bg sea-tram shelf
   @music shelf
   The stops had run together into one. It was a single bench, going by for mile after mile, and there wasn't a space on it. #90
-  She had wound the cord round her waist and both arms, and was lying back on it with her boots against a seat, like a man in a tug of war. #91
+  She had wound the cord round her waist and both arms, and was lying back on it with her boots against a seat. #91
   Noemi (neutral): Don't talk to me. Talk to me. I don't know. Say something dull. #92
   I read her the advertisements. When I'd run out of those, I did the ironmonger's catalogue, as far as I could remember it. #93
   The boys on the back seat had turned out to help. They had hold of the tail of her coat, forty or fifty of them, still facing the other way. #94
@@ -130,7 +130,7 @@ Noemi (neutral): Blue. Right. I'll run that one over, if I have to. #68
   Itsuki: Is it making it worse? #98
   Noemi (sad): No. It's not making any difference at all. #99
   Itsuki: Then I'll stay. #100
-  Her hair was in my mouth. The days went over, light and dark, like someone riffling a book. #101
+  Her hair was in my mouth. The days went over, light and dark, light and dark. #101
   Noemi (sad): I've been keeping something from you. I don't mean that. I mean a small thing. I've been making them better. #102
   Noemi (sad): When I tell them back. There wasn't any cat, with the butter. You just cried, and went home. #103
   Itsuki: I liked the cat. #104
@@ -172,7 +172,7 @@ Noemi (neutral): Blue. Right. I'll run that one over, if I have to. #68
 @ambience rain
 I'm told that I sat up at twenty to eleven, and said, "Monday week, direct hit," quite clearly, and asked whether that was all right. #133
 I'm told that Daigo held out the pink wafer, and that I looked at it with great interest and asked him what it was for. #134
-What I remember is the next cradle. She was lying with her eyes wide open, like the girl in the photograph, and six years were going across her face. #135
+What I remember is the next cradle. She was lying with her eyes wide open, and six years were going across her face. She had got all of them at once. #135
 She was laughing, and she couldn't stop, and she was screaming at them to get the doctor. #136
 @sfx splash
 @bg black
@@ -198,7 +198,7 @@ Noemi: This is Slack Water. I think it's Friday. It's five to twelve, I've come 
 For a while there was only the rain, in two places at once. #148
 Noemi: No. Well, he did say. #149
 Noemi: There was once a boy who was frightened of a particular hen. #150
-Her voice had worn down to a sort of creak. Behind it, when she stopped for water, there was a tiny, regular sound. Snip, and press. Snip, and press. #151
+Her voice had worn down to a creak. Behind it, when she stopped for water, there was a tiny, regular sound. Snip, and press. She was still mending the tape. #151
 @sfx radio-tune
 Noemi: Saturday. It's holding. #152
 Noemi: I've only got one left. I've been keeping it back, because I said I'd run it over. #153
@@ -227,9 +227,9 @@ Itsuki: A spoon. There's a crab on the end of it. #168
 Pinch (smile): Click-click-click-click. #169
 Kuroda: He's been under the bed since Thursday. We've had to sterilise him. What did you do on your ninth birthday? #170
 @hide pinch
-I went to look. It was like going upstairs in a house after the removal men have been: the same doors, and the light in unexpected places. #171
-There were some left. They were in two heaps, and felt like other people's coats. But a whole side of the landing was bare. #172
-And laid over the bare part, thin and bright, like the paper in a drawer, was a creaky voice saying, there was once a boy. #173
+I went to look. The removal men had been. It had the same doors, but the light fell in unexpected places. #171
+There were some memories left, in two heaps. But everything that I had ever seen at a tram stop was gone, and a whole side of the landing was bare. #172
+And laid over the bare part, thin and bright, was a creaky voice saying, there was once a boy. #173
 Itsuki: I'm told that I ate a candle. #174
 Kuroda: You did. I got the wick out. Well, you're all there, for practical purposes, and I'd be obliged if you would stop making me do this. #175
 Itsuki: Have you done it before? #176
@@ -241,7 +241,7 @@ I needed the lavatory. I got down, and took my drip for a partner, and opened th
 They were sitting along both walls, with their knees drawn up. They were on the stairs. They were on the trolley with the bad wheel, three of them, asleep. #180
 Mr Tamura had his head in Mrs Nagi's lap. The postmistress was there, and Mr Goto, and the barber. The deckhand had missed three days of boats. #181
 It went on round the corner. Through the window at the end I could see the car park, and it was solid umbrellas, out of the gate and down the hill. #182
-There must have been two thousand people, and I had heard the rain. #183
+There must have been two thousand people, and all that I had heard from my bed was the rain. #183
 They had all taken their shoes off. #184
 One by one they saw me. Nobody cheered. Their faces came up, and blazed, and then I watched each of them remember, and put it away. #185
 Nagi: Oh, hello. It's that boy. From the wireless. #186
@@ -249,7 +249,7 @@ Tamura: We're just waiting for the chiropodist. #187
 Itsuki: All of you. #188
 Postmistress: He's very good. #189
 A man I had never spoken to was crying so hard that his wife had put a bag over his head. #190
-I'd like to say that my heart was full. I stood there in a paper nightshirt, with a great piece of my childhood gone, and they were still dropping their buns. #191
+I'd like to say that my heart was full. I stood there in a paper nightshirt, with a great piece of my childhood gone, and they were still pretending. #191
 Itsuki: Mrs Oda. #192
 She was nearest the door, on a folding stool. She didn't look as if she had leaned on anything since Thursday. #193
 Itsuki: There's a ledger under my futon, with your name at the top. You can come in and tell me what it is, or I can go and read it out in the car park. #194
@@ -266,7 +266,7 @@ Oda (angry): And do up the back of that thing. They've all seen it, but not late
 She had it in her purse, behind her bus pass. It had been folded so small, for so long, that it opened like a bit of cloth. #200
 @sfx paper
 Oda (neutral): I cut it out before I let Genji have the book. I thought, if anybody finds it, it's only names. #201
-It was in the same writing as NOT THIS ONE. #202
+It was in her own writing, the one that she used for rules. #202
 > "We will not speak of Itsuki Amagai. We will not say his name, or show his picture, or tell any story that he is in." #203
 > "We will not speak of him to the three girls, or where they might hear. If he should ever come here, we will not know him." #204
 > "This is for as long as he lives, so that he may." #205
@@ -276,11 +276,12 @@ Oda (neutral): I had you nine years. You had your tea with me. When you were bad
 Itsuki: And the night of the flood? #209
 Oda (sad): You drowned. At Gate Nine. I'll not do that part, I only saw the end. They took you by me in a fish barrow, with your arm hanging out. #210
 Oda (neutral): Kuroda got your heart going, but you weren't in. So they put you in the machine. Dr Tokiwa was down there already, and she did something. I don't know what. #211
-Oda (sad): It needed everything those three girls had of you. Every day of it. They were asked, and they said yes, and it came out of them and went into you. #212
-Oda (sad): And you sat up and coughed. And they looked at you like a boy on a bus. #213
+Oda (sad): It needed every memory those three girls had of you. They were asked, and they said yes, and it came out of them and went into you. #212
+Oda (sad): And you sat up and coughed. And they didn't know you from a hole in the road. #213
 The breathing went on, behind the curtain. Mrs Oda nodded toward it. #214
 Oda (neutral): She never came up. But she said one more thing, out of the wall, before the power went. Genji wrote it on his hand. #215
 Oda (sad): "Whatever is called back to them will leave him." #216
+Oda (neutral): If they remembered you, you'd lose it again. You'd go back to how you were in the barrow. That's how we took it. #515
 Oda (neutral): Well, what calls a thing back? Somebody says, do you remember when. Somebody leaves a photograph out. You'd only to walk down the street in front of them. #217
 Oda (neutral): So we had a meeting, in the big bath, with the water out. It took ten minutes. Your father sold the boat on the Friday. #218
 Itsuki: Everybody. #219
@@ -290,12 +291,12 @@ Itsuki: You took my name off— #222
 Oda (sad): Where it said "mother of". It's only filled with putty. It'd come out. #223
 She smoothed the bit of paper on her knee. #224
 Oda (neutral): And it held. Nobody slipped, not once, not drunk, not dying. #225
-Oda (neutral): Old Mrs Ando went last winter, and she'd got it all the way up to her teeth, and she looked at me and swallowed it. #492
+Oda (neutral): Old Mrs Ando went last winter. She'd got your name all the way up to her teeth, and she looked at me, and swallowed it. #492
 Oda (smile): And every New Year your father sent a card with nothing on it but a number. A hundred and forty-four. A hundred and fifty-one. It was your height. #226
 Oda (sad): We used to pass it round. #227
 She seemed to think that she'd finished. She had even got out a handkerchief, for me to use. #228
 @music falling-glass
-I had never been really angry before. I'd thought that I wasn't the type. It came up through the floor, like the harbour, a step higher than the notice said. #229
+I had never been really angry before. I'd thought that I wasn't the type. It came up through the floor, and kept on coming. #229
 Itsuki: I had nobody. #230
 Oda (neutral): You had your father. #231
 Itsuki: I had a man who was scared to talk to me. I thought that he didn't like me much. I thought it was reasonable. #232
@@ -309,7 +310,7 @@ Itsuki: And them? You let Koharu think she drowned her own street for nothing. #
 Itsuki: You let Noemi think— Do you know what she thinks? Have you any idea what she thinks she did? #493
 Oda (sad): They'd forgotten. Genji said that they had forgotten the whole night. #240
 Itsuki: They forgot me. They've got all the rest. They've got the crank and the lever and no reason, and you've been taking them aubergine. #241
-I saw that land. I had meant it to, and it was like hitting a bird with a stone, when you never thought you'd get near. #242
+I saw that land. I had meant it to, but I had never thrown anything before, and hadn't expected to hit. #242
 Oda (sad): The lever? She knows she pulled the lever? #243
 Oda (sad): She used to ask me to leave the light on. I thought it was the dark. #244
 The door wasn't thick. Out in the corridor I could hear it being passed back, in whispers, down the stairs and into the rain. #245
@@ -337,7 +338,7 @@ I went out in it without a hat. #260
 @ambience rain
 The crowd opened in front of me all the way down the hill. #261
 Each umbrella, as I came to it, leaned out a little, so that I went the whole length of it without getting wet. #494
-You can't storm off under those conditions. I tried going faster, and it just went along quicker, like a wave at a football match. #262
+You can't storm off under those conditions. I tried going faster, and so did the umbrellas. #262
 Itsuki: Stop it! #263
 They stopped it. I got wet. It was a great relief for about fifteen seconds. #264
 The high street was empty, with every shop shut and the tram standing where it had been on Thursday. I sat down on the bench at the stop. #265
@@ -350,7 +351,7 @@ Itsuki: I'm from here. I died, and they've all been pretending not to know me, o
 Daigo (surprised): Oh. Is that why I had to pay for the tram? #272
 Itsuki: Yes. #273
 Daigo (neutral): That's a load off. I thought it was my face. #274
-He wasn't doing the voice. Without it he sounded like someone's older cousin, who works in a shop. #275
+He wasn't doing the voice. I hadn't known that it came off. #275
 @music nineteen-minutes
 Itsuki: I've just shouted at a woman of seventy-one for saving my life. #276
 Daigo (neutral): I heard. It was on the stairs by the time it got to me, but I got the gist. #277
@@ -366,6 +367,7 @@ Daigo (laugh): He's been saving it for a big match. #286
 Daigo (neutral): She's not been down, you know. Your one. She's the only person on the island who wasn't in that corridor. She thinks she's not allowed. #287
 Itsuki: Is she all right? #288
 Daigo (sad): She did fifty-one hours on the air. I took her up some soup, and she asked me to leave it on the sixtieth stair, and not to look at her. #289
+@hide daigo
 There was a telephone box by the post office. It occurred to me that she had been talking to me for three days, and that nobody had told her I'd heard. #495
 @sfx telephone
 It rang for a long time. Then it was picked up, and nothing was said, in a voice that I'd have known anywhere. #496
@@ -382,9 +384,9 @@ It rang for a long time. Then it was picked up, and nothing was said, in a voice
 * [-2] "They've told me everything. Is there anything you'd like to add?" #507
   I still had some of it left over from Mrs Oda, and it got into my voice. #508
   Noemi: Yes. I expect so. You'd better come and do it in person. #509
-  She put the receiver down very gently, like somebody laying her head on a block. #510
+  She put the receiver down very gently. #510
 @end
-I came out. My legs felt like something that I had been lent. #290
+I came out. My legs had been in bed for three days, and wanted to go back. #290
 Daigo (neutral): Do you want a hat? Only about nine people have given me one, to give you. #291
 
 == the-shoebox
@@ -392,10 +394,10 @@ Daigo (neutral): Do you want a hat? Only about nine people have given me one, to
 @music off
 @ambience rain
 The notices had been taken down. At the sixtieth stair there were just four drawing pins and a bowl of soup. #292
-The threads were all bare. On the desk, on the machine, was one fat reel, striped with white like a wasp. #293
+The threads were all bare. On the desk, on the machine, was one fat reel, striped with white where the joins were. #293
 She was under the hammock, with her back against the wall and the shoebox in her arms. It had had to be tied shut. #294
 Noemi (surprised): You're dripping. #295
-It was hardly a voice at all. It was like a hinge in another house. #296
+It was hardly a voice at all. I had to watch her mouth. #296
 Itsuki: I've been offered hats. #297
 Noemi (sad): It's easy on the telephone. Do you know who I am, with the face on? #298
 Itsuki: You're a hundred and six, and you were raised by cormorants. #299
@@ -427,10 +429,10 @@ She waited, with her neck out. #311
   Noemi (tearful): Here? #324
   Itsuki: In the same room. #325
   Noemi (tearful): Oh, thank God. Go on. Do some more. #326
-  I did a bit more. She held on to my wet sleeve, and nodded, like someone being read a favourite book. #327
+  I did a bit more. She held on to my wet sleeve, and nodded, and once she prompted me. #327
 @end
-There was a boy in that box who had been to all the places I had. #328
-I thought I might look him up some time. It didn't seem to be the most urgent thing in the room. #511
+I left the box tied up. I would want him some day, the boy inside it. #328
+But I had heard her go on for three nights with no voice, sooner than keep one of them to herself, and she was the one I had come to see. #511
 Itsuki: Mrs Oda didn't know what happened at the gate. Or she wouldn't do that part. #329
 Noemi (sad): It didn't come back with the rest. I've got right up to that teatime. We had noodles. Then it's the ladder, and the one boot, the same as ever. #330
 We both looked at the reel. #331
@@ -464,15 +466,15 @@ Koharu: She's run off! She's just run off, she's left her boot! #348
 Three minutes of wind. Next to me, in the dark, Noemi had stopped breathing. #349
 @bg tower-roof storm
 @sfx siren
-It was much louder than the one from Norway. #350
-Then the door, and the breath like a saw. Number a hundred and eight. #351
+It was much louder than the one that she used for drills. #350
+Then the door, and a child's breath, sawing. Number a hundred and eight. #351
 Tatsuo: Now then. #352
 @quote
 Tatsuo: Where's it broken, Noemi? Which gate? #353
 Her hand had found my wrist. This was where she had put her thumb down. The join went through, tick. #354
 Girl: It isn't. It's holding. I looked, and I pulled it anyway. Itsuki's in the pit at Nine and it's filling up, and they've got to open the sluice. #355
 Girl: It's not a wolf, Grandpa. It's not. I know I always say. Please, it's a real one. #356
-Tatsuo: I know it is. You've never once come in without a story. #357
+Tatsuo: I know it is. You've not put any trimmings on it. #357
 A click, and a few seconds of slopping and a boy's voice, as he listened for himself. A belt buckle. #358
 Tatsuo: You're wet. Put this on. #359
 There was a rustle of oilskin, very close. It went on, for a moment, in the room. #360
@@ -491,9 +493,9 @@ Boy: Say it, or I'll let go of the ladder. #370
 Koharu: I promise! I promise, you pig, you stinking pig, hold on to it! #371
 Boy: Good. Right. Who wants to hear a joke? #372
 He wasn't brave. I'd like that known, since I'm the only one in a position to say so. #373
-I could hear exactly what he was, because it's what I sound like at a nine. #512
+He was terrified. I know that voice from inside, and it's a nine. #512
 He did the octopus and the bagpipes. He did the one about the two biscuits. He got the end of one wrong, and went back. #374
-And under him the whole time, never stopping, like the wind, there was Koharu. #375
+And under him the whole time, never stopping, there was Koharu. #375
 Koharu: Let me off. Please let me off. They're nearly all out, I can see torches. Just one turn. Just half. Itsuki, please, I'll give you my bike. #376
 Boy: It's got no brakes. What's brown and sticky? #377
 Koharu: I'll fix the brakes! I'll do them how you like! Say I can, you've only got to say! #378
@@ -507,7 +509,7 @@ Koharu: You've got to say over. #384
 It's eleven minutes from there to the bell. She asked him all the way through. She said please, may I now, is it all right now, you only have to tap. #385
 You can hear the handle creak, where she's hanging on it. It never goes round. #386
 @reveal wait
-Thirty minutes, she stood there, with the thing that would save him in her hands, because he had made her promise. And she had begged him for every one of them. #387
+So that was why Koharu waited. She stood for thirty minutes with the crank in her hands because I had made her promise, and she begged me the whole time. #387
 @sfx crossing-bell
 The bell was very faint. #388
 @sfx crank
@@ -519,7 +521,7 @@ Then there was a sound like a ratchet, and a child roaring. #389
 @ambience static
 @show noemi tearful
 Neither of us moved to turn it off. I don't think we could have found our arms. #390
-It went on by itself. There was water, for a long time, and a wheel that squeaked. #391
+It went on by itself. There was water, and shouting, and a wheel that squeaked. #391
 One of the walkie-talkies had been put in the barrow, and nobody had switched it off. #513
 So it went with me, up the hill and into a big, ringing room. There were grown-ups shouting. There was a woman's voice, calm, out of a loudspeaker. #392
 Most of that was too far from the barrow to make out. Three small voices said something, one after another. A long hum. Somebody coughed. #393
@@ -547,10 +549,11 @@ Itsuki: But he played it. Somebody played it, and broke it. #408
 Noemi (sad): It was snapped at the squid. That's where the first break was. He never got any further. #409
 Noemi (sad): I don't suppose I would have. #410
 She stopped the reel with one finger. #411
-Noemi (surprised): It was eighteen seconds. They did all that. The putty. Your dad's boat. #412
+Itsuki: So it's only the dives. Talking about me could never have done any harm. She told them to talk about me. #516
+Noemi (surprised): And they missed it by eighteen seconds. They did all that. The putty. Your dad's boat. #412
 Itsuki: And it didn't do anything. #413
 Noemi (sad): They could have had you the whole time. You could have been just down the road, being annoying. #414
-I had thought that I was as angry as I could get, and I went to look for it, and there was nobody to give it to. It had been a fuse. #415
+I went to look for my anger, and there was nobody to give it to. Seven years, and two thousand three hundred people, and it had been a blown fuse. #415
 I thought of an old woman with a thing on her eyelid, swallowing my name. #416
 Then I noticed that Noemi had begun to shake, and that it was a different kind. #417
 @music lanterns
@@ -558,7 +561,7 @@ Noemi (tearful): I told the truth. #418
 Itsuki: Yes. #419
 Noemi (tearful): I said it was holding. I said it straight off. I didn't even put anything on it. #420
 Noemi (tearful): There was a wolf, Caller. There was a wolf, and it was you. #421
-Noemi (tearful): He didn't go to humour me. He listened, and he knew, and he'd have gone if it had been anybody. It wasn't for fun. #422
+Noemi (tearful): He didn't go to humour me. He knew what it was for. I didn't do it for fun. I had a reason, I had a reason all the time. #422
 She looked at the lantern, with its one small line of writing. #423
 Noemi (tearful): All right. All right. You needn't look so smug. #424
 Noemi (sad): I still sent him. He still went down there because I pulled it. If I'd been a bit slower, I'd have him, and not you. #425
@@ -572,7 +575,7 @@ Noemi (tearful): And I can't wish it the other way. I keep trying, to be fair to
   Noemi (tearful): He didn't say "borrow". #432
   Itsuki: No. #433
   Noemi (tearful): I always thought he'd said that he would want it back. I'd have sworn to it. Do it again. #434
-  I did it nine times. Somewhere in there she got her arms out of the sleeves, and just had it round her, like something that she'd been given. #435
+  I did it nine times. Somewhere in there she got her arms out of the sleeves, and just had it round her. It was a present, after all. #435
 * [-2] "I'll try to be worth it." #436
   Noemi (angry): Don't you dare. Nobody's worth it, he was seventy-three and he could do eggs. #437
   Itsuki: I only meant— #438
@@ -599,15 +602,15 @@ Itsuki: She'll have the handle, and the half hour, and nothing else. #450
 Noemi (sad): We can't play it to her. Not the squid. I wouldn't play that to a dog. #451
 Itsuki: No. But somebody's got to tell her what it was for. And Sayo. #452
 Noemi (neutral): That's for the man who wrote the plaque, I think. It ought to come on headed paper. #453
-Away to the south there was a long, low bar across the stars, quite straight, like the edge of a lid. #454
+Away to the south a long, low bar of cloud lay across the stars, quite straight. It was the edge of the lid. #454
 Noemi (neutral): They've ordered the sandbags. You did get that. It came through on Friday, with a note to say that there's no cause for concern. #455
 Itsuki: They'll need the hour, though. And the height. It'll keep changing, right up to the day. #456
 Noemi (angry): No. #457
 Itsuki: Four minutes at a time. #458
 Noemi (angry): You heard her. "Never." It's the only part that they got right, and they didn't even get it. #459
 Itsuki: How many have you got left out there? At the stops? #460
-Noemi (sad): None that I can see. But they're not all the way in, either. #461
-Noemi (sad): They're on the tram, but they've still got a thread on them, going back to you. It's what's holding you up. #514
+Noemi (sad): None that I can see. I've got them all. But they haven't quite left you, either. #461
+Noemi (sad): Each one's still got a thread on him, going back to you. It's what's holding you up. #514
 Noemi (sad): Dr Kuroda says that it's why your number hasn't dropped. If I ever really pulled, they'd come away, and she doesn't know what would come with them. #462
 Itsuki: Then don't pull. #463
 Noemi (sad): It's me, Caller. I kept a man's wages for seven years. I've never let go of anything in my life. #464

@@ -1,4 +1,4 @@
-@ids 473
+@ids 475
 @title Open Lines #1
 @recap Itsuki asked the town to break the Quiet, and the telephone rang until dawn. The Director has taken the blame for everything, Koharu brought Noemi something in a towel, and the last ferry has gone. #2
 
@@ -9,7 +9,7 @@
 @ambience cicadas
 @sfx paper
 Postcard: Dear Slack Water. We hear that a young visitor has been unwell, and may have imagined a corridor. It is very common. Yours, Several Doctors. #3
-She had been right about the meeting. #4
+She had been right about the meeting. The town had voted to go on not knowing me. #4
 Tamura: Good morning, stranger! Passing through? #5
 Itsuki: Mr Tamura, you were asleep outside my door. You had your shoes in your lap. #6
 Tamura: I have a brother who does that. #7
@@ -19,7 +19,7 @@ It was the same all down the street. They were worse than they'd been in July. M
 I had thought that it would be like opening a door. I'd say the word, and they would all fall through it. #11
 @bg bathhouse day
 @music low-quarter
-Mrs Oda and I had been speaking only about towels. But I carried the tape recorder down, and put it on the low table, and played her the eighteen seconds. #12
+Mrs Oda and I had been speaking only about towels. But I put the recorder on her table, and played the end of the tape, where it says that talk is harmless. #12
 @sfx tape-click
 She listened with her hands in her apron. When it came to "you will overdo it", her eyebrows went up a little. #13
 Oda (neutral): That could be anybody. #14
@@ -48,7 +48,7 @@ She thought, and wrote, and turned it round. #34
 Postcard: THEY CAN'T DO IT TO YOUR FACE. #35
 Itsuki: No. #36
 Postcard: NOBODY HERE HAS EVER SAID ANYTHING TO A FACE. #37
-She tapped the pencil on her teeth. Then she drew a telephone. It looked like the skull. #38
+She tapped the pencil on her teeth. Then she drew something, and when I couldn't guess, wrote TELEPHONE under it. #38
 @choice #39
 * [-2] "We'll broadcast the tape. They'll have to believe it." #40
   @show noemi angry
@@ -83,11 +83,11 @@ Postcard: DON'T POP YOUR P'S. TALK TO ONE PERSON. IF YOU'RE GOING TO BE SICK, FA
 The hands closed. The red light came on. #58
 Itsuki: This is Slack Water. It's midnight, and the Ring is holding. I've checked. The presenter's lost her voice, so I'm afraid it's the producer. #59
 Itsuki: We don't use names on the air. Mine's Itsuki Amagai. #60
-I'd swear that I heard it arrive. It was like dropping a stone down a well, if the well had three thousand people at the bottom of it. #61
+I'd swear that I heard it arrive, all over the island, in three thousand beds. #61
 @music the-quiet
 Itsuki: I've got a request. It's not for a friend, it's for me. #62
-Itsuki: I've been told by someone who ought to know that it can't hurt me to be talked about. #63
-Itsuki: Not now, at any rate. You needn't believe that. Dr Kuroda's sitting up, in case. #430
+Itsuki: It can't hurt me to be talked about. I have that from someone who ought to know. #63
+Itsuki: You needn't believe it. Dr Kuroda's sitting up, in case. #430
 Itsuki: The thing is, I'm a bit short. I had an accident last week, and lost a lot of stock. And what I've got left is all the back of my head. #64
 Itsuki: I don't know what I was like when there weren't three girls looking. I don't know anything before I was five. I don't know whose window it was. #65
 Itsuki: And I gather that you've all been keeping some things for me. I've seen how you kept them. Nobody used scissors. #66
@@ -102,7 +102,7 @@ Ten seconds. The Nanny's needle lifted off its pin and started round. #73
 I opened my mouth to say that in the meantime here was a record, and a sleeve came across the desk and lay on my arm. #74
 Postcard: LEAVE IT. #75
 Twenty. Thirty. #76
-She had never in her life let a silence alone, and she was sitting on that one with her whole weight, like a suitcase. #431
+She had never in her life let a silence alone, and she was sitting on that one with her whole weight. #431
 Forty-five. I could hear the solder cooling in the back of the transmitter. #77
 Fifty. Inside the Nanny something clicked, and an arm began to move out over the one about the lighthouse. #78
 Fifty-six. Fifty-seven. #79
@@ -130,7 +130,7 @@ Tamura: You had it up the one side so that you could eat the plain half first an
 Examiner: You swam like an otter. I had you down for the county. When I had to get you out with that boathook, I went behind the hut and bit my hat. #96
 @sfx telephone
 Postmistress: You posted yourself. You'd got the right stamps on, so I had to. I took you round to Mrs Oda's in the bag, and she refused delivery. #97
-Noemi had given up on the cards. She was working the switchboard with both hands and a knee, stacking them up like aeroplanes. #98
+Noemi had given up on the cards. She was working the switchboard with both hands and a knee. #98
 I had bitten the dentist. I had been found in the organ. I'd had an imaginary dog, and had lost it, and made a dozen adults help me look. #99
 Guard: You used to come and tell me that it was somebody else's birthday, so I'd let you look at the pool. I never could see the connection, but I always did. #468
 Priest: You asked me whether the god had a back. I have thought about it a good deal. #469
@@ -146,7 +146,7 @@ Deckhand: I took you off, too. That September. You sat on your dad's knee and as
 Itsuki: What did you say? #105
 Deckhand: I said I didn't know. #106
 At ten past two there was a very old lady who had known my mother. #107
-She said that she sang flat, and was a terror at cards, and used to carry me round the wall in a bucket. #432
+My mother sang flat, it seems, and was a terror at cards, and used to carry me round the wall in a bucket. #432
 I asked her to say it again, more slowly, and Noemi put a pencil in my hand. #108
 At twenty to three the line went hollow, and there was a gap of two seconds. #109
 Father: It's me. The wireless officer's had nine telegrams. He's put me through. #110
@@ -157,7 +157,7 @@ Two seconds up. Two seconds down. The drum, going round. #114
 Father: It wasn't peaches. It was the cleat on the boat. You were helping. You were three, and you didn't cry, you asked if the boat was all right. #115
 Father: I've got a good many of those. I've had to be careful. If I started on any of it, you see, even the weather, I thought that it'd all come up on the one string. #116
 Itsuki: I thought you didn't have much to say to me. #117
-Father: No. It was the other thing. #118
+Father: No. I had too much. #118
 Father: This is costing the company a fortune. #119
 Itsuki: Keep your feet dry. #120
 Father: You were a lovely little boy. You're all right now, too. I'm on a ship. #121
@@ -169,7 +169,7 @@ Father: You were a lovely little boy. You're all right now, too. I'm on a ship. 
 By four I had filled the notebook, and was going up my arm. #122
 They had been very good about one thing, without being asked. Nobody touched the Night. #123
 Nobody put the other three in, either; it was always "you and some friends". #433
-There were two people who hadn't been told yet. One was next to five pumps. The other, I was fairly sure, was taking it all down. #124
+Koharu and Sayo still hadn't been told. One was next to five pumps, and couldn't hear. The other, I was fairly sure, was taking it all down. #124
 @sfx telephone
 @show noemi smile
 Hirano: Is that the wireless? I've been holding for two hours. I don't want you, lad, I've nothing on you, you were just a noise. Is she there? #125
@@ -200,8 +200,8 @@ Hirano: I said, "Where's it broken?" He said, "It hasn't. Noemi pulled it." #146
 Hirano: And I said, I'm sorry to say, "That wicked little liar." #147
 Hirano: He stopped. With the whole sea waiting. He stopped dead in the road, and I thought that he was going to put me down in it. #148
 Hirano: He said, "Did you hear it, though?" #149
-Hirano: He said, "Forty years I've had that siren, and I never got the top note. You've to give it your whole weight, and not think about after." #150
-Hirano: He said, "She's five stone. Listen to that. They'll have heard that in Norway." #151
+Hirano: He said, "Thirty years I've had that siren, and I never got the top note. You've to give it your whole weight, and not think about after." #150
+Hirano: He said, "And she's no heavier than a wet cat. Listen to that. They'll have heard that in Norway." #151
 Hirano: He was grinning all over his head. I could feel it from behind, his ears went back. #152
 Hirano: Then he handed me up to the Nagi boys at the bottom of the steps, and looked at his watch, and said he'd just got something to see to. #153
 Hirano: That's all. It's not much, for seven years. I don't know what he thought later on, I wasn't there. But that's how he was in Cockle Lane. #154
@@ -210,7 +210,7 @@ Hirano: Has she cut me off? #155
 She was feeling about on her chest for the postcards. She got the pencil the wrong way up, and then the right way, and then dropped it. #156
 She came across the floor on her knees, and pulled the microphone down to her. #157
 Noemi (tearful): Thank you, Old Needle. #158
-It was like a match being struck in a wet box. #159
+It took three tries to catch, and Dr Kuroda rang afterwards to complain. #159
 Hirano: You're welcome. I know I don't really win, you know. #160
 Noemi (tearful): You do. #161
 @sfx knock
@@ -248,15 +248,15 @@ Noemi (tearful): I've said such stupid things. #180
 @music low-quarter
 @ambience cicadas
 On Thursday the pumps sucked air, one after another, and were switched off, and the Low Quarter was dry. #181
-It was all one colour, like a model of itself. #182
+It was all one colour. #182
 Everything up to the eaves had been dipped in the same fine grey, the doorknobs and the bicycles and the fig tree. #434
-We had done our four minutes that morning. #183
-The Board had had the ticket by eleven, and had announced that the surge would come at noon on the first, and be moderate. #435
+We had done a four-minute dive that morning, with the doctor holding the watch, and I hadn't lost a thing. #183
+The Board had had the ticket by lunch, and had announced that the surge would come at noon on the first, and be moderate. #435
 So there were five days. Everybody had gone down with barrows and shovels to save what they could, in case the place should be needed. #184
-No one had said what for. But you only had to look at it: a great empty basin, just inside Gate Nine. Koharu hadn't been seen to eat since she heard. #185
+No one had said what for. But the surge would have to go somewhere, and here was a great empty basin. Koharu hadn't been seen to eat since she heard. #185
 Nagi: Morning, Itsuki! #186
 Tamura: Itsuki! Mind the mud, Itsuki! #187
-They couldn't leave it alone. It was like walking through a town of people who have all just had a tooth out. #188
+They couldn't leave it alone. They had seven years of it to use up. #188
 Noemi (neutral): I think it's vulgar. I shan't be taking it up. #189
 Her voice had come back about a tone lower, with a burr on it. I was hoping it would stay. #190
 Itsuki: You said it on the tape. #191
@@ -274,7 +274,7 @@ Noemi (sad): He was much more fun than you. He never made a list in his life. He
 Itsuki: Do you wish I was him? #203
 I had meant it to come out lighter than that. #204
 Noemi (neutral): He was my best friend, and I'd like to take him to the zoo. He's eleven, Caller. He thinks that girls are a sort of slow boy. #205
-Noemi (blush): I've never once wanted to do his corners. #206
+Noemi (blush): I love him to bits, and I never once lay awake wondering if he'd noticed my hair. That's you. You did that all by yourself. #206
 She took her hand off the wall. It left a clean print, with the old wallpaper in it: small blue boats. #207
 @choice #208
 * [set c8_cup] Take the cup. #209
@@ -307,14 +307,14 @@ Postcard: I have never been any good at leaving parties, not having been to one.
 Postcard: Thank you for "each". I have had forty-three of them, and have not needed to divide. #228
 Postcard: It has been more than sufficient. Please do not keep my wall. Decimal Point. #436
 @music off
-She was still smiling. It had been left on, like a landing light. #229
+She was still smiling. She had forgotten to switch it off. #229
 Noemi (neutral): That's not very funny. They're off form. #230
 Noemi (neutral): Where is there with no postal service? They get it on the lightship. They get it at the South Pole, there's a special stamp. #231
 Noemi (surprised): There aren't any boats on Monday. #232
 The record had ended. She put on another without looking, and it was the same one. #233
-Noemi (sad): Caller, I've read twenty thousand postcards. I know what it is when somebody tells you that you can take their wall down. #234
+Noemi (sad): Caller, I've read twenty thousand postcards. This is a goodbye. Whoever wrote this doesn't expect to be here on Tuesday. #234
 Noemi (sad): I don't want to know. It's the only thing I've got that I don't know. And if I go round there with a ladder, they'll never write again. #235
-Noemi (tearful): Who's the horse? #236
+Noemi (tearful): Who's Decimal Point? #236
 @choice #237
 * [-2] "I'll deal with it. You needn't ever find out." #238
   Noemi (angry): Oh, that's kind. Is there a book I can sign? #239
@@ -352,7 +352,7 @@ Noemi (angry): Get the vehicle. #265
 @bg clinic night
 @music off
 @ambience hum
-He wasn't at his house, and he wasn't at the Institute. #266
+The Director wasn't at his house, and he wasn't at the Institute. #266
 We'd been round the island twice when Mr Abe told us, as a thing that everybody knew, to try the clinic at five. #437
 The door of my old room was ajar. There was a lamp on behind the curtain, and the shadow of a long man on a small chair. #267
 Hatori: Saturday the twenty-ninth. High water, ten forty-two, two point four metres. Low water, sixteen fifty-five. You will notice that they have shaved it again. #268
@@ -368,8 +368,8 @@ Noemi (neutral): How long have you been in connection with it? #275
 Hatori (sad): Every morning. It is on my way. #276
 Itsuki: For seven years? #277
 Hatori (neutral): She always liked to have them before breakfast. I do not suppose that she hears. It is merely that nobody has told me to stop. #278
-She lay very straight, with her hair brushed. She had Sayo's eyebrows. #279
-I thought of a voice in the dark on my first day, reading out heights, like someone saying them back. #438
+Dr Tokiwa lay very straight, with her hair brushed. She had Sayo's eyebrows. #279
+Under the chair, the linoleum had worn through in four places. #438
 Noemi gave him the postcard. #280
 He read it twice. He didn't ask who it was from. #281
 Hatori (sad): It was a very good cake. I ought to have known. #282
@@ -394,7 +394,7 @@ Hatori (neutral): He will want a name. If he is handed one on the pier, he will 
 Itsuki: You'll go to prison. #298
 Hatori (sad): I am told that it is largely a matter of routine. #299
 @reveal director
-So that was who he had named. He'd sat by that bed every dawn for seven years, reading her the tides, and now he had put himself down for all three. #300
+So "the person responsible" was himself. He had read her the tides every dawn for seven years, and now he was taking the blame for all three girls. #300
 Noemi (tearful): I pulled it. I've only just found out that I was right to. You can't have it. #301
 Hatori (sad): You may keep having done it, Miss Urabe. I want only the paperwork. #302
 Hatori (neutral): I was duty engineer. I sent every crew to the far side of the Ring, and left Nine with a padlock that a child could open. Four children did. #303
@@ -402,7 +402,7 @@ Hatori (sad): Then I wrote nine words on my hand, and did not wait for the rest.
 Hatori (sad): I played a tape as far as I could bear to. And I decided that you had all forgotten, because I wished it. #441
 Hatori (sad): I have been looking for seven years for the form on which one reports that. This is the nearest. #305
 Behind the blind the window had turned from black to slate. #306
-There was a long, slow sound, that I'd been hearing for some time: the swell, arriving ahead of the storm. #442
+There was a long, slow sound under everything. It was the swell, arriving ahead of the storm. #442
 Itsuki: Koharu and Sayo still don't know what it was for. #307
 Hatori (neutral): No. I have a draft. I have had a draft since Monday. #308
 Noemi (neutral): Tomorrow. To their faces. Or I'll do it on the air, with sound effects. #309
@@ -426,14 +426,14 @@ Koharu (sad): I've had this since yesterday. I was going to clean it up. Then I 
 Koharu (angry): I haven't done anything to it. I want that understood. It's the only thing that I've ever not mended. #322
 Noemi (neutral): Is it a bill? #323
 Koharu (sad): It's yours. It's got your— It's yours. Mainland, go and look at the sea. #324
-I went about ten steps, and looked at the sea. It was heaving slowly, all in one piece, like something asleep under a blanket. #325
+I went about ten steps, and looked at the sea. It was heaving slowly, all in one piece. #325
 @hide koharu
 @music lanterns
 I heard the towel being unfolded: one side, and then the other. #326
 I heard nothing else at all. #327
 I counted, of course. I got to sixty, and a long way off in my head the lighthouse record came on. I got to two hundred. #328
 When I did look, Koharu was going away along the wall, wiping her nose on her shoulder. #329
-Noemi had wrapped it up again, and had put it inside the coat, and done up the buttons. #443
+Noemi had wrapped the thing up again, and had put it inside the coat, and done up the buttons. #443
 She had both arms across it. I had seen that face do a great many things, and I'd thought that I had the whole list. #330
 Itsuki: What was it? #331
 @near slate
@@ -443,7 +443,7 @@ Noemi (smile): That one's mine, Caller. #332
   He had done it with a nail, by torchlight, with ten minutes in hand that he had decided not to use. And he had ruled a line first. #333
   412 of 412 out. That was for the Board. #334
   Ringing from here, my own idea. That was for the Isobe girl, and anyone else who might be going to lie awake. #335
-  Siren was correct. She had read forty years of his logs, and he had used that word twice. The other time was about an eclipse. #336
+  Siren was correct. She had read thirty years of his logs, and he had used that word twice. The other time was about an eclipse. #336
   And then there had been some slate left over, and she could see where he had stopped and thought. There was a little dent, where the nail had rested. #337
   She had been N. since she was three. N. has a tooth. N. says she has seen a wolf. It saved time, he said, and there was only one of her. #338
   Well done, Noemi. #339
@@ -477,7 +477,7 @@ It wasn't the shutter coming down. I knew the shutter. She was looking straight 
   She came and stood next to me, and after a moment she pushed back her hood. #364
 @end
 That night, when we went up to do the lever, she told me not to bother with the postcard. #365
-She didn't touch it. She just stood there with her hands in her pockets, looking it over, like someone who has been told that a dog is friendly. #366
+She didn't touch it. She just stood there with her hands in her pockets, looking it over, as one keeper to another. #366
 Afterwards she did the log. It said, "29 August. Swell from S. Ring holding. Message received." #367
 It was in round, sloping writing, and she had signed it with her whole name. #368
 
@@ -488,17 +488,17 @@ It was in round, sloping writing, and she had signed it with her whole name. #36
 @ambience sea
 The last ferry was at four on Sunday. It was taking off the expectant mothers, the under-fives, one long envelope, and anybody else who liked. #369
 Hardly anybody liked. They had until noon on Tuesday, the Board said, and there were still wardrobes down there. #370
-The Director had spent the morning at Gate Nine, and then an hour in the chart room with the door shut. #371
-He had come out of the first with oil on his lapels, in two handfuls. #445
+The Director had spent the morning telling Koharu what she had done it for, and then an hour with Sayo, with the door shut. #371
+He had come out of the first interview with oil on his lapels, in two handfuls. #445
 I had only gone down to help with the under-fives. But when the last one had been passed aboard, there was Noemi, by my old bollard, with my bag. #372
 It was packed as tight as a sausage. I could see from where I stood that she had rolled the socks. #373
 Noemi (neutral): I'm not going to do the advertisement. You know what it's like, it's a boat. #374
 Noemi (neutral): We've done the last dive that they need. Tomorrow's is the Almanac's, if they ever let her back in. There's no reason at all for you to be here. #375
 Noemi (sad): And it's the same date, and the same tide, and the same gate. #376
 Noemi (sad): I don't believe in that sort of thing, I only make it up. But I wouldn't write it like this unless I meant something. #446
-Itsuki: Is this the tall man speaking? With the limp? #377
+Itsuki: Is this the tall man speaking? With the limp? Who wrote that wish, at the Star Festival? #377
 Noemi (surprised): What tall man? #378
-Itsuki: I was behind the water basin. I was looking for a socket. #379
+Itsuki: I saw you tie it. I was behind the water basin, looking for a socket. #379
 I had never meant to tell her. It's just that we seemed to be clearing the shelves. #380
 Noemi (blush): The whole time? With the knot? #381
 Noemi (angry): You said that he'd gone to a lot of trouble over the knot! I thought you were being observant! I did a whole pillow crease! #382
@@ -515,7 +515,7 @@ Noemi (tearful): You'd be safer with the typhoon. So what am I to do with this? 
 * [+5] "Put it down, and see if I pick it up." #452
   Noemi (surprised): Just put it down? With the boat right there? #453
   Itsuki: And stand back a bit. #454
-  It took her some time. She set it on the planks, exactly halfway, and undid her fingers, and went and stood behind the bollard with her eyes shut. #455
+  She set it on the planks, exactly halfway, and undid her fingers, and went and stood behind the bollard with her eyes shut. #455
   I let it sit there for a count of ten. I thought she ought to have the whole experience. #456
   Noemi (sad): Have you gone? #457
   Itsuki: No. #458
@@ -532,9 +532,10 @@ Noemi (sad): I did mean it. It's the only wish that I ever ruled. Let him go hom
 Itsuki: I know. It's been granted. They got to it on Tuesday, at about one minute past twelve. #388
 She opened her mouth. #389
 I watched her go back over the wording. #390
+Itsuki: I am home, Noemi. #474
 Noemi (tearful): Oh, that's cheating. That's a loophole. I should have put "away". #391
-Itsuki: It's shorter. #392
-The plank came in. The gap of grey water opened, and rose, and sank, and the ferry went off over it, climbing each swell like a flight of stairs. #393
+Itsuki: It would have been less to rule. #392
+The plank came in. The gap of grey water opened, and rose, and sank, and the ferry went off over it, climbing each swell in turn. #393
 We watched until it was no longer possible to change my mind. #394
 Noemi (neutral): Well, that's the ferries. I'll have to think of something else to start the programme with. #395
 I picked up the bag, and nearly fell over backwards. Under the top layer of socks it was entirely egg boxes. #396
@@ -559,10 +560,10 @@ Noemi (neutral): One day the ghost stood up in the market and said, "Excuse me, 
 Noemi (neutral): And then the baker said, "No, it's just you, you great draught." And everybody screamed, and was sick, and felt much better. And they were never polite again. #407
 Noemi (smile): The girl with the broom was out of a job. I've been asked what became of her, by a listener who's been on about it since July. #408
 Noemi (neutral): I don't know. It stops there. I think she's just standing about with her hands empty, hoping somebody will think of something. #409
-She did the horoscopes, which said that all twelve signs should sleep upstairs. She did the shipping forecast, and it was like a list of the dead. #410
+She did the horoscopes, which said that all twelve signs should sleep upstairs. She did the shipping forecast, and there was nothing moderate in it. #410
 It was three minutes to one. She had come out early again. #411
 Noemi (neutral): Well, we've a little time in hand. Has the producer any business? #412
-Itsuki: There's an exercise outstanding. From the end of July. It was felt to be a bit advanced. #413
+Itsuki: There's an exercise outstanding, from the end of July. On the wall. You'd got as far as the corners of my mouth. #413
 Noemi (surprised): We discontinued that course. #414
 Itsuki: I wasn't thinking of the whistling. #415
 @music off
@@ -570,10 +571,11 @@ Noemi (blush): We're on the air, Caller. #416
 Itsuki: I know. I thought you'd be more comfortable. #417
 She looked at the red light. She looked at the fader, which was about four centimetres from her hand. #418
 Noemi (blush): Listeners, there's going to be a short technical fault. #419
-She got it wrong, and so did I. The headphones clashed, like stags. There was something hard and flat in the way, and the boiled egg in her top pocket went off. #420
-Then she shook back her sleeves, and did my corners. #421
+I went round the desk and kissed her. #475
+She got it wrong, and so did I. The headphones clashed. There was something hard and flat in the way, and the boiled egg in her top pocket went off. #420
+Then she shook back her sleeves, and took my face in both hands, and corrected it. #421
 I've no list for it. I wasn't counting. It's the only stretch of that summer for which I haven't got a figure. #422
-But there is one, because it was being kept for us, by a grey box with a needle on it, that had been waiting six years to be needed. #423
+But there is one, because the Nanny was keeping it for us. She had been waiting six years for Noemi Urabe to be quiet for sixty seconds. #423
 @sfx tape-click
 @music nineteen-minutes
 Somewhere behind me an arm swung out, and came down, and a man began to sing about a lighthouse that wanted to work indoors. #424

@@ -1,4 +1,4 @@
-@ids 589
+@ids 596
 @title Siren #1
 @recap The surge came twelve hours early, with the Low Quarter full of people and the power out. Itsuki went down to knock on the doors, and left Noemi alone with the lever. #2
 
@@ -10,7 +10,7 @@
 @sfx paper
 Postcard: Dear Slack Water. It has stopped hurting altogether. I have never known it do that. I do not like it. Bad Knee. #3
 On Monday morning there were no birds. There was no wind either, to speak of. The air felt like the inside of a mouth. #4
-The Director had sent for us at ten. He had spent the night on top of a safe, and had the pattern of the handle in his cheek. #5
+The Director had sent for us at ten. He had spent the night on top of the tether's safe, and had the pattern of the handle in his cheek. #5
 Hatori (neutral): Arrangements. The surge is expected at noon tomorrow. It will be some sixty centimetres higher than the wall, or, in the Board's phrase, moderate. #6
 Hatori (neutral): At the top of it, Miss Isobe will open Gate Nine, and the Low Quarter will take the difference. #7
 Hatori (neutral): She proposed this herself. I would ask you not to be nice to her. #540
@@ -18,7 +18,7 @@ Hatori (sad): It must be done to the minute. Too soon, and the basin is full bef
 Itsuki: And the people down there? #9
 Hatori (neutral): Have been given until six tomorrow morning. They intend to use all of it. There is a piano. #10
 Hatori (neutral): At six, Miss Urabe will sound the siren, by whatever means she customarily employs. #11
-Noemi (surprised): You know about the frog? #12
+Noemi (surprised): You know that it's a tape? You know about the frog? #12
 Hatori (sad): I was at school with that cough. #13
 He unlocked a cupboard, and took out something like a lunch box, with two beads on it and no cord. #14
 Hatori (neutral): The field set. It puts a keel and a diver in touch at up to two kilometres, awake and on their feet. The walkie-talkies will be useless once it starts. #15
@@ -26,12 +26,12 @@ Hatori (neutral): Regulations oblige me to issue it. I have also put a label on,
 Kuroda: And I'm here to read out the label. Sit down, both of you. Amagai, you're a house with one wall held on by string. She's got the other end. #17
 Kuroda: In the pool I can pull you out after four minutes. With that thing there's nobody to do it. It stays open for as long as she keeps it open. #18
 Noemi (sad): What happens if I pull? #19
-Kuroda: If it goes across gently, I think it might just go. #20
-Kuroda: You'd have yours, for good, and he'd stand or fall on what he's put up since. He might stand. He's been busy. #541
+Kuroda: That depends how. Let those memories slide across gently, and I think that they might simply go. #20
+Kuroda: You'd have them for good, and he'd stand or fall on what he's put up since. He might stand. He's been busy. #541
 Kuroda: If you snatch, it'll come out like a weed, with whatever's grown round it. #21
 Itsuki: What's grown round it? #22
 She looked at me, and at Noemi, over her glasses. She had a radio like everybody else. #23
-Kuroda: I should say about two months. #24
+Kuroda: This summer. He'd lose everything since the first of July, and you with it. #24
 Noemi put the lunch box in the coat, a long way down, on the side away from the square thing. #25
 Noemi (neutral): It won't come up. He's going to be standing next to me the whole time. He said so on the first of August, I've got it in the log. #26
 @hide hatori
@@ -71,7 +71,7 @@ Itsuki: Why are you telling me? #53
 Noemi (neutral): I'm not. I'm just enjoying being right. I had it all from slugs, and look, it's really here. #54
 She was counting, too. I could feel her jaw going. #55
 Noemi (sad): Three hundred and six. I wish they weren't quite so happy. Happy people sleep like pigs. #56
-The last house in Cockle Lane had a fig tree by the gate, grey as a coral. #57
+The last house in Cockle Lane had a fig tree by the gate, grey to the tips. #57
 Mr Hirano had been put in the front room, on his own bedstead, with seven egg cups along the rail. #542
 Hirano: Fifty years I looked at that crack in the ceiling. I'd been remembering it the wrong way round. #58
 Noemi (neutral): Who's fetching you in the morning? #59
@@ -85,7 +85,7 @@ Koharu (neutral): Bell's working. Off a battery, from up here, in the dry. No ke
 Koharu (angry): I've taken it out, and hit it with a hammer, and thrown it in the sea. So nobody needs to have any ideas. #67
 Noemi (smile): It's a lovely button. #68
 Koharu (sad): I'm not turning that crank till I hear it. I don't care what the minute is. I told Hatori. If there's one cat down there, the high street can swim. #69
-She looked at me. She had been doing it since Sunday, in short bursts, like someone testing an iron. #70
+She looked at me. She had been doing it since Sunday, in short bursts. #70
 Koharu (sad): He says it was you. In the pit. #71
 Itsuki: So I hear. Thank you. #72
 Koharu (angry): I don't even remember you. It's like getting a medal for somebody else's leg. Were you worth it? #73
@@ -98,9 +98,9 @@ A puff of hot wind came over the wall, and all down Dairy Street the new curtain
 @bg radio-booth night
 @music off
 @ambience storm
-It arrived at nine, all at once, like a lorry coming through a wall. #77
+The typhoon arrived at nine, all at once. #77
 By eleven the tower was humming one low note, and the postcards were standing out from the egg boxes. The rain wasn't falling at all. It was just going past. #78
-We had made toast. The tape recorder was by the ladder, with the frog wound back and ready, and its plug in the wall. The alarm clock was set for ten to six. #79
+We had made toast. The siren tape was by the ladder, wound back and ready, with the recorder plugged into the wall. The alarm clock was set for ten to six. #79
 Down in the Low Quarter the lamps had gone out one by one. It's very sheltered there. It's the most sheltered place on the island. #80
 Noemi (neutral): I'm going to pay you now, in case we're busy later. One, I'm not at all worried. Two, this is a very well-built tower. #81
 Itsuki: And three? #82
@@ -130,7 +130,7 @@ Itsuki: The bicycle. #96
 Noemi (sad): It'll do the little transmitter. It won't do the horn, that takes a kilowatt. You'd need two hundred of you. #97
 Itsuki: Then the radio. #98
 Noemi (sad): They're asleep. They've switched off, to save the batteries for my show. #99
-So there it was, over our heads, under its canvas, running off an air bottle. #100
+That left the real siren, which runs off an air bottle, and the lever that she hadn't been able to touch for seven years. #100
 Noemi (neutral): Right. That's all right. That's what you're for. Up you go, and I'll hold your legs. #101
 I had my foot on the ladder. I'd like that remembered. It would have taken me a minute and a half, with the lacing. #102
 But I had done the round that evening, and I can't help making lists. #103
@@ -140,7 +140,7 @@ Noemi (surprised): Then somebody will. #106
 Itsuki: Everyone's on the far side with the sandbags. We're three minutes away. There's nobody else nearer than fifteen. #107
 Noemi (angry): Pull it first, and then go. #108
 Itsuki: It has to be held. You told me, it's on a spring. It has to be held down for the whole time, or it stops. #109
-One to stay and one to go. And she was the slowest runner in the school. #110
+One to stay and one to go. And she couldn't have run to the bottom of the stairs. #110
 I saw her do the sum. I saw her do it again, looking for the place where it came out differently from last time. #111
 Noemi (tearful): You said you'd be standing next to me. You said, "I'm not going to be anywhere else, am I?" #112
 Noemi (tearful): If I pull it, somebody goes down the stairs. That's what it does. It's not a siren, it's a thing for making people go down the stairs. #113
@@ -161,14 +161,14 @@ Noemi (tearful): If I pull it, somebody goes down the stairs. That's what it doe
   Noemi (tearful): Oh, it's easy for lamps. #128
 @end
 She had started pulling things out of the coat and throwing them on the floor. #129
-The tuning fork, the smaller coat. She got to the lunch box, and tore the label off with her teeth. #544
+Out came the tuning fork, and the smaller coat. She got to the field set, and tore the label off with her teeth. #544
 Itsuki: Dr Kuroda said— #130
 Noemi (angry): You don't know the way. You've been round it once, in daylight, steering. You'll go down the step behind the dairy and lie there. #131
 She stuck one bead behind my ear, and one behind her own. #132
 Then she took out the flat thing in the towel, and stood it on the shelf with the logbooks. And she undid the rest of the buttons. #133
 Noemi (sad): You're going to get wet. Put this on. #134
 It was still warm. She did up the top one for me, and turned back the cuffs. #135
-Then she picked the smaller coat up off the floor. It was yellow too, and still had the shop's ticket on. He had bought it for her to grow into. #545
+Then she picked the smaller coat up off the floor. It was yellow too, and still had the shop's ticket on. Her grandfather had bought it for her to grow into. #545
 She very nearly had. #546
 Noemi (tearful): I do want it back. I'm saying so now, so that there's no confusion. It's a loan. #136
 @sfx door
@@ -176,8 +176,9 @@ Noemi (tearful): I do want it back. I'm saying so now, so that there's no confus
 @bg wall-walk storm
 @weather storm
 I took the stairs four at a time. At the corner by the water tank I stopped, and swung the torch round toward the tower. #137
+It was just where her grandfather had stopped. She had been wondering why for seven years. #590
 I wasn't waiting for anyone to say anything. I wasn't changing hands, either. #138
-You just want to see it, that's all, with them in it. I must remember to tell her, I thought. #139
+You just want to see the window, that's all, with her in it. I must remember to tell her, I thought. #139
 
 == the-lever
 @bg dry-quarter storm
@@ -185,7 +186,7 @@ You just want to see it, that's all, with them in it. I must remember to tell he
 @ambience storm
 @music off
 I went down the embankment steps on my back, mostly, and got up in the top end of Dairy Street. It was twenty-three minutes past. #140
-It was as black as a boot, and there wasn't a sound from the tower. #141
+It was pitch black, and there wasn't a sound from the tower. #141
 I hit the first door with the spanner. I had still got it; I've never been so glad of a bad conscience. #142
 Itsuki: Get up! It's tonight! It's now! #143
 Man: Wha'? 'S not six. There'd be the siren. #144
@@ -242,7 +243,7 @@ I reached up behind my ear, and pressed the bead. #145
   Noemi (sad): What about his? #183
   Itsuki: I think they float. #184
   She lifted her chin. The jar bobbed away down the aisle, and out at the door, and we heard it clear its throat, once, quite cheerfully, going over a wave. #185
-  She looked at her two hands. They were wrinkled, like a washerwoman's, and there was nothing in them at all. #186
+  She looked at her two hands. They were wrinkled from the water, and there was nothing in them at all. #186
   Noemi (surprised): Aren't they light? They keep going up. #187
   Itsuki: Then put them on something. #188
 @depth 3
@@ -260,7 +261,7 @@ I reached up behind my ear, and pressed the bead. #145
   Itsuki: I'd have been furious if you had called. I was busy. #198
   Noemi (tearful): He was just having a look. #199
   Itsuki: It works, too. It's like a drink of water. #200
-  She thought about it. While she was thinking she got older, not all at once, but like a room getting light. Her hands came out of the ends of her sleeves. #201
+  She thought about it, and while she was thinking she got older. Her hands came out of the ends of her sleeves. #201
   Noemi (sad): I've been down here the whole time, you know. She goes up and does the voices, and I watch the torch. Somebody had to, in case it turned round. #202
   Itsuki: It did turn round. #203
   Noemi (sad): Yes. I suppose it did. Every time. #204
@@ -277,17 +278,18 @@ I reached up behind my ear, and pressed the bead. #145
 @music off
 @hide all
 I saw the next part from both ends. I was in Dairy Street, with my arm up. #211
-And I was on a lead roof, with a shop ticket whipping my neck, and the canvas going away over the sea like a bat. #547
+And I was on a lead roof, with a shop ticket whipping my neck, and the canvas going away over the sea. #547
 She looked all the way round first, at every gate, one to twelve. #212
 @music gate-nine
 @cg lever #213
+There was no gap. She didn't even notice it go. #591
 The grip was wet, and narrower than she remembered. It had been worn to the shape of a bigger hand, and there was room in it for both of hers. #214
 She gave it her whole weight, and didn't think about after. #215
 @sfx siren
 @shake
 It was twenty-four minutes past eleven. #216
 It started below hearing, in the knees. It came up through the note that I knew from the tape, and past the place where the frog was, and kept on going. #217
-There was another note on top. It was like a wire being drawn through the sky. The rain seemed to stop and let it by. #218
+There was another note on top, thin and clear and enormous. The rain seemed to stop and let it by. #218
 They'll have heard it in Norway. #219
 
 == street-by-street
@@ -334,14 +336,14 @@ Noemi: Six is empty. Eight's got her brother staying, to help dig, and he won't 
 Itsuki: There's somebody breathing. #577
 Man: I'm coming, Itsuki. I'm only looking for my rake. #578
 Behind me the lamps were coming on, and joining up, and flowing toward the embankment. Ahead it was still dark, and downhill. #245
-Something heavy fell on me, like a wet mattress. Then another. It was the tops of the waves, coming over the wall from thirty metres away. #246
+Something heavy and wet fell on me, and then another. It was the tops of the waves, coming over the wall from thirty metres away. #246
 The street had begun to run. It was over my ankles, and it was pulling. #247
 Noemi: What number are you at? #248
 Itsuki: Nine. #249
 Noemi: It's only ankle deep. #250
 Itsuki: It really is. #251
 Noemi: I know, isn't it annoying? The one time. Oyster Yard, four houses, then it's just Cockle Lane. Eleven forty-one. #252
-I could feel her arms. They had gone past hurting some time ago, and felt like two lengths of someone else's rope. #253
+I could feel her arms. They had gone past hurting, and she was hanging from them as she might from two ropes. #253
 @echo slate noemi
   @bg tower-roof storm
   @show noemi tearful
@@ -387,16 +389,16 @@ That was when a piece of the sea about the size of a bus came over Gate Nine, an
 @music off
 I kept hold of his legs. I've been told so, and there were bruises to prove it. #279
 But I didn't know which way up we were, or how old I was. It was dark, and it slopped, and there was a lid on it. #280
-I had never had that one. None of them had been there to see it. #281
-It had been in my body all along, under everything, with no picture: the thing that baths were a four of. #551
+I had never had that memory. It was the valve pit, and none of the three had been down there to see it. #281
+It had been in my body all along, with no picture. It was what I had been measuring everything against. #551
 This was ten. #282
 @sfx heartbeat
 And I felt her take hold. #283
-It was like being a tooth. #284
+She had me by the memory, and she pulled. #284
 Every thread that ran from me to her came taut at once, all those small boys, and behind them, tangled in their roots, everything else. #552
 The wasps began to lift. The fog did, and the fireworks. I felt the sixty seconds start to tear along one side. #285
 Noemi: I've got you. I've got you, I've got you, I won't let go, I'll never— #286
-It wasn't me that she had got. It doesn't work on bodies. She was hauling with all her strength, and it was only pulling the inside out. #287
+It doesn't work on bodies. She was hauling with all her strength to get me out of the water, and all that was coming was the summer. #287
 My head came up into the air, against something striped. I had about one breath, and I could spend it how I liked. #288
 @choice #289
 * [0] "Let go! Noemi, you've got to let go!" #290
@@ -415,13 +417,13 @@ My head came up into the air, against something striped. I had about one breath,
 @weather storm
 @ambience storm
 @music gate-nine
-The wave went on down to the bottom of the quarter, and left us wrapped round the mast, like washing. #301
+The wave went on down to the bottom of the quarter, and left us wrapped round the mast. #301
 Hirano: I've lost the third year. The one with the chip. #302
 Noemi: Eleven fifty. Oh, Caller, eleven fifty. I can't see you. I can't see anything, it's all gone white, I've lost which way you're facing. #303
 So had I. There were four streets out of that crossing, and three of them went down. #304
 Noemi: I can't do it if I don't know where you're pointing. Tell me something. Anything, a doorknob. #305
 There wasn't anything. There was water, and noise. There was something digging into my chest, under the coat, on a string. #306
-It had a pea in it. #307
+It had a pea in it. I blew until I saw colours. #307
 I don't suppose that it carried fifty metres. But there was someone at the top of the long steps who had bought it, and had been listening for it since July. #308
 Oda: THERE! HE'S THERE! THAT'S MY WHISTLE! #309
 And then they all began. It was the same sound that I had heard from the tower, on the night of the stars. Short, short, long. #310
@@ -448,7 +450,7 @@ Noemi: Eleven fifty-three. What's the matter? Why have you stopped? #317
   Itsuki: Which is that? #331
   Noemi: The one you write with. Now the other. Now go on doing that. #332
 @end
-Hands came down out of the dark, dozens of them, and took Mr Hirano off me like a rucksack. #333
+Hands came down out of the dark, dozens of them, and lifted Mr Hirano off me. #333
 Nagi: THREE HUNDRED AND SIX! #334
 They had left a lane to the post. Any of them could have pressed it. They were all standing round it with their hands behind their backs. #335
 Nagi: AND SEVEN! #336
@@ -457,12 +459,12 @@ It was a big button. A dog could have done it. #337
 @sfx crossing-bell
 It was five to twelve, and it was rung from the embankment. #338
 @sfx crank
-Across the way there was a small lit window, like a stage. Somebody in it had already begun to move. She didn't have to jump for the handle now. #339
+Across the way was the small lit window of the crank room. Koharu had already begun to move. She didn't have to jump for the handle now. #339
 @sfx gate-groan
 @shake
 Gate Nine opened, and the top of the sea came off, and went in. #340
 It took the dairy, and the whitewash, and the curtains. It took the piano, which said something. It took a skylight with a rocket on it, or a carrot. #341
-All round the Ring the water stood level with the very lip of the wall, trembling, like a drink that has been poured by an expert. #342
+All round the Ring the water stood level with the very lip of the wall, trembling. #342
 Then it went down by the thickness of a biscuit. #343
 
 == slack
@@ -482,12 +484,12 @@ Noemi: There's something else. I can't get it to shut. The link. #352
 Noemi: I pulled too much, when you went under. They've all come loose, all the threads, they're just lying in my hand. #353
 Noemi: If I take the bead off, they'll go one way or the other. #553
 I could feel it. It didn't hurt. It was like a milk tooth on its last string, that you can turn right round with your tongue. #354
-The boy was hers; he'd been hers since the twentieth. #355
+The boy in those memories was hers; he'd been hers since the twentieth. #355
 But he had been in me for seven years, and this summer had grown up through him like grass through a bicycle. #554
 Noemi: She said, if it goes gently. #356
 Itsuki: That's what she said. #357
 Noemi: I'd have to just open my hand and let it slide, and not catch at anything. Whatever I saw going by. And trust that it'd stay with you of its own accord. #358
-Noemi: And if I flinch, I'll get the lot. You'll wake up in a hat, wondering who we all are. #359
+Noemi: And if I flinch, I'll get the whole summer too. You'll wake up in a hat, wondering who we all are. #359
 Itsuki: We could leave it on. #360
 Noemi: The battery's the size of a lentil. We've got until about the end of slack. #361
 Below us the Low Quarter had filled to the brim, and was lying perfectly still, with the moon in it. Nothing was being taken anywhere. #362
@@ -506,7 +508,7 @@ Noemi: Say something that I can keep. In case. No, don't, I'll only grab it. Say
 @choice #371
 * [-2] "If I forget you, I don't think I could bear it." #372
   Noemi: Oh, don't. Oh, that's a lovely one. What did you want to go and say that for? #373
-  I felt her fingers curl toward it, like a sea anemone. #374
+  I felt her fingers curl toward it. #374
   Itsuki: Sorry. #375
   Noemi: You would, though. That's what's so awful. You'd bear it beautifully. #376
 * [0] "The boiling point of nitrogen is very low." #377
@@ -533,12 +535,12 @@ Noemi: Doesn't that drive you mad? #390
   Noemi: With the door swinging. #397
   Itsuki: He's got his whole evening ahead of him. #398
   Noemi: And we don't follow. We just let him go in, and we stay out here, and it's still a good joke. #399
-  She tried that over, once or twice, like a new shoe. #400
+  She tried that over, once or twice, and it bore her weight. #400
 * [-2] "Make up an ending. Then we'll have all of it." #401
   Noemi: All of it. Yes. We ought to have all of it, oughtn't we? It's not right, there being bits missing. #402
   She tried a bank, and a barber's, and a monastery. None of them would do. She was still rummaging, faster and faster, when the boats began to swing. #403
 @end
-Out on the water the moon had started to wrinkle. The far wall of the eye was coming up over Gate Three, as white and as high as a mountain range. #404
+Out on the water the moon had started to wrinkle. The far wall of the eye was coming up over Gate Three, white and very high. #404
 The bead gave a small, apologetic tick. #405
 Noemi: That's the tide. Well. This has been Slack Water. #406
 Noemi: Here goes, then. Here it all goes. #407
@@ -551,14 +553,14 @@ Noemi: Here goes, then. Here it all goes. #407
   @music trench
   The tram stood at a long platform with all its doors open, and she stood by the step with her hands behind her back. #409
   The boys went first. #410
-  They got on in a crocodile, with their kites and crowns, and as each one passed her his thread came out of me, like a stitch after ten days. #555
+  They got on two by two, with their kites and crowns, and as each one passed her his thread came out of me, like a stitch after ten days. #555
   At the top of the step, one by one, they turned round. I saw what I had looked like. I had a scab on my chin. #411
-  Then came the rest, dragged along behind by the roots, bumping over the boards. The aubergine. The fish steps. A girl with a key in her hair. #412
+  Then came the summer, dragged along behind by the roots, bumping over the boards. The aubergine. The fish steps. A girl with a key in her hair. #412
   They went right past her feet. She could have had any of them by bending her knees. #413
-  She looked straight ahead, like a sentry, with the tears running into her collar. The sixty seconds caught on her boot, and hung there. #414
+  She looked straight ahead, with the tears running into her collar. The kiss caught on her boot, all sixty seconds of it, and hung there. #414
   She lifted the boot. #415
   And it all slowed, and stopped, and lay there on the platform. #416
-  Then the roots slid out of it, clean, and it stayed behind. It had been standing on its own legs the whole time. #556
+  Then the roots slid out of it, clean, and it stayed with me. It had been standing on its own legs the whole time. #556
   @sfx tram-bell
   She rang the bell once, which means stop, and hadn't ever been used. #417
   @bg wall-walk moon
@@ -597,7 +599,7 @@ Noemi: Here goes, then. Here it all goes. #407
   They'd put me in the pool the day before, to see what was left. It hung there in figures a metre high: 66.6. #440
   Sayo said that it was still absurd, and that I was not to become unbearable. #441
   She said it on the eighty-eighth stair, with a stitch. She comes on Tuesdays, and brings pins. #558
-  Koharu comes too, and complains about the ladder. They don't remember me, and I've still got their two heaps, and we have agreed to leave it so for now. #442
+  Koharu comes too, and complains about the ladder. They don't remember me, since I've still got their memories, and we have agreed to leave it so for now. #442
   Noemi's telling them. She does one a night, from the shoebox, with the backgrounds put in. #443
   They interrupt a good deal, to say that they would never have said that. #559
   @date 29 September
@@ -623,7 +625,9 @@ Noemi: Here goes, then. Here it all goes. #407
   Itsuki: It's custom and practice. I've been on to the union. #455
   She folded the rag in half, and in half again, and then noticed what she was doing, and shook it out. #456
   Noemi (blush): Three. I love you, Itsuki. There. It's got no finish on it at all. #457
-  I wrote it down. I had got to the last page, as it happened, so I turned back to the first, where I'd never been able to think of a heading, and put her name. #458
+  Itsuki: I love you too. I haven't got a funny one. #592
+  Noemi (blush): No. It's horrid, isn't it? Say it again, I was listening to my own. #593
+  I wrote it down with the rest of my wages. Then I turned back to where they began, where I'd never been able to think of a heading, and put her name. #458
   Then I gave her the paper bag that I had been carrying about since the shops opened on the fourth. #459
   Noemi (surprised): What's this? #460
   Noemi (surprised): It's batteries. #461
@@ -657,7 +661,7 @@ Noemi: Here goes, then. Here it all goes. #407
   It wobbled, at the edge of the platform, over the water. It would very likely have been all right. #485
   Noemi (surprised): Oh, mind— #486
   It was only one hand, and only for a moment. It's what anyone would do for a cup. #487
-  It was all on the one string. #488
+  But it was all on the one string, and the whole summer went to her. #488
   I remember her face, with her arms full. #489
   I remember thinking that I must tell her it didn't matter, and that I'd have done the same, and what a nice face it was. #562
   I wondered whose. #490
@@ -703,7 +707,7 @@ Noemi: Here goes, then. Here it all goes. #407
   We're moving back in the spring, when the lease is up. In the meantime there's the flat, and the tyre warehouse, and school. #508
   I'm all right. I seem to be better than I was, in fact, though I can't find the reason. #509
   I have baths. Someone at school told a lie the other day, and I gave him a note on it. #565
-  My notebook went in the sea, they said. All that I had in my pockets was a spanner, a whistle with a pea, and a radio with a knitting needle stuck in it. #510
+  My notebook had gone in the sea. All that I had in my pockets was a spanner, a whistle with a pea, and a radio with a knitting needle stuck in it. #510
   It didn't get anything. I'd been meaning to throw it out. #511
   But I kept waking at five to twelve, with a feeling that I had left something on. #512
   And one night in November, when it was very cold and clear, I took it up on the roof. #566
@@ -719,7 +723,7 @@ Noemi: Here goes, then. Here it all goes. #407
   Nobody had mentioned that she was funny. #519
   She did a man's knee. She did some horoscopes that seemed to be mainly about vans. She never said a word about me, or any summer, and I listened for it. #520
   There was a serial, about a girl who keeps a lost property office, and is learning to leave the door on the latch. It wasn't very frightening. #521
-  I found that I was sitting on the tank, in my pyjamas, in a frost, grinning like a dog. #522
+  I found that I was sitting on the tank, in my pyjamas, in a frost, grinning. #522
   I thought that the middle was a bit slow, and that she could do with a producer. #568
   Noemi: Good night, each of you. That's one apiece. #523
   @sfx whistle
@@ -736,11 +740,14 @@ Noemi: Here goes, then. Here it all goes. #407
   The hiss went on, and on. I held the needle as still as I could. #533
   Forty seconds. Fifty. I had started counting, I couldn't tell you why. #534
   At sixty there was a click, and a man began to sing about a lighthouse. #535
+  Then the record was snatched off, with a dreadful scratch. She had been crying, and wasn't troubling to hide it, and I have never heard anyone so cheerful. #594
+  Noemi: Sorry, everybody. Hello, Caller. It's a very good question, and you'd better come and ask it. Mind the wasps. #595
+  There are eighty-eight. I stopped at the sixtieth, to read a notice, and laughed; and somebody a long way up dropped a cup. #596
   @cg off
   @bg black
   @ambience off
-  She did tell me, in the end. That's how I come to have all this. #536
-  It was a good while later, when I had a summer of my own to put beside it, and it couldn't do any harm. #569
+  She did tell me, in the end, because I asked. That's how I come to have all this. #536
+  It was a good while later. I'd had another summer with her by then, all my own, and had already fallen in love with her without assistance. #569
   It came in a shoebox. She swears that it's just as it happened, my side and all, and that she hasn't improved it anywhere. #537
   I expect there wasn't really a cat in that barrel. #538
   But I've left it in. #539
