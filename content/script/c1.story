@@ -1,4 +1,4 @@
-@ids 516
+@ids 523
 @title Slack Water #1
 @recap Noemi made Itsuki the producer of her midnight show, at a wage of three lies a night. He saw her tie an unsigned wish for him to go home, and has not told her so. #2
 
@@ -265,6 +265,8 @@ My wages that night were that she had once been struck by lightning and enjoyed 
 On Monday the wreck in Mrs Oda's yard had turned into a bicycle. It had oil on it and air in it, and no bell. I made it Odd Thing thirty. #204
 Noemi, told of this, said it was probably moulting season, and that the station now had a vehicle. #205
 Noemi (neutral): Monday's the round. We collect from the ones who can't get to the postbox. Go gently, I'm asleep. #206
+Itsuki: Do you need me for that? I could wait outside with the vehicle. #517
+Noemi (neutral): You're to come in everywhere, and stand near the window, and turn round once. It's for the insurance. #518
 She rode on the luggage rack, side-saddle, with her forehead against my spine. The raincoat filled with wind and took a third off our speed. #207
 Noemi (neutral): Left at the smell. Stop at the green door. Don't accept a chair. #208
 Mr Hirano was eighty-four, and was mending a net in a prefab with no view of the sea. He had his card ready in his hatband. #209
@@ -273,12 +275,17 @@ Itsuki: Itsuki Amagai. I'm the producer. #211
 Hirano: Are you, now. Are you. And both legs the same length, and everything. #212
 Itsuki: So far. #213
 Hirano: Have a chair. #214
-It was fifty minutes before we got away. He told me nothing whatever, at length, holding my wrist. #215
+It was fifty minutes before we got away. He told me nothing whatever, at length, holding my wrist, with his thumb where the pulse is. #215
 @sfx tram-bell
-We did nine doors. At each of them Noemi took the card and then did something else, absent-mindedly, on the way out. #216
+We did nine doors, and I turned round once at each. Noemi asked for the post, and then did something else, absent-mindedly, on the way out. #216
 She turned a gas ring off. She read a woman the small print on her pills, in the voice of a racing tipster. #217
 She changed a battery and blamed the old one on spies. #218
-Itsuki: You're a sort of district nurse. #219
+At the fifth door, an old woman who couldn't walk had had her bed moved into the hall. She looked at me until her eyes got tired. #519
+Woman: Thank you, Noemi. That'll do me. #520
+Noemi (neutral): He's only the producer, Mrs Kanda. #521
+Woman: Yes, dear. He's a very nice one. #522
+She hadn't got a card to send. I noticed that on the path. Four of them hadn't. #523
+Itsuki: This isn't about postcards, is it? You're the district nurse. #219
 Noemi (angry): Take that back. I'm in entertainment. #220
 Itsuki: You knew that her tap was dripping before we went in. #221
 Noemi (neutral): She's mentioned rain in three cards running. It hasn't rained. People never tell you the thing, Caller, they tell you what's next to it. #222
@@ -384,7 +391,7 @@ LET HIM GO HOME BEFORE THE TIDE. #300
 @reveal wish
 There was no name on it. There didn't need to be. Noemi had written it, and it had made her cry so hard that she couldn't tie a bow. #301
 I've been not wanted before. I've been picked last for things, and once not picked, when the numbers were odd. I know what it looks like. #302
-Nobody had ever wanted me gone so badly that she had to blow her nose. #303
+It doesn't look like that. People who don't want you can generally manage it dry-eyed. #303
 She was afraid for me. She had known me for six days, and something was going to happen to me here, and she couldn't say what. #510
 A sensible person would have gone and looked up the ferries. All I could think was that I wanted to see those hands do something easier. #511
 I got out the notebook, and turned to Odd Things, and held the pen over it while the page went soft. #304
@@ -498,7 +505,7 @@ Her voice was as sleepy as ever. But the water between the cradles was covered i
 @choice #383
 * [-2] "There's nothing to be scared of. I'll be careful." #384
   Noemi (neutral): That's what it'll say on the bench they put up to you. #385
-  Itsuki: I only meant— #386
+  Itsuki: I'm a very careful person. I've got a list. #386
   Noemi (sad): You don't know what to be careful of. It's like being reassured by an egg. #387
 * [+5] "Could I have an advance on my wages?" #388
   Noemi (surprised): Now? #389
@@ -542,7 +549,7 @@ Her voice was as sleepy as ever. But the water between the cradles was covered i
   Noemi (smile): That was a buoy. #417
   Itsuki: It had a bench. #418
   Noemi (neutral): They get tired. #419
-  The fourth time, she was a bit late with the cord. The doors sighed open a hand's width and shut again. Something blew in, like a leaf, and stuck to her coat. #420
+  The fourth time, she was a bit late with the cord. The doors sighed open a hand's width and shut again. Something small blew in, and stuck to her coat. #420
   She put her palm over it. All the passengers looked tactfully at their feet, or what they had. #421
   Noemi (sad): This is you, Caller. Mind the ocean. #422
   She wound the handle of the machine and tore me off a ticket. It was warm, and had tomorrow's tide on it. #423

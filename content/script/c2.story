@@ -1,4 +1,4 @@
-@ids 505
+@ids 513
 @title Decimal Point #1
 @recap A voice on a dead channel gives Noemi the true tides, and her best correspondent turned out to be Sayo. When the town went dark, Itsuki pedalled the show on to the air and saw every torch go looking for him. #2
 
@@ -135,7 +135,7 @@ I wanted to see it come true. Noemi said that was morbid, and that she'd be asle
 It was ten to one on a blazing Sunday. Behind the harbour office, the official tide table hung in its frame, saying there was nothing to see. #102
 All round it, in no hurry, the town was lifting its skirts. #103
 Nagi: Up! Top shelf, all of it! Not because of anything! I'm a Pisces, I'm impulsive! #104
-Fisherman: I don't hold with it myself. It's the wife. She's had me move the van three times this week, on account of Jupiter. #105
+Fisherman: I don't hold with it myself. It's the wife. She says move the van, so I move the van. #105
 Itsuki: Do they know? #106
 Noemi (neutral): Know what? #107
 Itsuki: That it isn't astrology. #108
@@ -272,7 +272,7 @@ She held it out across the desk. She had hold of rather a lot of it, for someone
   She wrote it on the back of my acceptance, which spoiled it for posting. The next night the carrier stayed on for nine seconds. #450
 @end
 Noemi (neutral): It's so unlike you, this staying. You were never any trouble to get rid of when we were married. #493
-Itsuki: Remind me. #494
+Itsuki: We were married? #494
 Noemi (neutral): It was in the spring. We were very happy. And then one evening you said that you were just going out for batteries, and you'd only be five minutes. #495
 Itsuki: What size? #496
 Noemi (sad): The little thin ones. I've kept your dinner in the oven. #497
@@ -304,7 +304,10 @@ Itsuki: It's only one day. #469
 Noemi (sad): Mrs Kanda was only one day. She used to send in a recipe every Friday, always the same recipe. One week she didn't, and I thought, oh good. #470
 Noemi (sad): It was the Monday before I went round. That's why there's a round. #471
 Itsuki: Was she— #472
-Noemi (neutral): She was behind the wardrobe. She'd been living on a cough sweet. She's fine, she's door number five. But I don't think "oh good" any more. #473
+Noemi (sad): She'd been on the floor behind the wardrobe for three nights, with the wireless on. She could hear me doing the cormorants. She's not walked since. #473
+Itsuki: How old were you? #506
+Noemi (sad): Fourteen. She says that I kept her going. She thanks me for it, every Monday. #507
+I had been taking the show for a thing she did instead of getting up. It hadn't occurred to me that she was calling the register. #508
 She moved the binoculars along, a window at a time. #474
 Noemi (sad): And I can't go round to this one. That's the catch, with a spare room. You can't tell if it's on fire. #475
 Itsuki: You could ask. On the air. #476
@@ -323,6 +326,11 @@ Noemi (smile): Nor did I. Oh, thank goodness, on both counts. #488
 She stayed where she was, wedged, with her shoulder in my armpit and her breath making a patch on the glass. #489
 Noemi (sad): So they're not behind a wardrobe. They're just not speaking to me. #490
 Noemi (sad): I expect it was something I said. It's bound to have been, statistically. #491
+Itsuki: Would you do all this if I missed a night? #509
+Noemi (neutral): Certainly not. I'd assume you had got the ferry, and be delighted. #510
+Itsuki: Right. #511
+Noemi (sad): You might just flash your light, though. If you ever think of it. You're fourth from the chimney. #512
+I did it that night, off and on, feeling an idiot. Up on the rock, after a dignified interval, the tower blinked. #513
 
 == postage-due
 @date 15 July
@@ -439,7 +447,7 @@ Noemi carried it up the ladder in her teeth, an hour before the show, so as to r
 I hadn't been on the roof before. It was a flat lead circle with a rail round it. The four horns were bigger than baths, and one had a nest in it. #248
 In the middle stood something about waist high, under a tightly laced canvas cover. She went round it without looking, by a path worn in the lead. #249
 Noemi (smile): "The better excuse." Two days, I've been going through everything I ever said. I'd got back as far as March. #250
-We sat with our legs through the rail. There was no moon. The town lay below us in its dish, with the street lamps on, like something left to soak. #251
+We sat with our legs through the rail. There was no moon. The town lay below us in its dish, with the street lamps on. #251
 Noemi (neutral): You were a long time getting the post yesterday. #252
 Itsuki: There was a parcel. #253
 Noemi (neutral): And today there's a card. And when I got to "not dead", you didn't laugh. You looked fond. #254
@@ -452,7 +460,7 @@ Noemi (neutral): Right. I'm going to ask you once, properly, and I want you to t
 @choice #261
 * [-2] "Someone who'd love to be asked up here." #262
   Noemi (angry): That's a clue. That's got stairs in it. That means they can do stairs. #263
-  Itsuki: I only thought, if you both— #264
+  Itsuki: You'd like each other. That's all I'm saying. #264
   Noemi (sad): That's the whole of the old people's flats gone. I had such a nice one, with a rug. You've killed him, and he never hurt anyone. #265
   She put her sleeves over her ears and recited shipping areas until she had lost the thread. #266
 * [+5] "It's a horse. It read classics." #267
@@ -562,7 +570,7 @@ Noemi (neutral): Say something, producer. #341
 * [+5] "Mrs Oda, I've had my supper and I've got a vest on." #351
   I don't know why I picked her. It was something about that one low light. #352
   Noemi (smile): He has, too. I can see it from here, it's ghastly. #353
-  She reached back without turning round, found my ankle on its way past, and gave it a sort of pat each time it came by. #354
+  She reached back without turning round, found my ankle on its way past, and gave it a pat each time it came by. #354
 @end
 @music off
 In the mirror, the string of lights slowed, and bunched, and stopped. #355

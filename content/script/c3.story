@@ -1,4 +1,4 @@
-@ids 526
+@ids 530
 @title The Crossing #1
 @recap An inspector made Noemi sign a form to say that her grandfather is dead, and a minute later the drowned crossing bell rang. She and Itsuki rowed out in the fog and found nobody there. #2
 
@@ -42,7 +42,11 @@ Itsuki: So, the roof? #31
 The chair had got up to her neck, and was shaking her head for her. #32
 Noemi (neutral): They fall in, you know. In the race. It's thought to be the best part. They go right under, and everybody counts till they come up. #33
 Itsuki: I'd heard that. #34
-Noemi (sad): And they laugh. I don't mind, I think it's healthy. I just find I've usually dropped something at that moment and am looking for it. #35
+Noemi (sad): And they laugh. I know that it's perfectly safe. But I can't watch somebody not come up, Caller, not even for a count of three. #35
+Noemi (sad): I went to a practice, once. They had to stop, and get me out from under a trestle. #527
+Itsuki: You watched me. At the swimming test. #528
+Noemi (sad): Yes. You were a count of twelve. #529
+I remembered the boots on the bottom step, with the harbour coming in over the tops. I had thought that she'd come to gloat. #530
 I looked at my plan. I'd used three colours. #36
 Itsuki: There's a lot of wind noise on a roof. #37
 Noemi (smile): There is, isn't there? I didn't like to say. You're the professional. #38
@@ -119,7 +123,7 @@ Hirano: She did throw a fig, you know. Fifty-one years ago. I don't recall telli
 Noemi (neutral): You put it in a card about slugs. #90
 Hirano: Did I? #91
 Itsuki: Where is Cockle Lane? I haven't come across it. #92
-Hirano: It's under about nine feet, just now. Second on the left after the telephone poles. #93
+Hirano: It's under three metres of water, just now. Second on the left after the telephone poles. #93
 Hirano: I was the last house, right at the bottom. I'm a heavy sleeper, and I'd had my hip done. I was the very last one out. #94
 Noemi (neutral): Well, we mustn't keep an athlete in the damp. #95
 Hirano: I've been meaning to say, Noemi. Every year I think, when she brings the cup. It's only that it's so mixed up with the, with what we don't. #96
@@ -417,7 +421,7 @@ Noemi stood looking at it from where she was. #242
   Noemi (sad): Thank you. It was the amount of it, mainly. It looked like such a lot of him to have to do. #253
 * [-2] "I could sign it. You'd never have to look." #254
   Noemi (angry): You'll do no such thing. #255
-  Itsuki: I only thought it'd spare you. #256
+  Itsuki: I can do your writing. It'd be over in a second. #256
   Noemi (angry): You never met him. You don't get to be the one who kills him, you haven't put in the hours. #257
   She heard that at the same time I did, and went and stood with her face among the postcards. #258
 @end

@@ -1,4 +1,4 @@
-@ids 505
+@ids 508
 @title Requests #1
 @recap The song requests are a code: the Low Quarter's families saw Koharu open the gate, and secretly buy the parts for her pump. At the drill, Itsuki found that Noemi's siren is a tape, because she cannot touch the lever. #2
 
@@ -158,7 +158,7 @@ Misaki: Dear. #121
 Isobe: It's only our part, Misaki. I'm only going to say our part. #122
 Isobe: We were all up on the embankment, in our night things. Four hundred of us. I was going along counting heads, and I couldn't find ours. Her bed had been empty. #123
 Isobe: Then the bell went. And there's a window in the crank room at Nine, you'll have seen it. It's about so big. It had the emergency lamp on. #124
-Isobe: It was like a little stage. #125
+Isobe: We could all see in. #125
 Tamura: She had to jump for the handle, at the top of each turn. #126
 Hirano: It's made for two men. #127
 Isobe: Gate Nine never failed. It's never failed in its life. My daughter opened it, when she was eleven, and we all stood there and watched our houses go. #128
@@ -396,7 +396,7 @@ Itsuki: Fifty-four. #260
 Noemi (sad): It was probably a fault. It was probably eels. I shan't mind, I'd like you to know that in advance, so you needn't do a face. #261
 @sfx crossing-bell
 Tang. Tang. Tang. #262
-It was slower than the week before, and not so even. Around the seventh there was a sort of stumble, and a very faint sound that might have been a word. #263
+It was slower than the week before, and not so even. Around the seventh there was a stumble, and a very faint sound that might have been a word. #263
 @music lanterns
 Noemi (tearful): He's out of breath. #264
 Noemi (smile): He's come all that way, and he's out of breath, and he's barked his knuckle. Oh, it's him all over. #265
@@ -431,7 +431,7 @@ Noemi (surprised): No. It doesn't record. It's a peculiarity of the note, it com
 Oda (neutral): Go and look at the bolt. #469
 She was at the sink with her back to us, doing something to a cucumber. #470
 Itsuki: Have you seen it? #471
-Oda (neutral): I had my honeymoon there. Nobody goes up the tower on drill day. The painters don't, the post doesn't. It's rule sixteen. #472
+Oda (neutral): Never mind what I've seen. Nobody goes up the tower on drill day. The painters don't, the post doesn't. It's rule sixteen. #472
 Itsuki: You've got rules for other people's buildings? #473
 Oda (angry): She does it very nicely, and she does it by herself. It's the same every month, to the second. You couldn't tell one from another. #474
 Noemi had been folding up the map. She missed a crease, and had to go back. #475
@@ -445,9 +445,12 @@ She didn't eat the cucumber. She put a slice over each eye, and I noticed that s
 Itsuki: When did you last drink something? #482
 Noemi (neutral): I never do, before a drill. It only comes up again. #483
 Itsuki: You get nervous? You talk to the whole, you talk to forty people every night. #484
-Noemi (neutral): That's only talking. Nobody does anything because of it. #485
+Noemi (neutral): That's only talking. Nobody gets out of bed because of it. #485
 One of the slices slid off. The eye behind it was looking at the clock. #486
 Noemi (sad): You will go, won't you? I've asked you to go to all sorts of places, and I know it's become a game. But this is only Gate Three. #487
+Itsuki: Is it something that I'd mind? #506
+Noemi (sad): It's something I'd mind you seeing. You've got an idea of me, at the moment. I don't know where you got it, but I've been rather enjoying it. #507
+It was the first time that she had tried to send me away for her own sake. I'm afraid that I was flattered. #508
 Itsuki: I'll go. #488
 Noemi (neutral): And you won't come back early, with a surprise, and a kind look? #492
 Itsuki: I've been out for batteries since the spring. I think I can make a bolt last until four. #493
@@ -456,8 +459,8 @@ Itsuki: I'm waiting for the right moment. #495
 Noemi (neutral): That's what you said about the shelves. Your dinner's gone quite black, you know. I've been using it as a doorstop. #496
 Noemi (smile): Bring me back a description. #489
 I did go. I'd like that to be taken into account. I walked all the way round there, on the soft tar, and there is a bolt. #490
-It is about as big as a dinner plate, and has been painted. A man on the gate crew asked if he could help me, and I said that I was on leave. #497
-I looked at it until ten past one. I kept thinking about that glass of water. #491
+It is about as big as a dinner plate, and has been painted. I got out the notebook, and did her a description, as exact as the one she'd done for me. #497
+That took until ten past one. I kept thinking about that glass of water, and that coat, and a lead roof with no shade on it. #491
 
 == the-drill
 @date 1 August

@@ -1,4 +1,4 @@
-@ids 495
+@ids 496
 @title The Folded Edge #1
 @recap Every photograph in Okinose has one side folded back, and Itsuki has seen whose elbow is in the crease. On fireworks night he and Noemi took a snapped tape and a book of 2,300 signatures from the archive. #2
 
@@ -231,7 +231,7 @@ Something in the depths of the raincoat went clink, like a conscience. #191
 @choice #192
 * [-2] "Give it to me. You needn't be involved." #193
   Noemi (neutral): Needn't I? That's nice. I'll stay at home and do my nails. #194
-  Itsuki: I only meant it's my business. #195
+  Itsuki: It's my elbow. It's my business. #195
   Noemi (angry): They took the tape out of this room, Caller. They took the last page out of his log. You're not the only one who was in that night. #196
   I'd forgotten. I had honestly, for four hours, forgotten that anyone else was. #197
 * [+5] "What did they take of yours?" #198
@@ -372,12 +372,12 @@ Kuroda: Then stay, and don't be whimsical. Amagai, you've been frightening my pa
 Itsuki: I'm sorry about the toe. #438
 Kuroda: I'm to tell you that you have a rare condition, which is made worse by curiosity. They wanted me to give it a Latin name. #439
 Itsuki: Have I? #440
-Kuroda: I don't know. That's my own addition. I have been acting for seven years on a second opinion that I didn't understand, from a colleague who can't be reached. #441
+Kuroda: I don't know. Seven years ago a colleague gave us a warning about you. It was one sentence long, and she has not been able to take questions. #441
 The peel was coming off in one piece, so thin that the stars showed through. #442
-Kuroda: In my trade, if you've been giving somebody a pill, and he hasn't died, you go on giving it. It may be chalk. You don't stop, to see. #443
-Itsuki: What if he asks what's in it? #444
-Kuroda: Then he's a nuisance, and has a perfect right, and I hope that he waits until I've retired. #445
-Noemi (sad): What if it's somebody else who's going to get the lid off for him? What would you call her? #446
+Kuroda: We've done as we thought it said, and you're alive. It may be doing no good at all. But I can't find out without stopping, and I'm too frightened to stop. #443
+Itsuki: What if I find out for myself? #444
+Kuroda: Then you're a nuisance, and have a perfect right, and I wish that you'd wait until I've retired. #445
+Noemi (sad): What if somebody was going to help him? Somebody who knew better. What would you call her? #446
 Kuroda: I'd ask whether she was sleeping. #447
 Noemi (neutral): I'm famous for it. #448
 Kuroda: You're famous for lying down. Show me your hands. #449
@@ -444,17 +444,18 @@ Noemi (blush): It's a disguise. Nobody'll know me. I walked past the mirror just
 Itsuki: Where's the coat? #306
 Noemi (neutral): Mr Hirano's in it. He's sitting in the porch. I'm paying him by the hour. #307
 Noemi (sad): I've nowhere to put my hands. How do people manage? They just go on and on, on the ends of your arms. #308
-Noemi (neutral): Well, say something, it's dead air. #309
+Noemi (blush): Well, say something, it's dead air. I've already done all the jokes myself, in there, and none of them helped. #309
 @choice #310
-* [+5] "Where on earth have you put the key?" #311
-  Noemi (laugh): It's holding my hair up. #312
+* [0] "Where on earth have you put the key?" #311
+  Noemi (neutral): It's holding my hair up. #312
   She turned round to show me. It was, too. It gave us both something to look at, and me the time to get my face in order. #313
   Itsuki: It suits you. The key. #314
-  Noemi (blush): It's only an old thing. But thank you. The key's very pleased. It was nearly sick, in there. #315
-* [0] "You look beautiful." #316
+  Noemi (neutral): I'll tell it. It spent two hours getting ready, that key. It'll be glad that somebody noticed. #315
+* [+5] "You look beautiful." #316
   Noemi (surprised): You can't just say that. With nothing round it. #317
-  Itsuki: Sorry. #318
+  Itsuki: I had something to go round it, but it went out of my head when you came through the curtain. #318
   Noemi (blush): It's like being handed a fish. I don't say I don't want it. I've just got no pockets. #319
+  She carried it all the way down the high street, in both hands, and walked into the postbox. #496
 * [-2] "You should leave the coat off more often." #320
   Noemi (neutral): Should I? I'll tell the other one. She'll be interested to hear what you've been thinking all this time. #321
   Itsuki: I like the other one. #322
@@ -538,7 +539,7 @@ Her face went red, and gold, and dark, and green. She had her head tipped back a
 Noemi: I'm going to tell you a lie now. It's not wages, it's extra. #377
 Itsuki: All right. #378
 Noemi: I only put up with you because of him. The elbow. It's just a thing left over, like a tooth. I'd feel the same about anyone who'd been him. #379
-Noemi: It's got nothing to do with how you take the fish out of the bag. Or that you said "we", about the boat. #380
+Noemi: It's got nothing to do with how you take the fish out of the bag. Or that you got into that boat, in the fog, when you were green with fright. #380
 Noemi: I don't listen for you on the stairs. I don't know that you always stop at the sixtieth and read the notice again, and laugh, as if it might have changed. #381
 Noemi: And when you go home I shall be perfectly all right. #382
 A white one went up, and for a second I could see every eyelash. #383
@@ -593,7 +594,7 @@ She had pegged the pieces on threads, across and across the room, so that we had
 @if c5_kept_photo
   I stood the throat-sweet tin open on the shelf, where she could see it. She looked at the girl with her eyes open, and said that she seemed nice. #418
 @elif c5_returned_photo
-  Pinch had come up to help. He had brought the throat-sweet tin, unasked, and he set it open on the shelf, and sat down in front of it like a guard. #419
+  Pinch had come up to help. He had brought the throat-sweet tin, unasked, and he set it open on the shelf, and sat down in front of it. #419
 @end
 Noemi (neutral): I'll just do one. To see if there's anything on it. It may all be hiss. #421
 She took down a piece as long as her arm, laid it in the machine, and drew it past the head with her fingers. #422

@@ -1,4 +1,4 @@
-@ids 499
+@ids 505
 @title A Lantern That Stays #1
 @recap Noemi told Itsuki that she pulled the siren while the Ring was holding, and sent her grandfather down. Her lantern for him would not leave the shore, and she has given up the whistling lessons. #2
 
@@ -66,13 +66,18 @@ Nagi: That's my aerial! I told him it was crooked! Seven years I've been saying 
 Noemi (smile): A happy day for the Nagis. Mrs Oda, can you see yours? #48
 Oda (neutral): Third along, with the ball in the gutter. #49
 Noemi (neutral): And whose is the one next door, that's joined on? #50
+She heard it as she said it, and lowered the microphone. It was the only time that I ever saw her sorry she'd asked a question. #500
 Oda (sad): Some people. #51
 It had a skylight. There was a sticker on the inside of the glass, bleached white, in the shape of a rocket or a carrot. #52
 That was my house, then. I looked at it as hard as I could, and nothing looked back. #53
-Oda (angry): And they never came for their ball. #54
+Itsuki: Were they good neighbours? #501
+Oda (sad): They were noisy. I used to bang on the wall. #502
+Oda (sad): It's very quiet, at the baths. I'd thought that I would like it. #503
+She knew what I'd taken from the archive, and I knew that she knew. I stood as near to her stool as I could without its counting. #504
+Oda (angry): And they never came for their ball. Get along, you're in my light. #54
 @hide oda
 We went along the rows. Noemi knew every roof before she was told, from the slugs. She introduced people to their own sheds. #55
-She was in tremendous form. She had been up for two days with a razor blade, and it had given her a sort of glitter. #56
+She was in tremendous form. She had been up for two days mending the tape, and it had made her glitter. #56
 But she did the whole broadcast walking sideways, and I worked out that it was so as to keep her hood between herself and the middle of the water. #57
 The mast had grown. It had two metres of striped leg showing now. And beside it, just under the surface, was a small dark square: the roof of the crossing hut. #58
 @sfx tape-click
@@ -101,7 +106,7 @@ Noemi (neutral): You can't haunt a place with wheelbarrows. He needs a bit of co
   She turned round, and had a quick look at the dark square, from behind my shoulder, and then a slightly longer one. #81
 * [-2] "It might do you good to see it empty." #82
   Noemi (neutral): I expect it would. So would a cold bath and a career in banking. #83
-  Itsuki: I didn't mean it like that. #84
+  Itsuki: You can't go on talking to a bell for ever. #84
   Noemi (angry): Four hundred people are getting their houses back. I'm being glad as hard as I can. You might let me have the one shed. #85
 @end
 Down at the water's edge a small orange figure was kicking a hose. #86
@@ -241,7 +246,7 @@ She said that she would take it home and do it there, where the light was worse.
 @ambience pump
 On Friday there was no moon and hardly any water. What was left lay in the streets, between the roofs. #184
 We had the deckchairs out by half past eleven. It was too dark to see the mast. #185
-Five to twelve came, and went. There was a sort of distant sucking noise, and a scrape, that went on for a long time. #186
+Five to twelve came, and went. Far off there was a sucking noise, and a scrape, and another scrape. #186
 @sfx crossing-bell
 He was two minutes late. He did the nine, slowly, with a rest after the fifth. #187
 Then, when we had already begun to fold the chairs, there was one more. It was very soft, hardly more than a pat. #188
@@ -403,7 +408,7 @@ Noemi (neutral): It's a meat safe, Mr Tamura. #485
 Tamura: It's a lovely one. He'd have kept his meat in that with pleasure. #486
 Postmistress: Is there a message on it, dear? Only you've got it turned in, and I can't sort it. #487
 Noemi (neutral): It's going by private carrier. #488
-They had made a sort of lane for her, without seeming to, all the way to the best steps. She took one look down it, and went round behind the bins. #489
+They had made a lane for her, without seeming to, all the way to the best steps. She took one look down it, and went round behind the bins. #489
 Noemi (sad): If anybody else is gentle with me, I shall scream. Say something unpleasant. #490
 Itsuki: Your key's coming out, and you've got a melon pip on your neck. #491
 Noemi (smile): Since yesterday? Thank you. That's bracing. #492
@@ -418,7 +423,8 @@ She took half a step that way. But there were two directions to go in by then, a
 At eight the priest rang a small bell, and everybody crouched down. #262
 I had expected it to be sad, and it was more like the end of a party. People were telling their dead to wrap up. Somebody's was being reminded about a key. #263
 I put my mother in off the bottom step. I said that it had been nice to meet her. #264
-She went straight out, with her morning glories, like someone with a train to catch. #481
+I had no picture of her at all, from any side. But somebody had remembered that she liked blue ones, and had broken a rule to tell me. #505
+She went straight out, with her morning glories, and I watched until I couldn't tell which she was. #481
 The ebb had just begun. It took them all the same way, hundreds and hundreds, in a long gold crowd toward the harbour mouth. #265
 A great many said Tatsuo Urabe. Every family from the Low Quarter makes two, one for their own and one for him. They've always done it. #266
 Noemi (neutral): He'll be mortified. He'll think he has to write back. #267
@@ -550,7 +556,7 @@ The moths went round. I had never been so close to somebody and had so little id
   Noemi (tearful): That's just the sort of thing that he'd— Put it away, Caller, before somebody takes it. #370
 * [-2] "After Friday? What could be worse than that?" #371
   Noemi (surprised): Worse than that. #372
-  Itsuki: I didn't mean that it was bad. I meant that you can tell me. #373
+  Itsuki: That came out wrong. You can tell me, that's all. #373
   Noemi (sad): No, you're right. You'd think that would be the bottom, wouldn't you? With most people it would. #374
   She moved the lantern, so that it wasn't on either of us. #375
 * [+5] "You can keep that one." #376

@@ -1,4 +1,4 @@
-@ids 516
+@ids 524
 @title The Quiet #1
 @recap Itsuki collapsed, and woke to learn that the town had sworn never to speak of him, to keep him alive. The mended tape gave Noemi her reason, and showed that only the dives ever did him harm. #2
 
@@ -65,7 +65,14 @@ It was rather a let-down. All those years, I had assumed that it would. #52
 Hatori (sad): You were just the same about the diving board. #53
 Hatori (surprised): That is a general remark. #54
 @hide hatori
-When he had gone she got out the bandages, and began doing her hands, round and round, fourteen hours early. #55
+When he had gone she got out the bandages, and began doing her hands, round and round, a day early. #55
+Itsuki: Give me that. You can't do the right one. #517
+Noemi (angry): I'm not speaking to you. #518
+But she let me have it. The old burn went right across the palm, with newer ones on top, one for each time that she had tried to spare me something. #519
+Noemi (sad): Tighter. It's got to last. #520
+Itsuki: There are three thousand people behind that wall, and you're one of them. It's mostly you. I'd like to say it was the sandbags. #521
+Noemi (tearful): Well, I think that's a filthy thing to tell a person who isn't speaking to you. #522
+I tied it off. She left it where it was, on my knee, until it was time to do the show. #523
 
 == forty-minutes
 @date 20 August
@@ -228,7 +235,7 @@ Pinch (smile): Click-click-click-click. #169
 Kuroda: He's been under the bed since Thursday. We've had to sterilise him. What did you do on your ninth birthday? #170
 @hide pinch
 I went to look. The removal men had been. It had the same doors, but the light fell in unexpected places. #171
-There were some memories left, in two heaps. But everything that I had ever seen at a tram stop was gone, and a whole side of the landing was bare. #172
+There were some memories left, in two heaps. But all the ones that had been Noemi's were gone, and a whole side of the landing was bare. #172
 And laid over the bare part, thin and bright, was a creaky voice saying, there was once a boy. #173
 Itsuki: I'm told that I ate a candle. #174
 Kuroda: You did. I got the wick out. Well, you're all there, for practical purposes, and I'd be obliged if you would stop making me do this. #175
@@ -370,7 +377,7 @@ Daigo (sad): She did fifty-one hours on the air. I took her up some soup, and sh
 @hide daigo
 There was a telephone box by the post office. It occurred to me that she had been talking to me for three days, and that nobody had told her I'd heard. #495
 @sfx telephone
-It rang for a long time. Then it was picked up, and nothing was said, in a voice that I'd have known anywhere. #496
+It rang fifteen times. Then it was picked up, and nothing was said, in a voice that I'd have known anywhere. #496
 @choice #497
 * [+5] "I'm ringing to complain about the hen. It needs a name." #498
   There was a clatter, as of a receiver being dropped and chased. #499
@@ -410,6 +417,7 @@ Noemi (sad): It's not the same. It's only the words. #304
 Itsuki: It's from the front, though. When you tell it. I'd never seen my face before. #305
 She pushed the box across the floor with her foot. #306
 Noemi (sad): They're all in there. One to a card. I was going to post them when you'd gone, one a week, from the gas board. #307
+Noemi (sad): They wait at the tram stops, you see. Your memories. They were mine to begin with, so they want to get on. I've been hauling on that cord all summer. #524
 Noemi (sad): I knew from the first night. I knew before. I could have said, "It's the dives, it'll rub you out," and you'd have been on the boat. #308
 Noemi (sad): I told myself that I couldn't, because saying would do it. But I could have hit you with something. I could have had you crated. #309
 Noemi (tearful): I wanted to see what came next. That's the real one. That's what all the others were for. #310
@@ -578,7 +586,7 @@ Noemi (tearful): And I can't wish it the other way. I keep trying, to be fair to
   I did it nine times. Somewhere in there she got her arms out of the sleeves, and just had it round her. It was a present, after all. #435
 * [-2] "I'll try to be worth it." #436
   Noemi (angry): Don't you dare. Nobody's worth it, he was seventy-three and he could do eggs. #437
-  Itsuki: I only meant— #438
+  Itsuki: I could try, at least. #438
   Noemi (sad): I know. But then I'd have to keep checking, and so would you. I don't want you to be a receipt. #439
 * [0] "He chose to go. He knew what it was for." #440
   Noemi (sad): He chose to knock. I don't know that he chose the rest. #441

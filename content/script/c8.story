@@ -1,4 +1,4 @@
-@ids 475
+@ids 478
 @title Open Lines #1
 @recap Itsuki asked the town to break the Quiet, and the telephone rang until dawn. The Director has taken the blame for everything, Koharu brought Noemi something in a towel, and the last ferry has gone. #2
 
@@ -210,7 +210,7 @@ Hirano: Has she cut me off? #155
 She was feeling about on her chest for the postcards. She got the pencil the wrong way up, and then the right way, and then dropped it. #156
 She came across the floor on her knees, and pulled the microphone down to her. #157
 Noemi (tearful): Thank you, Old Needle. #158
-It took three tries to catch, and Dr Kuroda rang afterwards to complain. #159
+It was the first thing that she had said for two days, and Dr Kuroda rang afterwards to complain. #159
 Hirano: You're welcome. I know I don't really win, you know. #160
 Noemi (tearful): You do. #161
 @sfx knock
@@ -266,15 +266,18 @@ It was a small, grey, empty room, with a grey table. There was a grey cup on it.
 Noemi (neutral): You had your height done at the Spanner's, so there's no doorpost. Your bed was under the skylight. You kept a jar of something on that sill, and it burst. #195
 Itsuki: It's a nice house. #196
 Noemi (sad): Nothing? #197
-Itsuki: It's like being shown round by an estate agent who's been crying. #198
+Itsuki: Nothing. I'm sorry. I did think that there would be. #198
+Itsuki: Everyone's been so glad to have him back. I keep waiting for them to notice that it's only me. #476
 Noemi (sad): I've got so much of it. I've got where the biscuits were. It seems such a waste, me having it, when you're the one who's got to stand there. #199
 She had put her hand flat on the wall, at about the height of a light switch for a child. #200
 Noemi (neutral): I keep getting you mixed up. I'll be looking at you, and he goes by, with his socks down. I nearly wiped your nose yesterday. #201
 Noemi (sad): He was much more fun than you. He never made a list in his life. He'd have been up that chimney by now. #202
 Itsuki: Do you wish I was him? #203
-I had meant it to come out lighter than that. #204
+I had meant it to come out lighter than that. I'd had it by me since the clinic. #204
 Noemi (neutral): He was my best friend, and I'd like to take him to the zoo. He's eleven, Caller. He thinks that girls are a sort of slow boy. #205
 Noemi (blush): I love him to bits, and I never once lay awake wondering if he'd noticed my hair. That's you. You did that all by yourself. #206
+Itsuki: I did notice your hair. #477
+Noemi (blush): Well, you might have said. I'd lost a comb in it. #478
 She took her hand off the wall. It left a clean print, with the old wallpaper in it: small blue boats. #207
 @choice #208
 * [set c8_cup] Take the cup. #209
@@ -318,11 +321,11 @@ Noemi (tearful): Who's Decimal Point? #236
 @choice #237
 * [-2] "I'll deal with it. You needn't ever find out." #238
   Noemi (angry): Oh, that's kind. Is there a book I can sign? #239
-  Itsuki: I didn't mean— #240
+  Itsuki: It's for your own— #240
   Noemi (angry): You've been one of us for three days, and listen to you. I asked. Who is it? #241
   Itsuki: It's Sayo. #242
 * [0] "Are you sure? You can't have it back." #243
-  Noemi (sad): No, I'm not sure. It's like being asked if you're sure that you want the fire brigade, with the carpets. #244
+  Noemi (sad): No, I'm not sure. But there's somebody behind a wardrobe, and I'm not leaving it until Monday. #244
   Noemi (sad): Go on. Quickly. #245
   Itsuki: Sayo. It's always been Sayo. #246
 * [+5] "Sayo." #247
@@ -526,7 +529,7 @@ Noemi (tearful): You'd be safer with the typhoon. So what am I to do with this? 
 * [-2] "Hang on as hard as you like. I don't mind." #463
   Noemi (sad): No, you wouldn't. The vest didn't mind. #464
   Itsuki: I'm tougher than a vest. #465
-  Noemi (tearful): You oughtn't to give me permission. It's like telling a drain to help itself. #466
+  Noemi (tearful): You oughtn't to give me permission. I was hoping that you'd help me stop. #466
 @end
 Noemi (sad): I did mean it. It's the only wish that I ever ruled. Let him go home before the tide. #387
 Itsuki: I know. It's been granted. They got to it on Tuesday, at about one minute past twelve. #388

@@ -1,4 +1,4 @@
-@ids 596
+@ids 598
 @title Siren #1
 @recap The surge came twelve hours early, with the Low Quarter full of people and the power out. Itsuki went down to knock on the doors, and left Noemi alone with the lever. #2
 
@@ -34,6 +34,8 @@ She looked at me, and at Noemi, over her glasses. She had a radio like everybody
 Kuroda: This summer. He'd lose everything since the first of July, and you with it. #24
 Noemi put the lunch box in the coat, a long way down, on the side away from the square thing. #25
 Noemi (neutral): It won't come up. He's going to be standing next to me the whole time. He said so on the first of August, I've got it in the log. #26
+Kuroda: See that he is. I've started that heart once, and I'm too old to do it again. #597
+Hatori (sad): There is one further item. I should like to see you both on Wednesday. It is not about anything. I should merely like to see you. #598
 @hide hatori
 In the corridor somebody was sitting on the floor, outside the new lock, with a packed briefcase on her knees. #27
 @music significant-figures
@@ -88,7 +90,7 @@ Koharu (sad): I'm not turning that crank till I hear it. I don't care what the m
 She looked at me. She had been doing it since Sunday, in short bursts. #70
 Koharu (sad): He says it was you. In the pit. #71
 Itsuki: So I hear. Thank you. #72
-Koharu (angry): I don't even remember you. It's like getting a medal for somebody else's leg. Were you worth it? #73
+Koharu (angry): Don't thank me. I don't even remember you. Were you worth it? #73
 Noemi (neutral): He was a bit of a pain. #74
 Koharu (neutral): Thought so. Well, stay up the tower, Mainland. I'm not doing it twice. #75
 @hide koharu
@@ -147,7 +149,7 @@ Noemi (tearful): If I pull it, somebody goes down the stairs. That's what it doe
 @choice #114
 * [-2] "I'll come back. I promise." #115
   Noemi (angry): Don't you promise. You're a horror for promises, I've heard the tape. #116
-  Itsuki: I only meant— #117
+  Itsuki: I'll try to come back, then. #117
   Noemi (tearful): You meant to make me feel better. Get your torch. #118
 * [+5] "I'm going now, before you pull it. So it isn't you." #119
   Noemi (surprised): What? #120
@@ -234,7 +236,7 @@ I reached up behind my ear, and pressed the bead. #145
   Noemi (sad): I started on them when you got to the water tank. I thought I'd get ahead. #174
   Itsuki: I'm not lost yet. #175
   Noemi (tearful): You have to do it while it's fresh. I left it too late with his face. #176
-  The way I say "we" was getting away from her, and she made a grab, and dropped the egg. #177
+  The night in the fog was getting away from her, and she made a grab, and dropped the egg. #177
   Itsuki: What does it say on the locker? About how long you keep things? #178
   Noemi (sad): Till called for. #179
   Itsuki: Well, I'm calling. It's what I'm for, it's the only thing you've ever called me. #180
@@ -260,7 +262,7 @@ I reached up behind my ear, and pressed the bead. #145
   Noemi (surprised): He wasn't waiting for me to call? #197
   Itsuki: I'd have been furious if you had called. I was busy. #198
   Noemi (tearful): He was just having a look. #199
-  Itsuki: It works, too. It's like a drink of water. #200
+  Itsuki: It works, too. I went much faster. #200
   She thought about it, and while she was thinking she got older. Her hands came out of the ends of her sleeves. #201
   Noemi (sad): I've been down here the whole time, you know. She goes up and does the voices, and I watch the torch. Somebody had to, in case it turned round. #202
   Itsuki: It did turn round. #203
@@ -402,7 +404,7 @@ It doesn't work on bodies. She was hauling with all her strength to get me out o
 My head came up into the air, against something striped. I had about one breath, and I could spend it how I liked. #288
 @choice #289
 * [0] "Let go! Noemi, you've got to let go!" #290
-  Noemi: I can't! It's like telling somebody to let go of a cliff! #291
+  Noemi: I can't! I don't know how! #291
   But she heard. I felt her try, one finger at a time, and each one she lifted made the others grip. #292
 * [-2] "Hold on to me!" #293
   It's what anybody would say. It was out before I had thought. #294
@@ -444,7 +446,7 @@ Noemi: Eleven fifty-three. What's the matter? Why have you stopped? #317
   Noemi: No. #325
   Itsuki: It's the whole high street. #326
   Noemi: I haven't got a line to her, and if I had I'd eat it. You don't get to be him. We've had one. Climb. #327
-  I climbed. She had tightened again, and I went up with it dragging at me like a hook. #328
+  I climbed. She had tightened again, and I went up with it dragging at me. #328
 * [0] "Just getting my breath." #329
   Noemi: You can have it afterwards. I'll keep it for you. Left foot. #330
   Itsuki: Which is that? #331
@@ -502,7 +504,7 @@ There was a pause, and a distant struggle, and I felt cold lead under two bare f
   @show noemi sad
   Once before, everything had been going by, and she'd been very good, and her hand had shut by itself. #367
   She still had it. It lay at the bottom of all this like the stone in a plum, one afternoon long, with a hiccup in it. #368
-  It was the only evidence that she had about what her hand would do. She looked at the hand. It looked back, like a dog that has once bitten somebody. #369
+  It was the only evidence that she had about what her hand would do. She looked at the hand. It had done it once. #369
 @end
 Noemi: Say something that I can keep. In case. No, don't, I'll only grab it. Say something that I won't want. #370
 @choice #371
@@ -742,7 +744,7 @@ Noemi: Here goes, then. Here it all goes. #407
   At sixty there was a click, and a man began to sing about a lighthouse. #535
   Then the record was snatched off, with a dreadful scratch. She had been crying, and wasn't troubling to hide it, and I have never heard anyone so cheerful. #594
   Noemi: Sorry, everybody. Hello, Caller. It's a very good question, and you'd better come and ask it. Mind the wasps. #595
-  There are eighty-eight. I stopped at the sixtieth, to read a notice, and laughed; and somebody a long way up dropped a cup. #596
+  I counted them in March. At the sixtieth I stopped to read a notice, and laughed, and somebody a long way up dropped a cup. #596
   @cg off
   @bg black
   @ambience off
