@@ -329,7 +329,7 @@ Sayo (sad): The Trench. What she keeps from herself. It is largely theoretical. 
 Sayo (neutral): Even there she may hold one door shut. You will not force it. That is the only rule here that was not written by a committee. #273
 Itsuki: What if there's no diver? Can a keel go in and fetch it herself? #274
 Sayo (neutral): She can go in. #275
-She reached past me for a pair of callipers, and her sleeve slid back. A watch on a brown strap, too big for her, with an extra hole punched in it. It said ten past twelve. #276
+She reached past me for the callipers, and her sleeve slid back. A watch, with an extra hole punched in the strap. It said ten past twelve. #276
 Her elbow caught a tin marked PINS. It went off the edge of the desk and burst, and about thirty milk caramels skated away across the floor. #277
 @show sayo surprised
 One of them came to rest against the cross. #278
