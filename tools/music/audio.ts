@@ -1,5 +1,5 @@
 export const SAMPLE_RATE = 44100;
-const AAC_BLOCK_FRAMES = 1024;
+export const AAC_BLOCK_FRAMES = 1024;
 
 /** Interleaved left and right samples at SAMPLE_RATE. */
 export type Stereo = Float32Array;

@@ -1,10 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { SAMPLE_RATE, type Stereo } from './audio.ts';
+import { AAC_BLOCK_FRAMES, countLoopFrames, SAMPLE_RATE, type Stereo } from './audio.ts';
 
 export const PCM_FORMAT = ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', '2'];
 export const PCM_STDIN = [...PCM_FORMAT, '-i', '-'];
+const CONTEXT_FRAMES = 8 * AAC_BLOCK_FRAMES;
 
 function runFfmpeg(args: string[], input?: Stereo) {
   const result = spawnSync('ffmpeg', ['-y', '-nostats', ...args], { input, maxBuffer: 2 ** 30 });
@@ -36,10 +37,33 @@ export function measureFileLevels(path: string) {
   return { loudnessLufs, truePeakDb: peakDb };
 }
 
+/**
+ * AAC blocks overlap, so a loop's edges decode cleanly only if the encoder sees what lies beyond
+ * them. The audio is encoded between copies of its own end and start, whose packets are then
+ * dropped, except the one priming packet that every AAC file begins with.
+ */
 export function encodeAac(audio: Stereo, path: string): void {
-  mkdirSync(dirname(path), { recursive: true });
+  const frameCount = countLoopFrames(audio.length / 2 / SAMPLE_RATE);
+  const loop = new Float32Array(2 * frameCount);
+  loop.set(audio);
+  const contextSamples = 2 * CONTEXT_FRAMES;
+  const wrapped = new Float32Array(loop.length + 2 * contextSamples);
+  wrapped.set(loop.subarray(-contextSamples));
+  wrapped.set(loop, contextSamples);
+  wrapped.set(loop.subarray(0, contextSamples), contextSamples + loop.length);
+
+  const shiftTimestamps = ['-af', `asetpts=PTS-${CONTEXT_FRAMES}`];
+  // With amount=0 the noise filter only drops packets.
+  const dropContext = [
+    '-bsf:a',
+    `noise=amount=0:drop=lt(pts\\,-${AAC_BLOCK_FRAMES})+gte(pts\\,${frameCount})`,
+  ];
   const codec = ['-c:a', 'aac', '-b:a', '96k'];
   // A timescale of SAMPLE_RATE keeps the edit list, and so the loop length, sample-exact.
-  const container = ['-movie_timescale', `${SAMPLE_RATE}`, '-movflags', '+faststart'];
-  runFfmpeg([...PCM_STDIN, ...codec, ...container, '-bitexact', path], audio);
+  const container = ['-movie_timescale', `${SAMPLE_RATE}`, '-movflags', '+faststart', '-bitexact'];
+  mkdirSync(dirname(path), { recursive: true });
+  runFfmpeg(
+    [...PCM_STDIN, ...shiftTimestamps, ...codec, ...dropContext, ...container, path],
+    wrapped,
+  );
 }

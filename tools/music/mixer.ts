@@ -1,5 +1,6 @@
 import { addSamples, convertDbToGain, countLoopFrames, fadeEdges } from './audio.ts';
 import { measureLoudness } from './ffmpeg.ts';
+import { levelPassages } from './leveller.ts';
 import { getPartNotes, performPart } from './performance.ts';
 import { addReverb } from './reverb.ts';
 import { LEAD_IN_SEC, renderStem } from './sampler.ts';
@@ -9,14 +10,14 @@ import { buildTimeline, type Score, type TimedSection } from './score.ts';
 const REFERENCE = { lufs: -24, velocity: 70 };
 const REVERB_WET_DB = -8;
 /** The last chord decays for this long before the file ends and the loop restarts. */
-const RELEASE_SEC = 1.1;
+const RELEASE_SEC = 0.4;
 const FADE_IN_SEC = 0.02;
-const FADE_OUT_SEC = 0.6;
+const FADE_OUT_SEC = 0.35;
 
 /** The written dynamics averaged over the part's notes, so that a quiet passage stays quiet. */
 function getDynamicsDb(sections: TimedSection[], partName: string): number {
   const velocities = sections.flatMap((section) =>
-    getPartNotes(section, partName).map((note) => section.getVelocity(note.at)),
+    getPartNotes(section, partName).map((note) => section.getVelocity(partName, note.at)),
   );
   if (velocities.length === 0) throw new Error(`Part "${partName}" has no notes`);
   const meanVelocity = velocities.reduce((sum, velocity) => sum + velocity) / velocities.length;
@@ -41,6 +42,7 @@ export async function mixScore(score: Score) {
     gainsDb[partName] = Math.round(gainDb);
   }
   addReverb(mix, send, { decaySec: score.reverbSec, wetDb: REVERB_WET_DB });
+  levelPassages(mix);
   fadeEdges(mix, FADE_IN_SEC, FADE_OUT_SEC);
   return { mix, gainsDb };
 }

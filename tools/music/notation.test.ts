@@ -48,3 +48,9 @@ describe('parseNotes', () => {
     expect(() => parseNotes('C4:2~ D4', 4)).toThrow('a tie changes pitch');
   });
 });
+
+describe('shiftOctaves', () => {
+  it('shifts every pitch and leaves lengths unchanged', () => {
+    expect(shiftOctaves('Bb3+D4:2 r:1 F#4', 1)).toBe('Bb4+D5:2 r:1 F#5');
+  });
+});

@@ -34,7 +34,12 @@ function getAccent({ at, length }: Note, eighthsPerBar: number): number {
 }
 
 /** "Expr." presets take their dynamics from the breath controller, which arches over each note. */
-function createSwell({ at, length }: Note, section: TimedSection, part: Part): MidiEvent[] {
+function createSwell(
+  { at, length }: Note,
+  section: TimedSection,
+  partName: string,
+  part: Part,
+): MidiEvent[] {
   const { velocityOffset = 0, advanceSec = 0 } = part;
   const events: MidiEvent[] = [];
   for (let offset = 0; offset < length; offset += 0.125) {
@@ -42,7 +47,7 @@ function createSwell({ at, length }: Note, section: TimedSection, part: Part): M
     events.push({
       type: 'breathController',
       seconds: section.getSeconds(at + offset) - advanceSec - 0.015,
-      value: clampMidi(section.getVelocity(at + offset) + velocityOffset + swell - 4),
+      value: clampMidi(section.getVelocity(partName, at + offset) + velocityOffset + swell - 4),
     });
   }
   return events;
@@ -73,7 +78,9 @@ export function performPart(sections: TimedSection[], partName: string, part: Pa
       const heldLength = note.length * (note.isStaccato ? STACCATO_FRACTION : 1);
       const offSec = section.getSeconds(note.at + heldLength) + (part.pedal ? -0.03 : 0.015);
       const baseVelocity =
-        section.getVelocity(note.at) + velocityOffset + getAccent(note, section.eighthsPerBar);
+        section.getVelocity(partName, note.at) +
+        velocityOffset +
+        getAccent(note, section.eighthsPerBar);
       for (const [index, key] of note.keys.entries()) {
         const onSec = startSec + CHORD_SPREAD_SEC * index;
         // Legato must not overlap a repeated key, or its note-off would end the new note.
@@ -82,7 +89,7 @@ export function performPart(sections: TimedSection[], partName: string, part: Pa
         const velocity = baseVelocity + 0.3 * (key - meanKey) + VELOCITY_JITTER * getJitter();
         presses.push({ key, onSec, offSec, velocity: clampMidi(velocity) });
       }
-      if (part.preset.endsWith('Expr.')) events.push(...createSwell(note, section, part));
+      if (part.preset.endsWith('Expr.')) events.push(...createSwell(note, section, partName, part));
     }
     if (part.pedal) events.push(...createPedalling(section));
   }

@@ -35,6 +35,8 @@ export interface Section<PartName extends string = string> {
   ritardando?: number;
   /** MIDI velocities, spread evenly over the section and interpolated. */
   dynamics: number[];
+  /** Velocity added to single parts, to bring a melody forward or hold a counter-line back. */
+  emphasis?: Partial<Record<PartName, number>>;
   chords: string;
   notes: Partial<Record<PartName, string>>;
 }
@@ -77,10 +79,12 @@ function timeSection(score: Score, section: Section, startSec: number) {
     const ritardandoDelay = (ritardando * lastBarOffset ** 2) / (2 * eighthsPerBar);
     return startSec + (30 / bpm) * (at + swingDelay + ritardandoDelay);
   };
-  const getVelocity = (at: number) => {
+  const getVelocity = (partName: string, at: number) => {
     const index = Math.min(1, at / eighthCount) * (dynamics.length - 1);
     const fraction = index % 1;
-    return dynamics[Math.floor(index)] * (1 - fraction) + dynamics[Math.ceil(index)] * fraction;
+    const velocity =
+      dynamics[Math.floor(index)] * (1 - fraction) + dynamics[Math.ceil(index)] * fraction;
+    return velocity + (section.emphasis?.[partName] ?? 0);
   };
   return {
     name,

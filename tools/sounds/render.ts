@@ -11,8 +11,8 @@ import { LOOP_FRAMES } from './loop.ts';
 import { type Cue, mixLayers, type Sound } from './sound.ts';
 import { delayLayers } from './sources.ts';
 
-/** Silence before a cue, so that the fade-in leaves its attack intact. */
-const LEAD_IN_SEC = 0.005;
+/** Silence before a cue, so that AAC pre-echo of its attack does not reach the first sample. */
+const LEAD_IN_SEC = 0.025;
 const FADE_OUT_FRACTION = 0.15;
 
 function renderCue({ durationSec, reverb, createLayers }: Cue): Stereo {

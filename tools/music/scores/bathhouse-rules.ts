@@ -61,6 +61,7 @@ export default defineScore({
       name: 'A2: trio',
       bpm: 100,
       dynamics: [70, 74, 72, 80, 68],
+      emphasis: { ocarina: -12, bassoon: -8 },
       chords: themeChords,
       notes: {
         koto: theme,

@@ -72,6 +72,7 @@ export default defineScore({
       name: 'A2: violins',
       bpm: 124,
       dynamics: [70, 74, 82, 76],
+      emphasis: { oboe: -12, bassoon: -18 },
       chords: descentChords,
       notes: {
         violins: `E5:7~ | E5:4 A5:3 | G#5:4 B4:3~ | B4:5 r:2 | D5:7~ | D5:4 G5:3 | F#5:4 A4:3~ | A4:5 r:2 | C5:4 E5:3 | A5:4 C6:3 | G5:7~ | G5:4 E5:3 | G5:4 Bb5:3 | D6:7 | B5:4 F5:3 | E5:5 r:2`,

@@ -39,6 +39,7 @@ export default defineScore({
       bpm: 76,
       ritardando: 0.1,
       dynamics: [62, 68, 74, 64],
+      emphasis: { celesta: -12 },
       chords: `D | Em7 F#m7 | Gmaj7 | A6 E/G# | Bm7 | F#m7 | Cmaj7 | Bm7 Em7`,
       notes: {
         englishHorn: `F#4:8 | A4:4 B4 | D5:7 r:1 | E5:4 B4 | D5:7 r:1 | E5:2 A4:6 | E5:7 r:1 | F#5:2 B4:5 r:1`,
@@ -65,6 +66,7 @@ export default defineScore({
       name: 'A2: with English horn',
       bpm: 74,
       dynamics: [68, 72, 66, 64],
+      emphasis: { englishHorn: -12 },
       chords: mirrorChords,
       notes: {
         celesta: shiftOctaves(mirror, 1),

@@ -47,6 +47,7 @@ export default defineScore({
       bpm: 106,
       ritardando: 0.12,
       dynamics: [66, 72, 70, 80, 66],
+      emphasis: { flute: -8 },
       chords: `C | G/B | Bb | F/A | Dm7 | C/E | F | G | C | G/B | Gm/Bb | A7 | Dm | F/C | Bm7b5 | E7`,
       notes: {
         accordion: `G4:2 C5 E5 | D5:6 | F4:2 Bb4 D5 | C5:5 r:1 | A4:2 C5 F5 | E5 D5 C5 | A4:3 C5:2 A4:1 | B4:5 r:1 | G4:2 C5 E5 | G5:6 | G5:2 F5 D5 | E5:3 C#5:2 r:1 | D5:2 E5 F5 | A5 F5 C5 | D5:4 A4:2 | G#4:5 r:1`,
@@ -60,6 +61,7 @@ export default defineScore({
       name: 'A2: accordion with a flute descant',
       bpm: 104,
       dynamics: [74, 77, 74, 84, 72],
+      emphasis: { flute: -12 },
       chords: themeChords,
       notes: {
         accordion: shiftOctaves(theme, -1),

@@ -113,6 +113,7 @@ export default defineScore({
       bpm: 94,
       ritardando: 0.25,
       dynamics: [82, 88, 84, 70],
+      emphasis: { flute: -14, horns: -8 },
       chords: refrainChords,
       notes: {
         violins: refrain,
@@ -136,7 +137,7 @@ export default defineScore({
     {
       name: 'Coda',
       bpm: 72,
-      dynamics: [60, 56, 50],
+      dynamics: [66, 64, 60],
       chords: `Gmaj7/D | Em7/D | Dadd9`,
       notes: {
         piano: `A4:2 D5:1 E5 F#5:2 A5 | B5:4 E6 | D6:8`,

@@ -56,6 +56,7 @@ export default defineScore({
       bpm: 156,
       ritardando: 0.1,
       dynamics: [76, 80, 82, 70],
+      emphasis: { violins: -14 },
       chords: `Bm | A | F#m | G | Em | Bm/D | Em F#m | F#sus4 F#`,
       notes: {
         horns: `B3:9 F#4:3 | E4:11 r:1 | A3:9 E4:3 | D4:11 r:1 | B3:6 E4 | D4:11 r:1 | B3:6 A3 | F#3:10 r:2`,
@@ -99,6 +100,7 @@ export default defineScore({
       bpm: 150,
       ritardando: 0.15,
       dynamics: [84, 86, 90, 76],
+      emphasis: { horns: -14, ostinato: -10 },
       chords: `D | Bm7 | G | A | D/F# | G | Em7 | Asus4 A | Bb | C`,
       notes: {
         violins: `D5:3 A5:6 G5:3 | F#5:6 D5:3 F#5 | G5 D6:6 B5:3 | A5:10 r:2 | D5:3 A5:6 D6:3 | E6:6 D6:3 B5 | B5:4 A5 G5 | A5:10 r:2 | F5:3 Bb5:6 D6:3 | E6:12`,

@@ -48,6 +48,7 @@ export default defineScore({
       name: 'B: harmonica runs the motif downhill',
       bpm: 118,
       dynamics: [74, 76, 82, 72],
+      emphasis: { harmonica: 10, guitar: -8 },
       chords: `D | A/C# | E | E | D | A/C# | F#7 | B7 | A | G#7 | C#m7 F#7 | B7sus4 G#7`,
       notes: {
         harmonica: `F#5:1 E5:2 D5 E5:1 D5 A4~ | A4:2 C#5:1 E5:3 r:2 | G#5:1 F#5:2 E5 C#5:1 B4:2~ | B4:3 r:5 | A5:1 F#5:2 D5 E5:1 F#5 E5~ | E5:2 C#5:1 A4:3 r:2 | A#4:1 C#5:2 E5 F#5:1 G#5 F#5~ | F#5:5 r:3 | E5:1 F#5:2 A5 F#5:1 E5:2 | D#5:3 C5:1 G#4:2 r | C#5:1 E5:2 G#5:1 F#5:2 C#5 | E5:4 D#5:2 r`,

@@ -54,6 +54,7 @@ export default defineScore({
       bpm: 66,
       ritardando: 0.2,
       dynamics: [56, 60, 66, 78],
+      emphasis: { piano: 6, cello: -12 },
       chords: `Fm | Cm/Eb | Dbmaj7 | Abm/B | Emaj7 | Ebsus4 Eb7`,
       notes: {
         piano: `r:1 C6 C6 C6 Bb5:2 Ab5 | G5:6 r:2 | r:1 Ab5 Ab5 Ab5 G5:2 F5 | Eb5:6 r:2 | r:1 G#5 G#5 G#5 B5:2 D#6 | Bb5:8`,
@@ -67,6 +68,7 @@ export default defineScore({
       bpm: 72,
       ritardando: 0.15,
       dynamics: [74, 80, 82, 62],
+      emphasis: { cello: -12, leftHand: -8 },
       chords: refrainChords,
       notes: {
         violin: `Ab4:2 F5:4 Ab5:2 | G5:3 F5:1 E5:2 Bb5 | Ab5:3 Bb5:1 C6:4 | Db6 C6:3 r:1 | F5:2 Bb5:4 Ab5:2 | Eb5:4 Ab5:2 C5 | Db5:3 C5:1 Bb4:4 | Ab4:7 r:1`,
@@ -79,7 +81,7 @@ export default defineScore({
     {
       name: 'Coda',
       bpm: 62,
-      dynamics: [58, 50],
+      dynamics: [64, 58],
       chords: `Db/Ab | Abadd9`,
       notes: {
         piano: `r:2 Eb5 Ab5 Db6 | C6:8`,

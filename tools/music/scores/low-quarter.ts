@@ -38,6 +38,7 @@ export default defineScore({
       bpm: 126,
       ritardando: 0.6,
       dynamics: [60, 66, 64, 72, 54],
+      emphasis: { accordion: 8, guitar: -8 },
       chords: `G | G/F# | Em | G/D | C | E7/B | Am | D7 | G | B7/F# | Em | C | Cm6 | G/D | Eb | D7`,
       notes: {
         accordion: `B4:4 D5:2 | G5:3 F#5:1 D5:2 | E5:4 B4:2 | D5:4 r:2 | E5 G5 E5 | D5:3 B4:1 G#4:2 | A4 C5 E5 | D5:4 r:2 | B4:4 D5:2 | A5:3 F#5:1 D#5:2 | E5 G5 B5 | G5:4 r:2 | A5:3 G5:1 Eb5:2 | D5:4 r:2 | - | -`,

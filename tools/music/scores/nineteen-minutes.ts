@@ -51,6 +51,7 @@ export default defineScore({
       bpm: 70,
       ritardando: 0.25,
       dynamics: [60, 68, 78, 62],
+      emphasis: { violins: 10, leftHand: -6 },
       chords: `Gmaj7 | A/G | Dmaj7/F# | Bm7 | Cmaj7 | G/B | Em9 | Em6 | F#sus4 | F#`,
       notes: {
         violins: `B4:4 D5:2 | C#5:4 E5:2 | F#5:6~ | F#5:2 D5:3 r:1 | E5:4 G5:2 | B5:6~ | B5:2 A5 F#5 | G5:4 E5:2 | F#5:6~ | F#5:4 r:2`,

@@ -60,6 +60,7 @@ export default defineScore({
       bpm: 114,
       ritardando: 0.08,
       dynamics: [70, 74, 68, 78],
+      emphasis: { clarinet: -18, marimba: 6 },
       chords: `D | Gmaj7 | D/F# | Em7 A7 | D | F#m7 | Gmaj7 | Gm6 | F/A | Bb | G7/B | C7sus4 C7`,
       notes: {
         marimba: `A5:1 A5:2 F#5:1 D5 E5 F#5 A5 | B5:2 F#5:1 D5:2 B4:1 D5 E5 | F#5 F#5:2 D5:1 A4 B4 D5 F#5 | G5:2 E5:1 B4 C#5 E5:3 | A5:1 A5:2 F#5:1 D5 E5 F#5 A5 | C#6:2 A5:1 E5:2 C#5:1 E5 A5 | B5 D6:2 B5:1 F#5 G5 A5 B5 | Bb5:2 G5:1 E5:2 D5:1 E5 G5 | A5:2 F5:1 C5:5 | Bb5:2 F5:1 D5:5 | B5:2 G5:1 F5:2 D5:1 F5 G5 | C6 C6:3 r:4`,

@@ -43,6 +43,7 @@ export default defineScore({
       bpm: 98,
       ritardando: 0.25,
       dynamics: [64, 70, 68, 78, 66],
+      emphasis: { piano: -14, guitar: -6 },
       chords: `Ebmaj7 | F | Dm7 | Gm7 | Cm7 | Bb/D | Eb6 | Bb | Ebmaj7 | F | Dm7 | Gm7 | Em7b5 | Ebmaj7 | Dsus4 | D7`,
       notes: {
         horns: `G4:6~ | G4:2 F4 C4 | F4:6~ | F4:2 D4:3 r:1 | Eb4:2 G4 Bb4 | F4:4 D4:2 | Eb4:3 D4:1 C4:2 | D4:4 r:2 | Bb3:6 | C4 | D4~ | D4:4 r:2 | E4:6 | G4~ | G4 | F#4:4 r:2`,
@@ -57,6 +58,7 @@ export default defineScore({
       bpm: 96,
       ritardando: 0.1,
       dynamics: [68, 72, 70, 80, 64],
+      emphasis: { piano: -14, horns: -12 },
       chords: themeChords,
       notes: {
         oboe: theme,

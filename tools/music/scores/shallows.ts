@@ -59,6 +59,7 @@ export default defineScore({
       bpm: 94,
       ritardando: 0.12,
       dynamics: [64, 70, 74, 62],
+      emphasis: { celesta: 12, harp: -6 },
       chords: `Emaj7 | F#/E | G#m7 | C#m9 | Amaj7 | E/G# | Gmaj7 | Dadd9`,
       notes: {
         celesta: `B5:2 G#5:1 D#6:6 | C#6:2 A#5:1 F#5:3 G#5:2 A#5:1 | B5:2 D#6:1 F#6:3 D#6 | E6:2 D#6:1 B5:6 | C#6:2 A5:1 G#6:6 | F#6:2 E6:1 B5:3 G#5:2 A5:1 | B5:2 D6:1 F#6:3 D6 | E6 A5:6`,
@@ -71,6 +72,7 @@ export default defineScore({
       name: 'A3: with celesta echoes',
       bpm: 96,
       dynamics: [68, 72, 76, 66],
+      emphasis: { harp: -12 },
       chords: themeChords,
       notes: {
         flute: `r:2 D5:1 E5:3 G5 | F#5:3 A5 D6:2 A5:1 | B5:3 G5:2 F#5:1 G5:3 | A5:6 r:3 | r:2 E5:1 G5:3 B5 | D6:6 B5:2 A5:1 | G5:3 E5:2 D5:1 C5:3 | D5:7 r:2`,

@@ -54,6 +54,7 @@ export default defineScore({
       eighthsPerBar: 12,
       ritardando: 0.12,
       dynamics: [62, 68, 74, 60],
+      emphasis: { clarinet: -16, vibraphone: 6 },
       chords: `Dmaj7 | A/C# | Gmaj7/B | D/A | Gmaj7 | F#m7 | Em9 | C#7sus4`,
       notes: {
         vibraphone: `F#5:4 E5:2 C#5 A4:4 | E5:6 C#5:2 B4 A4 | D5:4 B4:2 A4 F#4:4 | A4:6 r:2 B4 C#5 | D5:4 F#5:2 E5 B4:4 | C#5 E5:2 C#5 A4:4 | B4:3 D5:1 F#5:2 E5 D5 B4 | C#5:12`,

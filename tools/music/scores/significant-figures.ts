@@ -42,6 +42,7 @@ export default defineScore({
       bpm: 116,
       ritardando: 0.1,
       dynamics: [66, 72, 76, 64],
+      emphasis: { piano: -10 },
       chords: `Cm | Gm/Bb | Ab | Eb/G | Db | Ab/C | Dm7b5 | G7`,
       notes: {
         cello: `C4:2 D4 Eb4:6 | D4:2 C4 Bb3:5 r:1 | Ab3:2 Bb3 C4:6 | Bb3:2 Ab3 G3:5 r:1 | Db4:2 Eb4 F4:6 | Eb4:2 Db4 C4:5 r:1 | C4:2 D4 F4:4 C4:2 | B3:8 r:2`,
@@ -68,6 +69,7 @@ export default defineScore({
       bpm: 112,
       ritardando: 0.1,
       dynamics: [68, 72, 72, 82, 66],
+      emphasis: { cello: -10, leftHand: -8 },
       chords: themeChords,
       notes: {
         piano: theme,

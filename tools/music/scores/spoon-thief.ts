@@ -43,6 +43,7 @@ export default defineScore({
       name: 'A2: clarinet variation',
       bpm: 106,
       dynamics: [70, 72, 80, 72],
+      emphasis: { bassoon: -14 },
       chords: themeChords,
       notes: {
         clarinet: `G4:.5 A4 G4 F#4 G4:1' E5' | C5:.5 D5 C5 B4 C5:1' G5' | F5' D5' B4:.5 C5 D5 B4 | G4:2 r | F4:.5 G4 F4 E4 F4:1' D5' | B4:.5 C5 B4 A#4 B4:1' F5' | D#5 E5' C5' G4' | - | E5:.5 F5 E5 D#5 E5:1' C5' | G5' E5' Bb4:2 | A4:.5 Bb4 C5 F5 A5:1' r | A5:.5 F#5 Eb5 C5 A4:1' r | G4:.5 C5 E5 G5 E5:1' r | E5:.5 F5 G5 E5 C#5:1' A4' | D5' C5' B4' D5' | C5' r:3`,
@@ -70,6 +71,7 @@ export default defineScore({
       eighthsPerBar: 6,
       ritardando: 0.4,
       dynamics: [62, 70, 64, 74, 64],
+      emphasis: { bassoon: -18 },
       chords: `Ab | Ab | Eb7 | Eb7 | Bbm7 | Eb7 | Ab | Ab | Ab7 | Ab7 | Db | Dbm6 | Ab/Eb | Fm | Dm7b5 | G7`,
       notes: {
         clarinet: `C5:4 B4:1 C5 | Eb5:4 C5:2 | Bb4:6 | G4:2' r:4 | Db5:4 C5:1 Db5 | G5:4 F5:2 | Eb5:6 | C5:2' r:4 | C5:4 B4:1 C5 | Gb5:4 Eb5:2 | F5 Ab5 F5 | E5:4 r:2 | Eb5 C5 Ab4 | F4 Ab4 C5 | D5:4 C5:2 | B4:2' r:4`,
@@ -81,6 +83,7 @@ export default defineScore({
       name: 'A3: all together',
       bpm: 108,
       dynamics: [72, 74, 82, 74],
+      emphasis: { clarinet: -12 },
       chords: themeChords,
       notes: {
         bassoon: theme,
@@ -93,13 +96,13 @@ export default defineScore({
     {
       name: 'Coda',
       bpm: 100,
-      dynamics: [68, 56, 66],
-      chords: `C | C | Ab7 | Ab7 | G7 | G7 | C | C`,
+      dynamics: [72, 64, 74],
+      chords: `C | C | Ab7 | Ab7 | G7 | G7 | C`,
       notes: {
-        bassoon: `G3:1' F#3:.5 G3 E3:1' r | - | Gb3:1' F3:.5 Gb3 Eb3:1' r | - | D3:1' r G2' r | - | r:2 C2:1' r | -`,
-        pizzicato: `C2:4 | r:1 E4+G4 r:2 | Ab1:4 | r:1 Eb4+Gb4 r:2 | G1:4 | - | r:2 C2+E4+C5 | -`,
-        xylophone: `- | - | - | - | - | r:1 G5:.5 G#5 A5 A#5 B5:1 | C6:4 | -`,
-        percussion: `- | r:2 E5:.5 E5 F5:1 | - | r:2 E5:.5 E5 F5:1 | - | - | - | A5:4`,
+        bassoon: `G3:1' F#3:.5 G3 E3:1' r | - | Gb3:1' F3:.5 Gb3 Eb3:1' r | - | D3:1' r G2' r | - | r:2 C2`,
+        pizzicato: `C2:4 | r:1 E4+G4 r:2 | Ab1:4 | r:1 Eb4+Gb4 r:2 | G1:4 | - | r:2 C2+E4+C5`,
+        xylophone: `- | - | - | - | - | r:1 G5:.5 G#5 A5 A#5 B5:1 | C6:4`,
+        percussion: `- | r:2 E5:.5 E5 F5:1 | - | r:2 E5:.5 E5 F5:1 | - | - | r:2 A5`,
       },
     },
   ],

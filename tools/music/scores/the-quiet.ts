@@ -30,6 +30,7 @@ export default defineScore({
       name: 'One note held against the harmony',
       bpm: 70,
       dynamics: [58, 62, 66, 64],
+      emphasis: { clarinet: 6, piano: -6 },
       chords: `Em | Cmaj7 | G#m | G | Fmaj7#11 | Am9 | C#m7b5 | Bsus4 B`,
       notes: {
         piano: `E3+B4:3 B4 B4:2 | C3+B4:3 B4 B4:2 | G#2+B4:3 B4 B4:2 | G2+B4:3 B4 B5:2 | F2+B4:3 B4 B4:2 | A2+B4:3 B4 B4:2 | C#3+B4:3 B4 B4:2 | B2+B4:3 B4 B5:2`,

@@ -18,7 +18,7 @@ export default defineScore({
     harpsichord: createPart('harpsichord', { level: -4, pan: -0.35 }),
     guitar: createPart('jazzGuitar', { level: -1, pan: 0.05 }),
     vibraphone: createPart('vibraphone', { level: -4, pan: -0.15 }),
-    bass: createPart('uprightBass', { level: -4, pan: 0 }),
+    bass: createPart('uprightBass', { level: -6, pan: 0 }),
     drums: createPart('brushes', { level: -17, pan: 0.2 }),
   },
   sections: [
@@ -37,6 +37,7 @@ export default defineScore({
       name: 'First entry: flute',
       bpm: 116,
       dynamics: [66, 70, 66],
+      emphasis: { vibraphone: -10 },
       chords: subjectChords,
       notes: {
         flute: shiftOctaves(subject, 1),
@@ -49,6 +50,7 @@ export default defineScore({
       name: 'Second entry: harpsichord, A minor',
       bpm: 116,
       dynamics: [68, 72, 68],
+      emphasis: { harpsichord: 10, flute: -10 },
       chords: `Am | Am | Dm | E7 | Am | F7 | B7 E7 | Am A7`,
       notes: {
         harpsichord: `A3:2' r:1 C4 E4:2' D#4:1 E4 | r:2 C4' A3' r | D4' r:1 F4 A4:2' G#4:1 A4 | B4:2' G#4' E4' r | C5:1 B4 A4:2' E4' C4' | Eb4:3 C4:1 A3:2' r | B3:1 D#4 F#4:2' E4:1 D4 B3:2' | A3' r:6`,
@@ -61,6 +63,7 @@ export default defineScore({
       name: 'Third entry: guitar',
       bpm: 118,
       dynamics: [70, 76, 70],
+      emphasis: { guitar: 6, flute: -14 },
       chords: subjectChords,
       notes: {
         guitar: shiftOctaves(subject, -1),
@@ -74,6 +77,7 @@ export default defineScore({
       name: 'Episode: vibraphone, F major',
       bpm: 116,
       dynamics: [62, 68, 66, 74],
+      emphasis: { vibraphone: 12, guitar: -16, flute: -8 },
       chords: `Gm7 | C7 | Fmaj7 | D7 | Gm7 | Bbm6 | Am7 | Abdim7 | Gm7 | Em7b5 | Bb7 | A7`,
       notes: {
         vibraphone: `r:1 Bb4 D5 F5:3 D5:2 | E5:3 Bb4:5 | r:1 A4 C5 E5:3 C5:2 | Eb5:1 D5:2 F#4:5 | r:1 G4 Bb4 D5 F5:2 E5:1 D5 | Db5:3 G4 Bb4:2 | C5:3 E5:1 C5 A4 G4:2 | B4:3 F4:5 | Bb4:2' r D5' r | Bb4' r E5' r | F5:1 D5 Bb4 Ab4:3 r:2 | G4+C#5' r:6`,

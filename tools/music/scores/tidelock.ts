@@ -64,6 +64,7 @@ export default defineScore({
       name: 'A2: Koharu',
       bpm: 104,
       dynamics: [72, 74, 76, 82, 76],
+      emphasis: { leftHand: -6 },
       chords: progression,
       notes: {
         guitar: koharu,

@@ -46,6 +46,7 @@ export default defineScore({
       bpm: 58,
       ritardando: 0.2,
       dynamics: [62, 72, 76, 60],
+      emphasis: { cello: -14 },
       chords: passacagliaChords,
       notes: {
         basses: passacagliaBass,
@@ -70,6 +71,7 @@ export default defineScore({
       name: 'Variation 3: theme and cello',
       bpm: 54,
       dynamics: [64, 72, 60],
+      emphasis: { cello: -12 },
       chords: passacagliaChords,
       notes: {
         basses: passacagliaBass,

@@ -40,6 +40,7 @@ export default defineScore({
       name: 'A: trumpet',
       bpm: 152,
       dynamics: [72, 74, 80, 74],
+      emphasis: { trombone: -10 },
       chords: themeChords,
       notes: {
         trumpet: theme,
@@ -53,6 +54,7 @@ export default defineScore({
       name: 'B: chase, G minor',
       bpm: 154,
       dynamics: [66, 72, 70, 80],
+      emphasis: { flute: 12 },
       chords: `Gm | D7 | D7 | Gm | Cm | Gm | A7 | D7 | Gm | Cm | F7 | Bb7`,
       notes: {
         clarinet: `G4:1 A4 Bb4 C5 D5' G5' D5' Bb4' | A4:2' F#4' r:4 | F#4:1 G4 A4 Bb4 C5' F#5' C5' A4' | Bb4:2' G4' r:4 | C5:1 D5 Eb5 F5 G5:2' Eb5' | D5:1 Eb5 D5 C5 Bb4:2' G4' | A4:1 B4 C#5 D5 E5' G5' E5' C#5' | D5:2' r:6 | Bb4:1 D5 G5:2' r:4 | C5:1 Eb5 G5:2' r:4 | C5:1 D5 Eb5 E5 F5 G5 A5 F5 | Bb5:2' r:6`,
@@ -91,6 +93,7 @@ export default defineScore({
       name: 'A2: full band',
       bpm: 160,
       dynamics: [76, 78, 84, 80],
+      emphasis: { trombone: -14 },
       chords: themeChords,
       notes: {
         trumpet: theme,

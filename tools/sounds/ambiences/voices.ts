@@ -70,7 +70,7 @@ function createCricket({
   ]);
 }
 
-const GLOTTAL_HARMONICS = Array.from({ length: 12 }, (_, index) => 1 / (index + 1));
+const GLOTTAL_HARMONICS = Array.from({ length: 22 }, (_, index) => 1 / (index + 1));
 const SPEAKER_PITCHES_HZ = [98, 205, 121, 236, 110, 188, 134, 262, 104, 217, 146, 176, 115, 290];
 
 /** Wordless speech: a glottal tone through two formants that move at syllable rate. */

@@ -75,7 +75,7 @@ export const WATER_AMBIENCES: Record<string, Sound> = {
         getGain: createLfo(2, 0.8, 1),
       }),
       ...createNoiseBed('roof', { centreHz: 380, q: 0.4, levelDb: -6 }),
-      ...scatterRaindrops(2200, -8),
+      ...scatterRaindrops(1600, -3),
       ...scatterGrains({
         seed: 'gutter',
         count: 70,
