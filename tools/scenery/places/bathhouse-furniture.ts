@@ -3,14 +3,7 @@ import { add, polar, times, type Vec3 } from '../kit/math';
 import { paint } from '../kit/paint';
 import type { Stage } from '../kit/stage';
 import { bookPile } from '../props/household';
-import {
-  addBottle,
-  addBowl,
-  addKettle,
-  addRadio,
-  addSpoon,
-  addSupplies,
-} from '../props/indoor/containers';
+import { addBottle, addBowl, addKettle, addRadio, addSpoon } from '../props/indoor/containers';
 import { addFloorCushion } from '../props/indoor/fabric';
 import { addDial, addFramedArt, POLISHED_BRASS } from '../props/indoor/furniture';
 import { GAUGE_FACE } from '../props/indoor/machinery';

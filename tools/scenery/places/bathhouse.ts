@@ -146,7 +146,7 @@ function addPaperLantern(s: Stage, centre: Vec3, isOn: boolean): void {
       24,
     );
   });
-  if (isOn) s.lamp(centre, 0xffb468, 1.5, 3.2, 0.3);
+  if (isOn) s.lamp(centre, 0xffb468, 1.7, 3.6, 0.3);
 }
 
 function createPicture(isNight: boolean, lighting: Lighting): Picture {
@@ -162,7 +162,7 @@ function createPicture(isNight: boolean, lighting: Lighting): Picture {
         s.parts(addShell, addBathEntrances, addWallFittings, addFurniture);
         for (const x of [-0.95, 1.35]) addPaperLantern(s, [x, 3.02, 1.2], isNight);
         if (isNight) {
-          s.downlight([-0.2, 2.85, 2], 0xffd090, 2.1, 4.8);
+          s.downlight([-0.2, 2.85, 2], 0xffcc88, 2.4, 5.4);
           s.lamp([0, 1.6, 0.8], 0xffc080, 1, 1.8);
         } else {
           addSunPatch(s, {

@@ -190,11 +190,11 @@ function addLedge(s: Stage): void {
 
 /** Water that is forced past the door's seal and arcs into the pit. */
 function addLeaks(s: Stage, waterY: number): void {
-  for (const angle of [-0.2, 0.35, 0.9, 2.2, 2.75, 3.3]) {
+  for (const angle of [-0.3, 0.2, 0.55, 1.05, 2.45, 3.4]) {
     const outward: Vec3 = [Math.cos(angle), Math.sin(angle), 0];
     const source = along(add(DOOR_CENTRE, [0, 0, 0.12]), outward, 0.68);
     times(26, (strand) => {
-      const velocity = along(along([0, 0, 1.3], outward, 0.9), s.random.direction(), 0.26);
+      const velocity = along(along([0, 0, 1.3], outward, 0.9), s.random.direction(), 0.38);
       const duration =
         (velocity[1] + Math.sqrt(velocity[1] ** 2 + 19.6 * (source[1] - waterY))) / 9.8;
       const getPoint = (t: number) =>
@@ -203,7 +203,7 @@ function addLeaks(s: Stage, waterY: number): void {
       s.tube(
         times(14, (_, t) => getPoint(t * reach)),
         s.random.range(0.002, 0.007),
-        paint.glass(0xb0e0ff, 0.55),
+        paint.glass(0x88c8f0, 0.4),
       );
       times(9, () =>
         addGlow(
@@ -218,8 +218,8 @@ function addLeaks(s: Stage, waterY: number): void {
         s,
         along(getPoint(1), s.random.direction(), 0.08),
         strand % 4 ? 0.07 : 0.3,
-        0xc0e8ff,
-        strand % 4 ? 0.35 : 0.1,
+        0x98d0f8,
+        strand % 4 ? 0.16 : 0.045,
       );
     });
   }
@@ -253,10 +253,10 @@ function addLights(s: Stage, isStorm: boolean): void {
     }),
   );
   s.wire([0.3, 2.82, 1.2], [0.3, 3.2, 1.2], 0, 0.007, BAKELITE);
-  s.wire([0.3, 3.18, 1.2], HATCH_CENTRE, 0.2, 0.007, BAKELITE);
+  s.wire([0.3, 3.18, 1.2], add(HATCH_CENTRE, [0.3, 0.05, 0.3]), 0.2, 0.007, BAKELITE);
   addCageLamp(s, [0.3, 2.72, 1.2], 0xffc070, isStorm ? 0 : 1.4);
-  if (isStorm) s.lamp([0.5, 1.3, 1.1], 0x58b8f0, 1.5, 2.6);
-  else s.downlight([0.3, 2.48, 1.2], 0xffd090, 2.1, 4);
+  if (isStorm) s.lamp([0.5, 1.3, 1.1], 0x90c8f8, 1.8, 2.8);
+  else s.downlight([0.3, 2.48, 1.2], 0xffc480, 2.3, 4.6);
 }
 
 function createPicture(isStorm: boolean, lighting: Lighting): Picture {
@@ -266,6 +266,8 @@ function createPicture(isStorm: boolean, lighting: Lighting): Picture {
     lighting,
     clouds: [],
     mirrors: { water: waterY },
+    // A pool well behind the camera throws faint caustics on the walls.
+    pool: { centre: [0, -2, 13], radius: 1 },
     shadowReach: [5, 30],
     build(s) {
       s.at([0.05, 0, -3.7], { yaw: -0.06 }, () => {

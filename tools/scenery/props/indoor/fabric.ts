@@ -116,9 +116,9 @@ export function addQuilt(
   top: Vec3,
   [width, depth]: Vec2,
   drop: number,
-  coat: Paint,
+  cover: Paint | Artwork,
 ): void {
-  s.surface(48, 48, coat, (u, v) => {
+  const getPoint = (u: number, v: number): Vec3 => {
     const [x, z] = [u * 2 - 1, v * 2 - 1];
     const overhang = Math.max(0, Math.max(Math.abs(x), Math.abs(z)) - 0.7) / 0.3;
     const wrinkle = Math.sin(x * width * 6 + Math.sin(z * 4) * 2) * Math.sin(z * 5 + x * 3) * 0.014;
@@ -128,7 +128,9 @@ export function addQuilt(
       wrinkle - drop * overhang ** 2,
       Math.sin(z * 1.5) * (depth / 2 + fold),
     ]);
-  });
+  };
+  if ('draw' in cover) addPrintedSurface(s, [48, 48], cover, paint.sign(0xffffff), getPoint);
+  else s.surface(48, 48, cover, getPoint);
 }
 
 export function addFloorCushion(s: Stage, foot: Vec3, hex: number): void {

@@ -1,4 +1,4 @@
-import { lerp, mul, times, type Vec2, type Vec3 } from '../../kit/math';
+import { lerp, mul, times, type Vec2 } from '../../kit/math';
 import type { Paint } from '../../kit/paint';
 import type { Stage } from '../../kit/stage';
 
