@@ -1,4 +1,4 @@
-@ids 533
+@ids 537
 @title The Back of My Own Head #1
 @recap Itsuki came to Okinose for a summer job, and the whole town was much too kind about it. The Sounder recognised 97.3% of him, and he had until morning to choose a keel. #2
 
@@ -239,7 +239,7 @@ She hadn't blinked yet. #182
   Noemi? (smile): Yes. We were married, in the spring. You went out for batteries. #194
   Itsuki: I'm serious. #195
   Noemi? (neutral): It's what I could never stand about you. #196
-  It came out smooth and quick, like a shutter that gets a lot of use. #197
+  It came down smooth and quick, like a shutter that gets a lot of use. #197
 @end
 Noemi (neutral): Noemi Urabe. I keep the siren tower. I do the midnight show, Slack Water. I'm a hundred and six and I was raised by cormorants. #198
 Itsuki: How much of that is true? #199
@@ -358,7 +358,7 @@ Sayo (neutral): The Director is at Gate Six until five. I see no reason to wait 
 @bg sounder-hall lit
 @music shallows
 @ambience hum
-I had expected something like a dentist's. It was more like a cathedral that had been left out in the rain. #298
+I had expected a chair and some wires. The hall went up four storeys to a glass roof, and every surface in it was beaded with wet. #298
 Brass rings hung one inside another over a round pool, turning slowly, and the light came up from underneath and wandered about on the roof. #299
 Koharu (smile): Mainland! I've got a hundred on you fainting before your ears are wet. #300
 Sayo (neutral): Isobe. You are not required today. #301
@@ -366,7 +366,7 @@ Koharu (neutral): Tokiwa. Number two cradle's squeaking. #302
 Noemi (neutral): I'm not here either. I came in to get out of the rain. #303
 Koharu (neutral): Urabe. #304
 Noemi (neutral): Spanner. Almanac. #305
-They stood an equal distance apart, like people in a lift. Three girls of the same age, on an island with one school. I put it on the list. #306
+They stood an equal distance apart, like people in a lift. Three girls from the same class, on an island with one school. I put it on the list. #306
 @hide all
 Daigo (laugh): He's approaching the water. He's had a look at it. He's going round again, I think that's wise, he's getting a feel for the course. #307
 Itsuki: Does it hurt? #308
@@ -467,7 +467,7 @@ Noemi had sat down on the floor. She seemed to be doing a subtraction. #368
 @cg off
 @sfx door
 Hatori? (angry): To all staff. It has come to my attention that the hall is in use. Tests are to be conducted in the presence of the Director, who was at Gate Six. #369
-He was a long grey man with a clipboard. He saw the number first, and frowned at it as he might at a cow in the car park. #370
+He was a long grey man with a clipboard. He saw the number first, and took off his glasses, and put them on again. #370
 Then he looked to see who was in the pool. #371
 @show hatori surprised
 I'd read about people going white, and taken it for a figure of speech. It starts at the lips. #372
@@ -501,30 +501,30 @@ Hatori (sad): And dry your hair. You always... One always catches cold, in here.
 @music okinose-morning
 @ambience cicadas
 He had one more idea before I'd found my socks. All new staff, it turned out, had to pass a medical. The notice about it was still warm. #506
-Kuroda: Kuroda. Shirt up. I've had the Director on the telephone, hoping that you've got a murmur. #507
-Itsuki: Have I? #508
-Kuroda: Stop talking and we'll both find out. #509
-The clinic was one room. Half of it was behind a curtain, where a machine breathed in and out and somebody had put fresh water in a vase. #510
+Kuroda: Kuroda. Sit there. Shirt up. The Director's rung me twice about your heart. #507
+Itsuki: What's wrong with it? #508
+Kuroda: Nothing, I hope. He hopes otherwise. Don't talk. #509
+The ward was one room, at the end of a corridor. Half of it was behind a curtain, where a machine breathed and somebody had put fresh water in a vase. #510
 She warmed the stethoscope in her armpit first. Then she put it straight on a spot to the left of my breastbone, without hunting. #511
 There's a small dent there. My father says I was born with it. #512
 Kuroda: That's knitted well. #513
 Itsuki: Knitted? #514
-Kuroda: It's a medical term. It means that it's a rib. Any serious illnesses? #515
+Kuroda: It's a medical term. Any serious illnesses? #515
 Itsuki: I had a fever when I was eleven. I missed a term. #516
 Kuroda: Is that what it was? And since? #517
 Itsuki: Nothing. I'm a bit dull, physically. #518
-Kuroda: Friends? Hobbies? Do you laugh at things? Is there any food that you've taken up on your own? #519
+Kuroda: Do you sleep? Have you got friends? Is there anything you like now that you didn't use to? Anything at all. A food. #519
 Itsuki: Olives, last year. Is this on the form? #520
-Kuroda: Olives. Well, well. #521
+It wasn't on the form. She wrote it on the back of her hand, and underlined it. #521
 She listened to my heart for a full minute by the clock. Then she shut her eyes and listened to it for another one. #522
-Kuroda: I could give you a murmur, you know. It's one tick. You'd go home on full pay, and nobody would think the worse of you. #523
+Kuroda: I can put down a murmur. You'd go home on full pay. I've never put down a thing that wasn't there, but I'll do it if you ask me. #523
 Itsuki: Would it be true? #524
 Kuroda: No. It's the best heart I ever had anything to do with. #525
 Itsuki: Then I'd like to stay, please. I've only just been good at something. #526
-Kuroda: You're eighteen, and you've asked me nicely. I can't see a way round either. #527
+Kuroda: Yes. I was afraid you would. #527
 @sfx paper
 She signed, and blotted it, and kept her hand on the paper when I tried to take it. #528
-Kuroda: I don't like that machine. If you get headaches, you come here. If you get tired, or lose your way home, you come here. I live upstairs and I don't sleep. #529
+Kuroda: I don't like that machine. If you get headaches, you come here. If you lose your way home, you come here. Any hour. I live upstairs. #529
 Itsuki: Who's behind the curtain? #530
 Kuroda: A colleague. She's resting. Take a sweet from the jar, and shut the door quietly. #531
 The jar had a label on it saying UNDER TWELVES ONLY. I pointed this out. #532
@@ -538,9 +538,10 @@ I took Form 12 for a walk. There's only one walk on Okinose, and it's a circle. 
 All my life I'd wanted to be remarkable at something, and now I was, and I had done it by lying down. #395
 Past the shrine hill the street lamps gave out. Inside the wall, where more town should have been, there was a sheet of still water with poles standing in it. #396
 It took me a moment to see that they were telephone poles. #397
+Nobody had taken the wires down. They ran out from pole to pole, turning corners where there weren't any, and a few swallows were sitting along one street. #534
 @sfx clank
 Koharu (neutral): Low Quarter. Gate Nine let go in a storm, seven years back. It's on the plaque. Mind the grease. #398
-She was at the foot of the tower with a 9 on it, oiling a hinge. It was the cleanest hinge I have ever seen. You could have served soup in it. #399
+She was at the foot of the tower with a 9 on it, oiling a hinge. Every other piece of iron on the island was rusty. This had the sunset in it. #399
 Itsuki: I thought you had eleven more gates. #400
 Koharu (neutral): Done them. This one's just on my way home. #401
 Itsuki: Where do you live? #402
@@ -575,7 +576,7 @@ Sayo (neutral): Amagai. This is a coincidence. I have been here for twenty-five 
 Sayo (neutral): Have you a headache? Any numbness? Please tell me the name of your first school. #426
 Itsuki: No, no, and it had a green gate. Is this usual? #427
 Sayo (neutral): It is usual from today. Did you perceive anything, in the machine? #428
-I thought of the voice. It had been so private. It would have been like reading out someone's postcard. #429
+I thought of the voice, and how long that one word had taken. It hadn't been meant for the Institute. #429
 Itsuki: You said it was empty. #430
 Sayo (sad): I did say that. #431
 Sayo (neutral): I have prepared a comparison of the three keels, under nine headings. I come first in seven. I ought to declare that I chose the headings. #432
@@ -610,6 +611,9 @@ Itsuki: You're supposed to be in the porch. #453
 He folded his legs in the corner, on a patch of matting that was worn in just that shape, and laid the deckhand's spoon in front of him. #454
 @hide pinch
 I brought Odd Things up to date. It ran to twenty-three. I looked for one explanation that would cover them all, and the best I could do was that I was dying. #455
+I had promised my father a line every week, so I got out one of the cards that I'd bought at the library, with a picture of the library on it. #535
+"Dear Dad," I put. "First day went well. They gave me a test and I came top." I had never had occasion to write that before, and I looked at it for some time. #536
+He would ask what in. He'd be so glad, and so careful about asking. I put the card under the fan, to finish when I had thought of something. #537
 @sfx radio-tune
 At midnight the pocket radio cleared its throat. #456
 @music slack-water
@@ -656,7 +660,7 @@ Form 12 had one box on it. Underneath, in small print, it said PRESS FIRMLY, YOU
   Whatever I got from her, I would have worked for it. And I had to give the spanner back. #491
   I set the alarm for half past five, and pressed firmly. #492
 * [route B] Sayo Tokiwa #493
-  She wanted something from me, and she had as good as told me so under a street lamp. After a day of free squid, it was like a drink of water. #494
+  She wanted something from me, and she had as good as told me so under a street lamp. After a day of free squid, I was glad to see a price. #494
   Besides, there was a page in that grey book with my name on it, and I wanted to know what I was owed. #495
   I used a ruler, and pressed firmly. #496
 * [route C] Noemi Urabe #497
