@@ -1,4 +1,4 @@
-@ids 520
+@ids 524
 @title Hold This #1
 @recap Koharu took Itsuki on as a clamp, and mended his bicycle instead of apologising. After their first dive he followed her to a shed on the embankment, where she means to drain the Low Quarter by herself. #2
 
@@ -90,7 +90,7 @@ I watched her see it. The laugh stayed on her face for a second with nobody behi
 Koharu (neutral): Right. He's needed at Nine. Urgent job. Mind your backs. #71
 @bg crank-room day
 @ambience cicadas
-She walked me there by the sleeve, three kilometres, on the side away from the sea. Then she stood me at the bench and put a small hammer in my hand. #72
+She walked me there by the sleeve, two kilometres, on the side away from the sea. Then she stood me at the bench and put a small hammer in my hand. #72
 Koharu (neutral): That's a flange. That's a sheet of cork. Cork goes on the flange, and you tap round the edge till the edge cuts it. Then it's a gasket. #73
 Itsuki: I c-can't keep my hand still. #74
 Koharu (neutral): Don't want it still. Want it going up and down. You're halfway there. #75
@@ -238,12 +238,15 @@ Koharu (neutral): Row A, Tamura, dripping tap. Row B, Nagi, freezer door. Old Hi
 Itsuki: Did they ring you? #184
 Koharu (neutral): They never ring. You have to go round and listen. #185
 She went in at each door without knocking. People lifted their feet for her and went on with their breakfast. #186
-Tamura: Koharu, it hardly drips at all. I'd grown fond of it. Won't you have a little ice? Won't you take something for the part? #187
+Tamura: Oh, Koharu, not on your Sunday. It's only a little drip. Do take something this time. Oh, I wish you would. I'd feel so much better. #187
 Koharu (neutral): Had it lying about. Mainland, hold the ballcock. #188
-Nagi: There's nothing the matter with that freezer! She did it last week! She's done it so often it's a different freezer! #189
+Nagi: Get out of my freezer! You did it last week! Go and lie in the sun! Go and chase a boy! #189
 Koharu (angry): It was humming flat. #190
 Nagi: Take a bream, you wretched child! #191
 Koharu (neutral): Just eaten. #192
+Mrs Nagi stood there with the bream. I happened to look back from the gate, and she was still holding it out, and had stopped shouting. #521
+At old Hirano's there was nothing wrong with the wireless, so Koharu went over it until there was, and put that right. #522
+Hirano: Eh? Done, is it? Sit down a minute, then. She's gone. Has she gone? She always goes. #523
 I kept a tally. By noon we had been in twenty-two homes and she'd refused two bream, a melon, eight cups of tea and a kitten. #193
 The rest of the town she charged. I saw her take three hundred off the postmistress for looking at a hinge. #194
 Itsuki: Why are the prefabs free? #195
@@ -254,13 +257,14 @@ The last one was her own. It had a tram driver's cap on the peg, and a table lai
 Misaki: You've brought somebody! Papa, she's brought somebody, put your shirt on. And this must be... #198
 Her mother had a ladle in her hand. It tipped slowly forward and poured miso soup on her slipper. #199
 Koharu (neutral): Mainland. He's my clamp. #200
-Isobe: Pleased to meet you. For the first time. Isn't he tall, Mother? For a stranger? #201
-Misaki: Sit there, dear. No, there, you like to be on the end. Because of your elbow. Anybody would. #202
+Isobe: Now then. Well. How do you do. Mother, your foot. #201
+He shook my hand, and went on shaking it, and then didn't seem to know how it came off. #524
+Misaki: It's only soup. Sit down, dear. No, on the end, you'll want room for your elbow. Is that enough rice? That's not enough rice. #202
 There were four stools. I took the end one, her parents took two more, and Koharu picked up her bowl and went and stood by the water butt. #203
 Nobody remarked on it. Her stool had a cushion, with a pattern of goldfish, as plump as the day it was made. #204
-Isobe: We'd a proper table in the old house. Zelkova, sat ten. I expect it's still down there, it'd never have gone through the door. #205
+Isobe: It's a bit of a squeeze. We'd a big table, in the old house. My grandfather made it. It sat ten. #205
 Misaki: Papa. #206
-Isobe: I'm only saying it was a good table. I'm not saying I miss it. This one folds. #207
+Isobe: Oh. No. This is a good one too, Haru. I didn't mean anything. It folds. #207
 Over by the water butt the chopsticks had speeded up. #208
 Misaki: There's a seat here, Haru, if your legs are tired. #209
 Koharu (neutral): Goes down quicker this way. #210
@@ -268,12 +272,12 @@ Her mother nodded. She had obviously asked at every meal for years. Then all thr
 @choice #212
 * [-2] Pat the cushion. "Come on. Your mum's made all this." #213
   Koharu (angry): I know who made it. #214
-  Misaki: It's all right, dear, she's always been a vertical eater. #215
+  Misaki: It's all right, dear. Leave her. Please. It's all right. #215
   Koharu (sad): I'll be at the bike. #216
   She left half a bowl on the lid of the butt. Her mother put a saucer over it, and I wished that I had been born without hands. #217
 * [0] Ask her father about the tram. #218
-  Isobe: Ah, well, now. People think it's just forwards. #219
-  It is also backwards. He took me through both. Koharu finished her rice, rinsed the bowl and stood looking at the gutter, which was flawless. #220
+  Isobe: The tram? Well. It goes from the pier to the school. Then I walk through to the other end, and it goes from the school to the pier. #219
+  He took me through the stops, in both orders. Koharu finished her rice, rinsed the bowl and stood looking at the gutter, which was flawless. #220
   Koharu (neutral): I told you not to be interesting. I should've said interested. #221
 * [+5] Eat fast. "Gutters next, is it?" #222
   Koharu (surprised): Rows C to F. #223
@@ -398,7 +402,7 @@ I leaned mine on a rung and sucked the pencil. #302
   Itsuki: You stand on the pedals. The saddle's still got the label on. #314
   Koharu (neutral): They're stars, Mainland, they're not miracle workers. #315
 @end
-We worked our way along the grove, changing bulbs. I read as we went. Good marks, a new hip, a baby brother or failing that a dog. #316
+We worked our way along the grove, changing bulbs. She read each wish as a fault report. The new hip she had to pass over, but she took down an address or two. #316
 The last bamboo stood by itself behind the water trough, where the lanterns hardly reached. It had one strip on it. All the others in the grove were coloured. #317
 @music the-quiet
 @sfx paper
@@ -562,7 +566,7 @@ Koharu (smile): Well, that's all right, then. One of us has seen to it. #392
   Koharu (neutral): Nobody's. Mine was red. #446
   The right hand picked a rice cracker out of the dark, snapped it, and held half out to one side, at about the height of my ribs. #447
   It waited. Then it let go, and the half sank to the floor. There was a drift of them there, up to the skirting board. #448
-  Koharu (sad): They do that all day. They leave room on benches. They hold doors after I've gone through. #449
+  Koharu (sad): They do that all day. They cut everything in two and take the small half. They hold doors after I've gone through. #449
   Koharu (sad): They keep putting spanners down on thin air, just here, about pocket high. I've lost dozens. I thought I had something wrong with my brain. #450
   Itsuki: And then last Wednesday one didn't drop. It landed in my shirt. #451
   Koharu (tearful): Don't. I haven't noticed that. I've been really careful. #452
@@ -615,13 +619,13 @@ A pipe as thick as my body went out through one wall and down into the water. On
 @sfx clank
 Koharu (surprised): Who's that? I've got a blowlamp! #479
 Itsuki: It's me. You left your spanner. #480
-Koharu (angry): Can't you read? There's wasps! #481
+Koharu (angry): Can't you read? There's wasps! It works for Urabe, she's had nobody up that tower in years! #481
 Itsuki: What is it? #482
 Koharu (neutral): Sculpture. #483
 Itsuki: It's got an inlet. #484
 Koharu (angry): Six days! Six days ago you didn't know an inlet from your ear! This is what comes of teaching people! #485
 On the wall behind her was a street map, drawn from memory on the backs of twelve memos. Every house had a number, and nearly every number had a name. #486
-Net Lane. Cockle Street. School Steps. I looked at the map, and at the pipe, and out of the door at all that level darkness. #487
+Net Lane. Cockle Lane. School Steps. I looked at the map, and at the pipe, and out of the door at all that level darkness. #487
 @music low-quarter
 Itsuki: You're going to drain the Low Quarter. #488
 Koharu (neutral): Don't be stupid. It's half a million tonnes. #489

@@ -1,4 +1,4 @@
-@ids 507
+@ids 508
 @title Significant Figures #1
 @recap Sayo turned Itsuki's four metres into forty, and his price for keeping quiet is one true answer a day. On their first dive the false figure was melting a hole in her floor, and afterwards one of his memories was gone. #2
 
@@ -131,7 +131,7 @@ Hatori (sad): Results will be posted at five. I shall be at Gate Three until the
 @hide hatori
 @music significant-figures
 @ambience sea
-When the quay had emptied there was one pair of shoes left in front of me. They were wet to the ankle. She had gone down three steps. #98
+When the quay had emptied there was one pair of shoes left in front of me. Above them was a stopwatch, which she had forgotten to stop. #98
 Sayo (sad): You were under for nine seconds. #99
 Sayo (neutral): I asked you an imprecise question and accepted an evasive answer. Half of this is mine. #100
 @choice #101
@@ -244,7 +244,7 @@ The Director came by on his way back from Gate Three, and read it with my bag st
 Hatori (surprised): Forty. #193
 Itsuki: I was enjoying myself. #194
 He looked up at the chart-room window, where the blind had just come down. I've never seen a man so plainly add something up and wish he hadn't. #195
-Hatori (sad): Your jumpers are at the bottom. I rolled them. It prevents creasing. #196
+Hatori (sad): You will find a seasickness tablet in the side pocket. Keep it by you. I have not given up. #196
 
 == the-pen
 @date 4 July
@@ -316,7 +316,7 @@ Sayo (neutral): On Friday you breathed out in order to scream. What is your numb
 Itsuki: Six. It's having it over my ears. #252
 Sayo (neutral): Then I shall hold your head so that it is not. Lean back. I will tell you before I do anything, and I will not do anything else. #253
 Her hand was cold and extremely level. I let it have the whole weight of my head, a little at a time. #254
-The ceiling had a skylight in it, with a gull standing on the glass. My feet came up off the tiles without consulting me. #255
+A drip let go of the ceiling, and I watched it all the way down. It dawned on me that no part of me was touching the bath. #255
 Sayo (neutral): That is floating. You are doing it now. It is ten seconds. It is eleven. #256
 Sayo (neutral): The book says that at this point I should take my hand away secretly, so that you find you have been doing it by yourself all along. #257
 @choice #258
@@ -377,7 +377,7 @@ Itsuki: They came on a Sunday night? #301
 Sayo (smile): I have been submitting forms to them for four years, and I had begun to think that there was nobody there. It is very encouraging. #302
 Itsuki: The brakes are on the wrong sides. #303
 Sayo (neutral): Is that inconvenient? #304
-I squeezed them. Every bicycle I've ever ridden has tried to throw me over the handlebars, because I grab with my left. This one just stopped. #305
+I squeezed them. Every bicycle I've ever ridden has put me in a hedge, because I grab with my left and get the feeble one. This one just stopped. #305
 Itsuki: No. It's the first time they've been on the right ones. Did you put that on the form? #306
 Sayo (neutral): There is no box for it. #307
 @sfx clank
@@ -391,7 +391,7 @@ Koharu (neutral): Saddle's two centimetres low. Whoever it was guessed. #311
   She had only gone round for her spanner. He'd picked Tokiwa, fine, people did, but a 19 mm was a 19 mm. #313
   And there was the thing in the yard with a plant growing out of it, and you couldn't just walk off and leave that. #314
   @show koharu sad
-  It was the cables that bothered her. She'd been thinking about breakfast, and looked down, and her gloves had crossed them over. Back brake to the left. #315
+  It was the cables that bothered her. She'd been thinking about noodles, and looked down, and her gloves had crossed them over. Front brake to the left. #315
   She had undone it and done it properly. She'd gone to oil the chain. When she came back to check, she had crossed them again. #316
   Nobody had told her which hand he used. She had met him twice, and one of those times she'd been on top of him. #317
   She had also, for no reason, tested the luggage rack by sitting on it. She'd stayed there a minute in the dark, facing an empty saddle. #318
@@ -439,8 +439,8 @@ Sayo (neutral): We are at a quarter past ten. You may attend the festival first.
 @weather drizzle
 @music lanterns
 @ambience crowd
-It drizzled, so the two stars couldn't meet, and the whole town climbed the shrine hill under umbrellas to be sorry for them and eat octopus. #352
-The bamboos were bent double with wet wishes. I read a few. A bigger boat. A smaller husband. One, on white paper, in square capitals, had no name. #353
+The Star Festival was on Tuesday, in a drizzle. I had two hours before the dive and had been told not to eat, so I walked up and down smelling the stalls. #352
+People kept stepping in front of one particular bamboo as I went by. I saw it anyway: a white strip, in square capitals, with no name. #353
 It said, "Let him go home before the tide." I hoped that he would, whoever he was. #354
 I found Sayo behind the shrine office in her white coat, holding her umbrella over a rain gauge. #355
 Itsuki: Doesn't that spoil the reading? #356
@@ -453,12 +453,13 @@ Sayo (neutral): I was given a strip. I do not see who is supposed to be reading 
 It was sticking out of her pocket. She saw me looking and handed it over. It said, "High water 23:52, 1.7 m." #363
 Itsuki: That's going to happen anyway. #364
 Sayo (neutral): I have had my wish granted every year since I was twelve. I doubt that anyone else here can say so. #365
-Daigo (sad): Evening. Manabe's got Isobe at half nine and Urabe at eleven. He's been told to wipe his feet, and he's been told there's no floor. #366
-Daigo (neutral): You've had divers before, Miss Tokiwa. Any tips for the lad here? What did the last one say? #367
-Sayo (neutral): He said that he had been locked in a fridge with a reference section. #368
-Daigo (surprised): And the one before? #369
-Sayo (neutral): She wore a scarf, after the first time. She was very nice about it. She is in insurance now. #370
-Daigo (neutral): Well, it's a tough away fixture. I'm going to get some more octopus. #371
+Daigo (sad): Evening. Manabe's got Isobe at half nine and Urabe at eleven, and he's just rung his mum. He didn't say why. He said he was checking the line. #366
+Daigo (neutral): You've had divers before, Miss Tokiwa. What's it like for you? Having somebody come in? #367
+Sayo (neutral): They tell me that it is like being locked in a refrigerator with a reference section. #368
+Daigo (surprised): No, but for you. #369
+Sayo (neutral): The last but one took to wearing a scarf. She was very nice about it. She is in insurance now. #370
+Daigo (sad): Right. He's asked that wrong, hasn't he? He does that. Here, have an octopus ball. I've only licked the stick. #371
+She was so unprepared that she took it. Having no hand to spare, she stood it in the rain gauge. #508
 @hide daigo
 Rain ticked into the gauge. She had taken hold of her left cuff, with the watch inside it. #372
 Sayo (sad): There have been six. None went below the Shallows. It is not a thing that I do on purpose. #373
@@ -488,7 +489,7 @@ It came in exactly the voice she'd used for the colour. She must have practised.
   Sayo (neutral): It was not one, so there would be no point. That is a very dangerous arrangement, Amagai. I ought to have given you the barometer. #390
 @end
 Down in the town the Institute's roof had begun to glow, faintly, from inside. Somebody was warming up the rings. #391
-Sayo (neutral): Three point five millimetres, less whatever I kept off. We should go. #392
+Sayo (neutral): Three point five millimetres, less whatever I kept off, and allowing for the octopus. We should go. #392
 On the steps she held the umbrella exactly halfway between us, so that we each got one wet shoulder of the same size. #393
 
 == first-dive
@@ -496,7 +497,7 @@ On the steps she held the umbrella exactly halfway between us, so that we each g
 @music shallows
 @ambience hum
 The two cradles lay side by side in the pool. Daigo was on the edge in a towel, saying that there had been a mackerel in the oven. #394
-Hatori (neutral): The diver will locate the reading for Saturday, memorise it, and return. He will not browse. Duration, ten minutes. I shall be holding the plug. #395
+Hatori (neutral): The diver will locate the reading for Saturday, memorise it, and return. Duration, ten minutes. I shall be holding the plug. #395
 Sayo (neutral): There is no plug, Director. #396
 Hatori (sad): I shall be holding something. #397
 @hide hatori

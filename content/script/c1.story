@@ -1,4 +1,4 @@
-@ids 523
+@ids 529
 @title Slack Water #1
 @recap Noemi made Itsuki the producer of her midnight show, at a wage of three lies a night. He saw her tie an unsigned wish for him to go home, and has not told her so. #2
 
@@ -106,27 +106,33 @@ When I had finished giving the harbour back, I noticed a pair of rubber boots at
 Noemi (surprised): I was passing. #81
 Itsuki: It's ten in the morning. You don't have a ten in the morning. #82
 Noemi (neutral): I got one in specially. Have you failed? He's failed, hasn't he, Mr Goto? Really thoroughly? #83
-Examiner: I've had better from a dropped bicycle. #84
+Examiner: Of course he's failed. Stand back. Head down, son. Right down. Cough it up, that's it. Who let him go in? Who let him? #84
+Nobody liked to say that he had. He had hold of the back of my neck, and his hand was jumping. #524
 Noemi (smile): Oh, what a shame. Oh, well. I'll help you pack. #85
 She had a lifebelt over her shoulder, and seemed not to know. She wore it all the way up the high street. #86
 @bg high-street sunset
 @ambience cicadas
 @music okinose-morning
-She did help me pack. She was good at it. She rolled my socks, and sang, and at five she walked me down to the Institute to see it made official. #87
+She did help me pack. She rolled my socks, and sang. She gave me three addresses for cormorants inland, and told me twice never to come back. #87
+Then she sat on the bag to shut it, and went on sitting there after it had shut. #525
+Noemi (neutral): It's been a good run. Two nights. They'll always wonder what you would have done with a third. #526
+Itsuki: I could write in. #527
+Noemi (sad): I shouldn't. I'd only read it. #528
+At five she walked me down to the Institute to see it made official. #529
 The results were in a glass case by the door. MANABE, D., 25 metres, passed. #88
 @near swim
 AMAGAI, I., 40 metres, passed. #89
 @music off
 @show noemi surprised
-Itsuki: The harbour's only thirty across. #90
+Itsuki: That's past the buoy. That's most of the way to the ice house. #90
 She read it with one finger on the glass. Then she looked behind the case, in case the real one had slipped down. #91
 @farside swim sayo
   @bg chart-room day
   @show sayo neutral
   The chart room had a slatted blind, and Sayo had adjusted one slat. #92
-  It had needed only a nought. She had practised on scrap paper, since Mr Goto closed his at the top with a small untidy knot. #93
+  It had needed only a nought. She had practised on scrap paper, since Mr Goto left a small untidy gap at the top of his. #93
   She had expected the false figure to look different from the others. It sat in its column like any of them. That was what made her feel ill. #94
-  Twenty-five would have passed, and drawn no notice. But that meant altering the four, and he had worked so hard for the four. #95
+  She had tried for an hour to make it twenty-five. It could not be done without spoiling the four, and he had worked so hard for the four. #95
   Below her, Amagai was measuring the harbour with his hands. That was within expectations. #96
   Urabe was not. Urabe had come down the street almost skipping, and had now not moved for fifty seconds. #97
   @show sayo sad
@@ -166,11 +172,11 @@ Her finger was still on the glass. The tip had gone white. #107
   She looked at me as though I had turned out to speak a little of her language. When we passed again at dusk, there was only the wrapper, folded in four. #128
 @end
 @sfx door
-Hatori (angry): To whom it may concern. Forty metres. #129
+Hatori (angry): Forty metres. I was there. I had your ticket in my hand. #129
 Itsuki: I'm as surprised as you are, sir. #130
-Hatori (neutral): That is not possible. Item. The cradles are due for descaling. Item. So is the pool. There can be no paired dives before Tuesday night. #131
+Hatori (neutral): It has gone to the Board, and cannot be got back. Item. There will be a review of the towels. There can be no paired dives before Tuesday night. #131
 Itsuki: What happens on Tuesday night? #132
-Hatori (sad): The Board's deadline. And I run out of things to descale. #133
+Hatori (sad): The Board's deadline. There are only so many towels. #133
 He and Noemi exchanged a look. They had both been pushing the same door, and neither could think who had been pulling. #134
 @hide hatori
 Noemi (neutral): Four days. That's eight ferries. #135
@@ -375,8 +381,8 @@ I went round behind the water basin to look for a socket, and was on my knees th
 I'd have called out. But they were hurrying, and I had never known them to hurry, so I thought it must be someone else. #288
 @music low-quarter
 @cg wish #289
-She picked the last bamboo, the one furthest from the lanterns. She looked left and right. She pushed her sleeves back, and I saw her hands for the first time. #290
-They were small, with bitten nails, and they were holding a strip of white paper. #291
+She picked the last bamboo, the one furthest from the lanterns. She looked left and right. She pushed her sleeves right back, which I had never seen her do. #290
+Her hands were small, with bitten nails, and they were holding a strip of white paper. #291
 It's a simple knot. Children do it. She had three tries. #292
 I thought that it was the rain on her face, and then I remembered what kind of rain it was. #293
 She cried without any noise at all. Her mouth was a little open, and she breathed carefully round it, well back, as you would near a live microphone. #294
@@ -429,8 +435,8 @@ We worked our way along. I had been hoping the tape would run out before the las
 But there was a knot of people there already, not talking. They opened up when they saw me, and then tried to close again. #326
 @music the-quiet
 Koharu (angry): Who puts a thing like that on a tree? If you've got a problem with someone you tell them. You throw something. #327
-Sayo (neutral): It does not specify which tide. There are two a day. #328
-Koharu (neutral): It's you, Mainland, in case you're wondering. Nobody'd waste paper on Manabe. #329
+Sayo (neutral): Every stroke has been ruled. It must have taken a quarter of an hour. One does not generally go to such lengths out of dislike. #328
+Koharu (neutral): It's you, Mainland, in case you're wondering. Say the word and I'll have the whole bamboo down. #329
 @hide koharu
 @hide sayo
 Noemi leaned in and read it with her eyebrows up, moving her lips. It was a wonderful performance. She even got a word wrong and went back. #330
@@ -457,7 +463,7 @@ Noemi (neutral): Caller. Have you any message for whoever wrote this? #334
 @end
 Priest: I can take it down, if it's giving offence. We do get the odd one. Last year somebody cursed a dentist. #351
 Itsuki: What happens to them if they stay up? #352
-Priest: They're burned at dawn, and go to heaven, and are dealt with in rotation. #353
+Priest: They hang there until the ink runs. Then they've gone to heaven, and are dealt with in rotation. #353
 Itsuki: Leave it. Somebody went to a lot of trouble over the knot. #354
 I hadn't meant to say that. But she had turned away to record some rain, and I thought I'd got away with it. #355
 @if c1_wish_whistle
@@ -482,9 +488,9 @@ Down in the town the Institute had all its lights on. At half past nine we saw a
 Noemi (sad): Caller, what's your best memory? From being little. Quick, don't choose. #366
 Itsuki: There's one where I've got my head stuck in some railings. #367
 Noemi (surprised): That's the best? #368
-Itsuki: I look so interested. And there's one with a kite, and one where I'm asleep in a wheelbarrow. I've got about two hundred. I go through them at night. #369
+Itsuki: I look so interested. And there's one with a kite, and one where I'm asleep in a wheelbarrow. I've got fifty-seven. I go through them at night. #369
 Noemi (neutral): Have you ever written them down? #370
-Itsuki: Why would I? They're not going anywhere. #371
+Itsuki: I numbered them once. I never look at it. They're not going anywhere. #371
 She gave me the rest of the squid. #372
 
 == first-dive
@@ -492,7 +498,7 @@ She gave me the rest of the squid. #372
 @music the-quiet
 @ambience hum
 By eleven the floor of the hall was covered in wet footprints, and Daigo was lying on a bench with a biscuit on his chest, too tired to lift it. #373
-Hatori (neutral): Third pair. The reading required is tomorrow's high water. You will take it and leave. You will not browse. #374
+Hatori (neutral): Third pair. The reading required is tomorrow's high water. You will take it and get off at once. #374
 Hatori (neutral): Miss Urabe, the coat. #375
 Noemi (neutral): It's waterproof. #376
 Hatori (sad): So you have always said. #377
