@@ -1,4 +1,4 @@
-@ids 594
+@ids 600
 @title Nineteen Minutes #1
 @recap Blackmailed into night work, Itsuki cut the gasket that let Pump One start, and the whole town went dark. Koharu sat still for nineteen minutes under the stars, and means to own up to a welder. #2
 
@@ -45,7 +45,7 @@ She meant it. She'd had that gearbox on the floor since March, I found out later
 Koharu (neutral): Why doesn't he know, anyway? Your dad. It's a summer job, it's not piracy. #36
 Itsuki: He's funny about the sea. #37
 Koharu (surprised): He lives on it. #38
-Itsuki: About me and the sea. We went on holiday to a cement works once, because it was the furthest point from any coast. #39
+Itsuki: About me and the sea. He turns over when it comes on television. We went on holiday to a cement works once. #39
 Koharu (smile): Was it good? #40
 Itsuki: You'd have loved it. #41
 Koharu (neutral): What's your mum say? #42
@@ -226,18 +226,24 @@ Koharu (blush): If you tread in any more, I don't mind. #590
 @music spoon-thief
 @ambience hum
 @hide all
-Daigo (sad): And he's out in six minutes, hardly damp. It's a different sport. Manabe did an hour in a library this morning and was asked to leave. #180
-Itsuki: How's the other one? #181
-Daigo (sad): I'm on a tram. I don't know where it's going. She keeps coming round and telling me it's the wrong ticket. #182
+Daigo (sad): Six minutes, and he's out. Manabe did an hour this morning and came up with "wettish". How d'you do it? Is it the breathing? #180
+Itsuki: I don't do anything. It's just a number I've got. #181
+Daigo (sad): No, go on. I've been doing press-ups. I've given up sugar. You can tell me if it's something hard, I don't mind hard. #182
+He had a pencil ready. I had never been asked for the secret of my success before, and I'd have given a good deal to have one. #595
+Itsuki: I could show you how to cut a gasket. I'm terrible at that. #596
 Koharu (laugh): Ha! #183
 She had sat up in her cradle with water pouring out of her sleeves, and was laughing at the opposite wall. #184
-Daigo (surprised): It's not that funny, from inside. #185
+Daigo (surprised): Is that at me? It's all right if it is. #185
 Koharu (laugh): Not you. I've just remembered something. I pulled somebody's tooth out with my bike! Tied it on the rack and went off down School Steps! #186
 Koharu (smile): Only he ran after me. He ran the whole way, so it wouldn't pull. Right down to the crossing with his mouth open. #187
 Itsuki: Who did? #188
 Koharu (surprised): Some kid. #189
 Koharu (neutral): That's funny. I haven't thought of that in... I've never thought of that. #190
-It rang a faint bell with me. I had one about running downhill with my mouth open, I was nearly sure. I'd have a look for it at bedtime. #191
+I had one about running downhill with my mouth open, I was nearly sure. I almost said so. But she looked so pleased to have it to herself. #191
+Daigo (neutral): You want to find him, that kid. Buy him a drink. I've still got all mine from the infants', we go bowling. #597
+Koharu (sad): There's only ever been the one school. I know everybody who went to it. #598
+Daigo (laugh): Well, there you are, then! It won't take a minute! #599
+I watched her go along the register, desk by desk, and get to the end. #600
 @hide daigo
 @music significant-figures
 Sayo (neutral): Isobe. A word, if you have finished dripping. #192
@@ -662,17 +668,17 @@ Koharu (angry): Draws what? #521
 Sayo (neutral): A good deal, I expect. It is not my field. #522
 @farside blackout sayo
   @show sayo sad
-  It was exactly her field. The largest welder on the island drew nine kilowatts. The main breaker did not notice anything under nine hundred. #523
-  The Sounder, taken to the bottom by a keel with nobody on her tether, had drawn one thousand and sixty. She had seen the needle on the way down. #524
+  It was exactly her field. The largest welder on the island drew nine kilowatts. On any other night the town could have carried five of them. #523
+  The Sounder, taken to the bottom by a keel with no diver, had been drawing three hundred. She had left the island enough for a kettle, and told nobody. #524
   She had come up by herself, in the dark, by a method she could not reconstruct, and had been sick in the pool filter. Then she had set out to confess. #525
   She had the sentence ready. It had got her as far as the drinks machine. #526
-  But if she said it they would take away her key to the hall, and she had been so close. There had been a light on, down there, under a door. #527
+  But if she said it they would take away her key to the hall, and she had been so close. There had been a voice down there, going down at the ends. #527
   And here was Isobe, holding out both wrists, as though she had been standing at this corner for years in case a crime should come by. #528
   That was what Sayo could not get past. Isobe, who checked everything, had been told that there was a fault and had assumed it was herself. #529
   Sayo knew of only one other person who reasoned like that. #530
   @show sayo neutral
   It occurred to her that they might have had a great deal to say to each other. #531
-  She let the moment go by, and timed it. Four seconds. She would need a fresh page. #532
+  She let the moment go by, and timed it. Four seconds. It would go on Isobe's page, which was two-thirds full already. #532
 @end
 She was trying to put a coin in the machine. It kept ticking against the edge of the slot. #533
 Koharu had already turned away and was glaring up the street at the co-op, as if she might get it over with tonight. #534

@@ -1,4 +1,4 @@
-@ids 555
+@ids 561
 @title Unscheduled Load #1
 @recap Sayo dived alone, put out every light in town, and let Koharu take the blame. She is looking for someone under her floor, and Itsuki has not told her that his memories are going missing. #2
 
@@ -111,9 +111,12 @@ Sayo (neutral): It is the weekend. #88
 There are nine hundred and six electricity meters on Okinose. We settled for the thirty biggest. #89
 I pedalled. She sat behind with a clipboard, saying "Bell", and at each stop she slid off, opened a little door, and watched a wheel go round. #90
 Sayo (neutral): Mrs Nagi, at what time does your ice machine rest? #91
-Nagi: Half past nine at night! Why? Who's complaining? Is that boy eating? #92
+Nagi: Half past nine! Why? Who wants to know? Is it the Board? #92
 Sayo (neutral): Every night? Including Fridays? #93
-Nagi: It's not religious! Here! Take him a sardine! #94
+Nagi: Every night! What are you up to, Sayo Tokiwa? You've got that look! You had it when you measured my cat! #94
+Sayo (neutral): I have no recollection of your cat. #556
+Nagi: No! No, you wouldn't! You had it in a sling, and he was holding the— somebody was holding the other end! Take a sardine! Take two! Go away! #557
+Sayo wrote down half past nine. Then she stood looking at the fish scales in the window, with the pan swinging, for longer than the survey required. #558
 The tram was put on charge at ten. The bathhouse pumps went off at nine. The school had a kiln, but it was between potters. #95
 She drew the town's whole use of power as a range of hills. Between half past nine and ten at night there was a narrow valley, and she kept going back to it. #96
 Itsuki: Is this really a hobby? #97
@@ -132,15 +135,18 @@ We took the corner in complete silence. At the bottom she got off, and read the 
 @end
 By two the road was going soft. I stopped outside Mr Tamura's without being told to, because my legs had. #102
 @if ice_lemon
-  Tamura: Lemon, wasn't it? I've got it at the front now. I'm getting used to it. #103
+  Tamura: Oh, it's you. Oh, and on a bicycle. Lemon, isn't it? Do mind the tram lines, with that front wheel. #103
 @elif ice_plain
-  Tamura: Plain, wasn't it? With nothing at all hidden at the bottom. #104
+  Tamura: Oh, you're so red. Plain, isn't it? Get in the shade, do. You've still no hat. #104
 @elif ice_melon
-  Tamura: Melon, up the one side. It's all ready. I've had it ready since about ten. #105
+  Tamura: Melon. Sit down. Oh, look at the state of you. You've not been racing? #105
 @else
   Tamura: There you are. Sit in the shade. I've done you one already, I hope it's right. #106
 @end
-Tamura: And Miss Tokiwa! Well! It's been a long time since you had that end of the bench. #107
+Tamura: And Miss Tokiwa. On the back. Oh, my. Don't sit there, that's anybody's. This is your end. I'll just move the geranium. #107
+The geranium had been there so long that the wood under it was a different colour. It was about the width of a girl of twelve. #559
+Sayo (surprised): I was not aware that I had an end. #560
+Tamura: No, well. It's no trouble. It's only if you wanted it. #561
 Sayo (neutral): I shall have a cup of water, thank you. Shaved ice is the same thing with the volume exaggerated. #108
 She sat very straight, with her water, about a metre from eight bottles of syrup. The sun was coming through them and laying stripes on her coat. #109
 Her eyes went along the row as far as the green one, and stuck, and came back, and went along the row. #110
@@ -636,8 +642,8 @@ I didn't look at Sayo. I looked at the envelope, which had stopped halfway, at a
 If it went up, Koharu was let off. And Sayo would be dismissed, and whoever was under that floor would go on reading tides in the dark for good. #364
 Koharu (neutral): What, Tokiwa? You've got a face on. Go ahead, tell me what it did to your instruments. #365
 Sayo (sad): The instruments are unharmed. #366
-Koharu (neutral): Well, sorry anyway. #367
-It's the only time I ever heard her say it. She picked up the bucket. #368
+Koharu (sad): Your pen's not. The clip's bent. Give it here. #367
+She straightened it with her thumbs and put it back in Sayo's pocket, right beside the envelope. It's how she apologises. Then she picked up the bucket. #368
 @hide koharu
 @music low-quarter
 @ambience off
@@ -666,7 +672,7 @@ Sayo (sad): You think the worse of me, at any rate. I can see that you do. And y
 Itsuki: No. It's both. #549
 Sayo (surprised): Both. I had not known that it was offered. #550
 She opened the grey book to a page headed ISOBE. It was already two-thirds full, in several ages of handwriting. #388
-Sayo (neutral): Ninety minutes a day for thirty-one days. And the apology. I do not have a unit for the apology. #389
+Sayo (neutral): Ninety minutes a day for thirty-one days. And the pen. I do not have a unit for the pen. #389
 Itsuki: Will you ever tell her? #390
 Sayo (neutral): When I have finished. I intend to settle everything when I have finished. It is all written down, so that it can be done quickly. #391
 @if b2_stars
@@ -679,7 +685,7 @@ She blew on the ink, and shut the book on her finger. #394
 Hatori (neutral): Miss Tokiwa. I omitted an item. Your hair is damp, and has been since last night, I think. #395
 Sayo (neutral): I have been teaching Amagai to swim. #396
 Hatori (sad): Yes. That would account for it. #397
-Hatori (neutral): The Board has noticed the interruption. It is sending an inspector on Thursday, to go over the whole building for unauthorised electrical apparatus. #398
+Hatori (neutral): The Board has noticed the interruption. Its inspector, who comes on Thursday, is now to search the building for unauthorised electrical apparatus. #398
 Hatori (neutral): I have told them that he will find nothing. I should like to have been right. #399
 @hide hatori
 @music off

@@ -1,4 +1,4 @@
-@ids 513
+@ids 521
 @title Decimal Point #1
 @recap A voice on a dead channel gives Noemi the true tides, and her best correspondent turned out to be Sayo. When the town went dark, Itsuki pedalled the show on to the air and saw every torch go looking for him. #2
 
@@ -33,7 +33,7 @@ She felt in the raincoat and came up with the back of a seed packet. #24
 Noemi (neutral): Pisces. Towards noon on Saturday, you'll feel a sudden urge to take your nets off the bottom step. Give in to it. #25
 Noemi (neutral): Taurus, a tall dark stranger will come under the door of the ice house. About a hand deep. Put the salt on a shelf. #26
 Noemi (neutral): Virgo, love is in the air, and your van is on the slipway. Only one of those can be helped. #27
-Noemi (neutral): All other signs, nothing will ever happen to you. Your lucky number is two point one four. #28
+Noemi (neutral): All other signs, nothing will ever happen to you. Your lucky number is two point nought nine. #28
 I had sat through a week of these. I had noticed that nobody was ever going to come into money, and that the zodiac seemed to live very near the harbour. #29
 Itsuki: Yesterday's lucky number was two point nought six. #30
 Noemi (neutral): Luck's building. It's the time of the month. #31
@@ -64,24 +64,24 @@ There was nothing on it but a long, soft hiss. #47
 Then the hiss leaned back to make room. #48
 @music the-quiet
 @near voice
-Voice: Sunday. High water, thirteen twenty-one. Two point two three metres. #49
+Voice: Sunday. High water, thirteen twenty-one. Two point one two metres. #49
 It wasn't a man or a woman. Each word was the same size, and had been set down separately, with tongs. #50
-Voice: The published figure is one point nine five. Monday. High water, fourteen oh eight. Two point three one metres. The published figure is two. #51
+Voice: The published figure is one point nine seven. Monday. High water, fourteen oh eight. Two point one four. The published figure is one point nine nine. #51
 Voice: The lower fish steps will cover. The ice house will take water at the north door. #52
 Voice: That is all. #53
 The hiss closed over it. But the carrier stayed on for a few seconds more, as if someone were standing in a doorway. Then that went too. #54
 @farside voice sayo
   @bg chart-room night
   @show sayo neutral
-  Sayo sat with one finger on the key, and did not lift it. #55
+  The cassette had run out. Sayo sat with one finger on the switch, and did not lift it. #55
   The synthesiser had been built to read out instruments. It had a vocabulary of two hundred and six words, and she had been through them all. #56
   It could say "ice house", because there was a sensor there. It could say "caution", "repeat" and "negligible". #57
   It could not say "good night". The nearest it had was "conditions fair until morning". #58
-  She had typed that on the ninth of May, and looked at it, and deleted it. It was not always going to be true. #59
+  She had typed that on the seventeenth of May, and looked at it, and deleted it. It was not always going to be true. #59
   A transmitter has no way of telling whether it is heard. For the first four nights she had read the sea's intentions to the inside of a cupboard. #60
   On the fifth, she had walked to work past the slipway, and every van on it had been moved up two metres. Someone was saying that it was because of Virgo. #61
   @show sayo angry
-  Virgo. Three decimal places, smuggled out at the risk of prison, and that was what Urabe had done with them. #62
+  Virgo. Two decimal places, smuggled out at the risk of prison, and that was what Urabe had done with them. #62
   @show sayo smile
   Compliance had been ninety-six per cent. The Institute's own warnings had never managed thirty. #63
   Four seconds. Five. It was a waste of current. She lifted her finger. #64
@@ -91,12 +91,12 @@ I found that I had picked my feet up off the footrest. #65
 Noemi (smile): Isn't it lovely? Every night at one, since May. I was looking for Argentina. #66
 Itsuki: Who is it? #67
 Noemi (neutral): It's the lightship keeper. They forgot to tell him when they towed it. He's still out there at the same height, with his legs crossed. #68
-Itsuki: Two point two three. That's what was on my ticket yesterday. I read it out to the technician. #69
-Noemi (neutral): And he wrote it on a form, and it went to the Board, and it came back in the paper as one point nine five. They shrink in the post. #70
+Itsuki: Two point one two. That's what was on my ticket yesterday. I read it out to the technician. #69
+Noemi (neutral): And he wrote it on a form, and it went to the Board, and it came back fifteen centimetres shorter. They always do. They shrink in the post. #70
 Itsuki: Why would anyone shrink a tide? #71
 Noemi (neutral): I expect if it's over two metres somebody has to buy a wall. #72
 Itsuki: Has it ever been wrong? #73
-Noemi (sad): Not by the thickness of a biscuit. Sixty-three nights. Always higher than the paper, and always right. #74
+Noemi (sad): Not by the thickness of a biscuit. Fifty-five nights. Always higher than the paper, and always right. #74
 I thought of the voice in the empty machine, on my first day. But that one had been tired, and had had a throat. This one had never been out in the air. #75
 Itsuki: So you've got the only true forecast on the island, and you dress it up as horoscopes. #76
 Noemi (neutral): It's an offence to broadcast an unofficial tide. Section twelve. There's nothing in the Act about Pisces. #77
@@ -122,7 +122,7 @@ Noemi (neutral): Go on, then. You're Institute. You've got a little card with yo
 Itsuki: That's two things you don't know, then. You said Decimal Point was the only one. #95
 Noemi (neutral): I said on this island. The lightship's offshore. #96
 She switched the set off, and patted it. #97
-Noemi (sad): I do say thank you. Afterwards, when you've gone. It hasn't got a way of hearing, it only goes the one direction. #98
+Noemi (sad): I do say thank you. I do the lamp twice, when you've gone. I don't suppose it's looking, it only goes the one direction. #98
 Itsuki: So does yours. #99
 Noemi (neutral): Yes, well. That's how I know it likes to be thanked. #100
 
@@ -134,17 +134,25 @@ Noemi (neutral): Yes, well. That's how I know it likes to be thanked. #100
 I wanted to see it come true. Noemi said that was morbid, and that she'd be asleep, and was on the quay before me with two deckchairs. #101
 It was ten to one on a blazing Sunday. Behind the harbour office, the official tide table hung in its frame, saying there was nothing to see. #102
 All round it, in no hurry, the town was lifting its skirts. #103
-Nagi: Up! Top shelf, all of it! Not because of anything! I'm a Pisces, I'm impulsive! #104
-Fisherman: I don't hold with it myself. It's the wife. She says move the van, so I move the van. #105
+Nagi: Up! Top shelf, all of it! Mind the eels! Come on, you lumps, it's in my stars! #104
+Fisherman: Shift your chair, lad. I want to get the van out. #105
+Itsuki: Is the tide going to come over, then? #514
+Fisherman: Paper says not. #515
+Itsuki: So why are you moving it? #516
+Fisherman: Lost one in April. Eight years I'd been paying for it. Paper said not then, too. #517
+He backed it up the slip. Coming down again on foot, he left a parcel of whelks on Noemi's deckchair, without looking at her or slowing down. #518
 Itsuki: Do they know? #106
 Noemi (neutral): Know what? #107
 Itsuki: That it isn't astrology. #108
 Noemi (neutral): Mrs Nagi was born in October, Caller. She became a Pisces in May, when she saw which way things were going. #109
 Itsuki: So they all know, and you know that they know, and nobody says. #110
-Noemi (smile): It's a very restful system. You can get a piano through it. #111
+Noemi (smile): If he says thank you, I've committed an offence. If he leaves some whelks, he's left some whelks. #111
 At eighteen minutes past, the harbour reached the place where the newspaper said it would stop. It seemed to read the notice. Then it came up another step. #112
 It slid across the bottom of the quay, as thin as a sheet, looked in at the north door of the ice house, found the salt on a shelf, and went away again. #113
 Noemi lifted her boots for it without opening her eyes. #114
+But her sleeve had been pressed over her mouth since a quarter past. She only took it away when the ice house door had dried. #519
+Itsuki: You said it's never wrong. #520
+Noemi (sad): It isn't. But I've got to copy it down. I make my sevens like ones, Caller. I think about that a good deal, round about four in the morning. #521
 Hatori (neutral): Miss Urabe. #115
 He was standing on a bollard, with his trouser cuffs dry, holding a measuring pole. #116
 Hatori (neutral): It has been brought to my attention that the harbour has once again been cleared in advance of an event that was not forecast to occur. #117
@@ -402,7 +410,7 @@ Sayo (neutral): I stand by that. #212
 Itsuki: You're the funniest person on the island. She's got you on a wall, in rows. #213
 Sayo (angry): I am not funny. That is what is so galling. The first one was a genuine enquiry. #214
 Sayo (neutral): I wished to know how long one has to keep a birthday card. She read it out, and had to stop in the middle. I thought that she was choking. #215
-Sayo (sad): I had not heard her make that noise since we were eleven. I did not know that I had been keeping track. #216
+Sayo (sad): I had not heard her make that noise since I was twelve. I did not know that I had been keeping track. #216
 Sayo (neutral): So I sent another, as a control. #217
 Itsuki: And nine hundred more. #218
 Sayo (neutral): I merely write down what has happened that day, as accurately as I can. It appears to be hilarious. #219
@@ -419,7 +427,7 @@ She turned the card over by its edges. #220
 @music nineteen-minutes
 She read it out in the voice she used for barometric pressure. #228
 Postcard: Dear Slack Water. When you say "good night, all of you", I have been dividing by forty. Please say if this is not how it is meant. Decimal Point. #229
-The air conditioning hummed. Down the corridor somebody was laughing at something else. #230
+The clock over the door dropped a minute. Down the corridor somebody was laughing at something else. #230
 Sayo (neutral): Forty listeners, one good night. My share comes to two and a half per cent. One can manage on that. I only wanted to check the working. #231
 Itsuki: You live four hundred metres from her. You could go up the stairs. #232
 Sayo (neutral): I have been as far as the second notice about the wasps. #233
@@ -513,7 +521,7 @@ She was in the hammock, spinning the back wheel with her toe, and saying it wasn
 @ambience off
 @bg radio-booth dark
 At twenty to ten the hum stopped. #302
-I hadn't known there was so much of it. #303
+The kettle, which had been about to boil, changed its mind. #303
 The lamp went, the dials went, and outside the window the whole town went, street by street. #455
 Itsuki: Was that us? #304
 She didn't answer. I heard the hammock turn over, and boots cross the floor. #305
