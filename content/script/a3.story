@@ -1,4 +1,4 @@
-@ids 542
+@ids 548
 @title Salvage Rights #1
 @recap They won the tub race for a trophy that turned out to be plaster, and then the very parts they needed began washing up in fish crates. Koharu woke the drowned bell by accident, and has decided to keep it ringing. #2
 
@@ -83,11 +83,11 @@ Koharu (neutral): Be here at ten past. Bring your trunks, and don't have breakfa
 @bg bathhouse day
 @music nineteen-minutes
 @ambience hum
-The big bath on the men's side is three metres long and comes up to my thigh. At ten past five on Sunday it was tepid, and perfectly smooth, and waiting. #68
+The big bath on the men's side is five metres long and comes up to my thigh. At ten past five on Sunday it was tepid, and perfectly smooth, and waiting. #68
 Koharu was standing in the middle of it in her overalls. #69
 Koharu (neutral): I'm not going to teach you to swim. Swimming's just showing off. I'm going to show you that you're a bad shape for sinking. #70
-Itsuki: I managed it on the third. #71
-Koharu (neutral): You had to work at it. I was watching. You climbed down. #72
+Itsuki: Is there a good shape? #71
+Koharu (neutral): Anvil. I've been all over you, and there's no anvil in it anywhere. #72
 She took a bar of soap from one pocket and an empty bottle from the other, and let go of both. #73
 Koharu (neutral): Soap sinks. Bottle floats. You think you're soap, but you've got six litres of air in your chest. You're a bottle. Just keep the cork in. #74
 Itsuki: I lie in the Sounder twice a week. I don't know why that's all right and this isn't. #75
@@ -111,7 +111,7 @@ Koharu (neutral): It's five metres up. #91
 Itsuki: I know. And I feel as if I've got to keep talking. As though it's very important to somebody that I sound all right. #92
 Koharu (sad): Well, it's not to me. Sound how you like. #93
 Her face was upside down over mine, with the skylight behind it. From there I could see that she had a freckle under her chin, where it was no use to anyone. #94
-Koharu (neutral): Now, I can take the bottom hand away, or I can leave it. I won't do it sly. Which? #95
+Koharu (neutral): Now, I've got about a teacup's worth of you on this bottom hand. It's only there for show. Are we ready to launch? #95
 @choice #96
 * [+5] "You're the fitter. Would it hold?" #97
   Koharu (surprised): Would what? #98
@@ -119,15 +119,15 @@ Koharu (neutral): Now, I can take the bottom hand away, or I can leave it. I won
   She gave it real thought. She pressed me down a centimetre and watched how I came back. #100
   Koharu (smile): I'd sign for it. #101
   Itsuki: Then take it away. #102
-* [-2] "Do it without telling me. I'd rather not know." #103
+* [-2] "Just hold me under till I get used to it." #103
   Koharu (angry): No. #104
-  Itsuki: It'd be easier. #105
-  Koharu (angry): I'm not having my hands do things to people behind their backs. You'll say, or we'll stay here till we're soup. #106
-  We stayed there until I said. #107
-* [0] "Leave it. Leave it there permanently." #108
-  Koharu (neutral): I've got gates at seven. #109
-  Itsuki: I could come with you. #110
-  Koharu (neutral): I'll do it a finger at a time, and I'll count them out loud. Five. Four. #111
+  Itsuki: It'd be quicker. I wouldn't blame you. #105
+  Koharu (angry): You'd be banging and shouting and I'd be stood here not letting you up. Don't ever ask me that. I've gone all cold. #106
+  She had, too. I could feel it through the leather. It was five minutes before either of us was fit to launch. #107
+* [0] "Could we have the soap demonstrated again first?" #108
+  Koharu (neutral): The soap's not changed its mind. #109
+  Itsuki: Then I name this ship. #110
+  Koharu (neutral): God help all who sail in her. Chocks away. #111
 @end
 The place between my shoulders went cool. Nothing else happened. It went on not happening. #112
 I was lying on the water, with my head in one leather hand, going up a little when I breathed in. #113
@@ -174,10 +174,10 @@ Examiner: Go! #140
 @music tub-race
 Daigo: And he's away to a flying— #141
 That was all of Daigo's race. He went straight down with his arms folded, still in the starting position. #142
-Noemi: And they're off, listeners, under a light fall of snow. The Archbishop's made a good start on the inside. #143
+Noemi: And they're off, listeners, under a light fall of snow. The Bishop's made a good start on the inside. #143
 Itsuki: What's she talking about? #144
 Koharu (angry): She does it with her eyes shut! BAIL! #145
-A tub doesn't want to go forward. It has no opinion about which way that is. #146
+A tub is a thing for staying where you are in. It takes any other suggestion as an invitation to spin. #146
 Koharu dug a hole in the sea in front of us, and we fell into it, and she dug another. #147
 About a third of each hole came in over my side. I put it back. #148
 Koharu (angry): Faster! Don't look at it, you're not choosing a melon! Scoop and chuck! #149
@@ -229,7 +229,7 @@ We had two fingers of tub left above the water. #190
 The sea was round my ribs, inside and out, and I remember thinking quite calmly that the ceiling was a long way up. #191
 Examiner: Isobe! By a handle! #192
 Crowd: Hooooo! #193
-Noemi: And the Archbishop wins it. What a day for the Church. #194
+Noemi: And it's Old Needle, for the seventh year running, with the Bishop nowhere. A black day for the Church. #194
 @sfx splash
 A metre past the line she stood up to cheer, and the tub went out from under us. #195
 I kept the cork in. I went over backwards and looked at the bunting, and my feet came up. #196
@@ -237,16 +237,16 @@ When the boathook arrived, I was able to tell it that I was all right, thanks. #
 @music okinose-morning
 @hide all
 The prize-giving was on the fish dock. We stood on a pallet, draining. #198
-Examiner: In second place, and first to be hit with a paddle, the Nagi brothers, who get the ham. #199
+Examiner: Quiet! Second, the Nagi brothers. Come and get your ham. Walk! #199
 Nagi: Beaten by a girl and a cork! Don't you bring that ham home! I shan't look at it! #200
-Examiner: A special mention to Mr Manabe, for the shortest voyage in the history of the event. #201
+Examiner: Manabe, did not start. I don't care what you call it, boy, you went down in the same place you got in. #201
 Daigo (laugh): It's a record, and they can't take it away from him! #202
 @hide daigo
 Examiner: And the Harbourmaster's Cup goes to Isobe, K., and bailer. Amagai, didn't I have you for swimming? #203
 Itsuki: Briefly, sir. #204
 Examiner: I never have understood that result. But I saw you just now, on your back. That was a genuine float. #205
 Itsuki: It was about a metre. #206
-Examiner: It was a metre I could put my name to. #207
+Examiner: It was a metre and a half. Chin up, hips up. That's how it's done. I'd put my name to that. #207
 He shook my hand. I'd had the Board's congratulations in writing, and been using them as a bookmark, but I went hot to the ears. #208
 Examiner: Would the winner like to say a few gracious words? #209
 Koharu (laugh): YES! I would like to say, HA! #210
@@ -331,7 +331,7 @@ Koharu (neutral): I've been saying it under sinks for a year. I say it in my sle
 @sfx radio-tune
 @music slack-water
 It was past midnight. Neither of us had the strength to go home, so I pulled out the knitting needle and we had the radio on while she cleaned the brush. #261
-It was the usual sort of thing. Noemi read out the result of the race, which had now been won by a horse, and then played records about lighthouses. #262
+It was the usual sort of thing. Noemi said that the Swiss had lodged an appeal, and then played the start of some dreadful song, for somebody's friend. #262
 Koharu (neutral): I don't know how people can listen to this. #263
 Itsuki: Shall I turn it off? #264
 Koharu (neutral): No. I like to know she's up there. #265
@@ -378,7 +378,7 @@ Itsuki: It weighs twelve kilos. The straw's dry. #292
 Koharu (angry): It's a well-made crate! It's salvage, it's below the tide line, and I've got rights! Are you going to stand there doing sums or open the door? #293
 @bg pump-house day
 We had it fitted by two. Turning it over by hand, she found that the main bearing had a rumble, and mentioned this at some length, that evening, in Row B. #294
-I'll run ahead a little here. On Friday there was another crate at the foot of the steps, with a bearing in it. It had the same piece of seaweed. #295
+I'll run ahead a little here. On Saturday there was another crate at the foot of the steps, with a pair of bearings in it. It had the same piece of seaweed. #295
 Over the next fortnight the sea brought us two drive belts, a pressure gauge, a tin of the good grease, and a box of split pins in assorted sizes. #296
 But I had my say that first afternoon, while she was doing up the nut. #297
 @near crates
@@ -443,16 +443,22 @@ By dawn there was a wet line on the Stick, and under the line there were three c
 @bg sounder-hall lit
 @music spoon-thief
 @ambience hum
-On Thursday the Board sent a man over to look at me. He had a lanyard, and shoes that had never been splashed. #343
-Inspector: So this is our ninety-seven. Splendid. And this is the equipment? #344
-Koharu (angry): This is the keel. #345
-Inspector: Splendid. We were wondering whether he could go in daily. Or simply be left in. #346
+On Thursday the Board sent a man over. He was small and damp, with a tidemark round his suede shoes, and he had been given a list of things to ask about me. #343
+Inspector: I didn't draft these, I should say. "Is the ninety-seven giving satisfaction, and is the equipment?" #344
+Koharu (angry): Who's the equipment? #345
+Inspector: I'm afraid that's you. "Could he go in daily? Could he simply be left in?" #346
 Hatori (angry): He could not. Twice weekly is twice more than I advise. I refer you to my memorandum. #347
-Inspector: We all enjoyed the memorandum. By the way, Director, I passed your lagoon. Is it usually so low? There's a sort of rim. #348
+Inspector: No. No, quite. "Is he aware of any reason why he should not be used more?" #543
+Itsuki: Is there one? #544
+Inspector: It doesn't say. It's only got Yes and No. #545
+Koharu (angry): Put that he's being used. Put that he's got a job on, and I want him back how I lent him. #546
+She had got between us, with a wet towel wound round her fist. The Inspector wrote it down, in the margin, and seemed to like it better than the form. #547
+Inspector: There's one more thing, off the list. I took a turn along your embankment. Is the water usually so low? There's a sort of rim. #348
 Koharu had been getting into the cradle. She stayed as she was, with one leg in the air. #349
 Hatori (neutral): It has been a dry summer. #350
-Inspector: It rained on the seventh. #351
-Hatori (neutral): It was a dry sort of rain. Amagai, in you go. #352
+Inspector: Only I thought I heard a pump. I'd have to put in a pump, you see. There's a box. #351
+The Director turned his head and looked at Koharu's leg, and at the bronze dust in her eyebrows. It can't have taken him a second. #548
+Hatori (neutral): I understand that it is frogs. Is there a box for frogs? Then, Amagai, in you go. #352
 @hide all
 @sfx dive
 @bg black
@@ -547,12 +553,12 @@ Hatori (neutral): It was a dry sort of rain. Amagai, in you go. #352
 @ambience hum
 @hide all
 I came up with the sixteen numbers. The last four said fog. #425
-Inspector: Splendid. And he doesn't wear out at all? #426
+Inspector: That's the last one, and I'm sorry about it. "Does he wear out at all?" #426
 Koharu (smile): Here, Mainland, I've got another one. I've been in that tub before! I went down the bathhouse stairs in it, with that kid. He was in front. He was the brake. #427
 Itsuki: Same kid as the tooth? #428
 Koharu (neutral): Must be. I can only ever get the back of him. #429
 Hatori (sad): That will do, Isobe. Dry yourself. #430
-He had snapped his pencil. He put both halves in his breast pocket, and showed the Inspector the way to the ferry, although it wasn't for five hours. #431
+He had snapped his pencil. The Inspector looked at the two halves, and then for quite a long time at me, and left that box empty. #431
 
 == nine-times
 @date 24 July
@@ -605,7 +611,7 @@ I opened the door. All up the hill, one after another, smears of yellow were com
 @music the-quiet
 Koharu (sad): It rang that night. It's the last thing anybody heard, before the water. Old Mr Urabe rang it, and it's never rung since. #469
 Itsuki: Noemi's grandfather. #470
-Koharu (sad): She'll have had her headphones on. She'll have been getting her records out. She won't have heard. Put it on, Mainland. She'll be doing the horse. #471
+Koharu (sad): She'll have had her headphones on. She'll have been getting her records out. She won't have heard. Put it on, Mainland. She'll be doing the Swiss. #471
 @sfx radio-tune
 @ambience static
 I pointed the needle at the tower. Midnight came, and there was no signature tune. You could hear the room. #472
@@ -630,7 +636,7 @@ Koharu stood with one boot on the bottom step. #483
 Koharu (sad): She's listening for if he says yes. #484
 Itsuki: She might have been joking. She usually is. #485
 Koharu (sad): She said it straight. She's not said a thing straight since we were in the juniors. #486
-Koharu (neutral): She came to school the week after, in that coat. It trailed on the floor. Teacher said, we're all so sorry, Noemi, and she said, what about? He's in Portugal. #487
+Koharu (neutral): She came to school the week after, in that coat. It trailed on the floor. Teacher said how sad we all were, and she said, what about? He's popped out. #487
 Koharu (sad): And I sat behind her. Seven years, with my hands under the desk. #488
 The boot came down off the step. She walked back along the embankment, not fast, until we were over the place where the wardrobe was tied. #489
 Koharu (neutral): How far would you say that mast is? #490

@@ -1,4 +1,4 @@
-@ids 518
+@ids 521
 @title Errata #1
 @recap The Board trims every forecast, so Sayo broadcasts the true ones from a transmitter that Itsuki carried up the shrine hill. She has been seen to laugh, and her charts now show a third signal. #2
 
@@ -39,8 +39,8 @@ Sayo (neutral): He minds in writing, on the first of every month. Then he goes r
 Sayo (sad): But he cannot follow every old man down every flight of steps. #498
 Itsuki: Does it matter much? It's only this far. #29
 I showed her with my hands. She took hold of one of them and moved it a centimetre in. #30
-Sayo (sad): On the ninth of May Mr Hirano was mending nets on the outer steps, on the step that the forecast said would be dry. He is eighty-four. #31
-Sayo (sad): They got him out. It was his hip. I had known the right figure for four days, and I had initialled the wrong one, because initialling it is my job. #32
+Sayo (sad): On the ninth of May Mr Hirano had himself carried down the outer steps with his nets, to the one that the forecast said would be dry. He is eighty-four. #31
+Sayo (sad): They got him out. It was his good hip. I had known the right figure for four days, and I had initialled the wrong one, because that is my job. #32
 Sayo (neutral): I have written to the Board sixty-two times. They send a card. #33
 She showed me one. It thanked her for her interest in tides. #34
 Sayo (neutral): So on the tenth of May I went to the library, the ordinary one, and asked for something on wireless. #35
@@ -84,18 +84,18 @@ Sayo (neutral): I cannot imagine what kind of person would. #66
 @farside stamps sayo
   @show sayo blush
   She could not imagine it. She had tried, from outside, and it always came out as somebody nicer, with a cat. #67
-  Under her forearm the card was nearly full. "Dear Slack Water. Yesterday I was rescued. I had not been before, and wish to ask about the etiquette." #68
+  Under her forearm was a typed card. "Dear Slack Water. Yesterday I was rescued. I had not been before, and wish to ask about the etiquette." #68
   "Does one send something? It seems too large for a melon. I have looked in three books, and they all stop at being lent an umbrella." #69
-  "The party concerned is at present holding the other end of a tape measure. I find that I have not wound it in. Yours, Decimal Point." #70
+  "The party concerned is often to be found on the other end of my tape measure. I notice that I am slow to wind it in. Decimal Point." #70
   @show sayo sad
-  It had begun two winters ago as a correction. Urabe had said that the moon was the size of a tea tray, and somebody had to. #71
-  There had been a space left at the bottom. She disliked waste. She had put, "It is very quiet in my kitchen," and Urabe had read it out. #72
+  It had begun three Novembers ago, as an enquiry. She had wished to know how long one has to keep a birthday card, and Urabe had nearly choked. #71
+  On the ninth card there had been a space at the bottom. She disliked waste. She had put, "It is very quiet in my kitchen," and Urabe had read it out. #72
   Urabe had said, "Mine too, Decimal Point," and played a record. Sayo had stood by the refrigerator until it was over. #73
   She never made jokes in them. #74
   She only put down what had happened, and forty people laughed until they rang the tower, and for once it did not feel like a mistake. #499
   One a day. With a sheet of stamps in the house, she would have told them everything by Tuesday. #75
   @show sayo neutral
-  She crossed out the tape measure. It was identifying. Then she got a fresh card, and copied it all out again, and put "a piece of string". #76
+  The tape measure was identifying. In her other pocket was a second copy, which said "a piece of string". She gave the slug to that one. #76
 @end
 She carried it to the postbox face down against her coat, and stood there with it half in the slot. #77
 @choice #78
@@ -118,7 +118,7 @@ She carried it to the postbox face down against her coat, and stood there with i
 * [+5 far stamps] "I bet the journals look forward to yours." #95
   Sayo (surprised): Why should you say that? #96
   Itsuki: I don't know. If I were a journal, I'd do yours last, to have something to get through the others for. #97
-  Sayo (blush): They are generally taken at about ten to one. #98
+  Sayo (blush): They are generally taken at about ten past twelve. #98
   Sayo (blush): In the afternoon. I assume. That would be when an editor has lunch. Please stop looking at me, I am posting. #99
 @end
 Postmistress: And how's the young man? Any letters for the ship? I could do you a nice one with no postmark. #100
@@ -140,7 +140,7 @@ Itsuki: How did you get in? #409
 Sayo (sad): Mrs Oda left the key under a pot, with a note saying that it was not there. #410
 I got a cloth. We did the deep end together, without talking, and at five to five we heard boots in the yard and climbed into the towel cupboard. #411
 @hide sayo
-It has a slatted door. It's designed for towels, and I had her shower cap in my mouth. #412
+It has a slatted door and four shelves. She took the second, and I folded myself in three, like the rest of the stock. #412
 @sfx door
 @show koharu neutral
 Koharu put down her bucket, and looked at the bath, and ran one gloved finger along it. #413
@@ -367,13 +367,13 @@ Itsuki: But nobody's listening. It's off the end of the dial. #214
 Sayo (neutral): If I gave them to the harbour master he would have to report me. If I gave them to the fishermen they would ask what I knew about fishing. #215
 Sayo (neutral): It needed somebody who is awake at one, who listens to empty channels for company, and who will repeat anything. #216
 Across the dark, on the next hill, there was one lit window at the top of the tower. #217
-And I remembered the horoscopes. She does them every night after the lost property. I'd thought that they were just unusually specific. #218
+And I remembered the horoscopes. She does them every night, just before the shipping forecast. I'd thought that they were just unusually specific. #218
 Itsuki: "Pisces. You will meet a tall, wet stranger at about twenty to two. Move your boat." #219
 Sayo (neutral): "Taurus, avoid the fourth step." Mr Hirano is a Taurus. The whole fleet goes by them now. They think that she has a gift. #220
 @reveal voice
 Sayo (sad): So I am the voice on the dead channel. I send out the forecasts that the Board will not, to the one person on this island who would use them. #221
 Itsuki: Does she know it's you? #222
-Sayo (neutral): Certainly not. She would stop. She thinks that I am a drowned weatherman, or possibly a whale. #223
+Sayo (neutral): Certainly not. She would stop. She thinks that I am the keeper of a lightship, and have been left behind. #223
 Sayo (sad): Ten weeks, and she has never dropped a decimal. She lies about her own age, her parentage and the day of the week, and she has not once rounded me. #224
 Itsuki: You could tell her that. #225
 Sayo (neutral): It is the best working relationship that I have. I am not going to spoil it by being in it. #226
@@ -548,16 +548,19 @@ We saw the Inspector off at two. #478
 The Official Forecast was pinned up on the ticket hut, promising a dry pier, with the sea just beginning to lap at the drawing pins. #501
 Eight passengers were standing in it with their shoes in their hands. The three who were Pisces had brought boots. #479
 He was up on the second bollard, holding his case over his head, perfectly dry. #480
-Inspector: It's remarkable. It's come exactly to the rust mark. I've been reading about tides for twenty-six years, and I'd no idea that they were so prompt. #481
+Inspector: Look at that. Right up to the rust mark. Twenty-six years I've been in Tides, and I've never once stopped to watch one. #481
 Sayo (neutral): It will turn in four minutes. You may then step across to the plank. #482
-Inspector: There's a desk going in our office, you know. You'd be wasted on it, but it's on the ninth floor. You could get at the man who does the fifteen. #483
+Inspector: Miss Tokiwa, there's a desk going in our office. I'd put in a word. I'm not much good, you see. I know it's wrong, and I go home and tell my mother. #483
+Inspector: It wants somebody who'd go on saying it. You'd be in the same room as the man who does the fifteen. #519
 Sayo (surprised): In person? #484
-Inspector: He's by the radiator. He's quite easily upset. #485
+Inspector: He sits by the radiator. He's not a bad man. He's got two girls. I don't think he's ever seen it come over a pier. #485
 I saw her see it. A mainland, a lift, a man by a radiator to be gone at daily for as long as it took. She'd have had the Ring raised by spring. #486
 Sayo (sad): It is the nicest offer that I have ever had. But I cannot be away from the island at four o'clock. #487
 Inspector: Which day? #488
 Sayo (neutral): Any. #489
-He nodded as if that were a thing people often said, and stepped across, and was taken away backwards, waving the wand. #490
+He didn't ask. He said that he would keep the desk empty as long as he could, by putting things on it, and stepped across to the plank. #490
+Inspector: Do go on writing, won't you? I know it's only the card you get. I do pick out the stamp myself. #520
+She had no reply ready. She lifted one hand as far as her shoulder, and was still holding it there when the boat had turned. #521
 Itsuki: Have you ever been? To the mainland? #491
 Sayo (neutral): The conference was here. I have been as far as the lighthouse. #492
 Sayo (neutral): You need not make that face. I have the whole Pacific twice a week. Very few people of my age have travelled so much. #493

@@ -1,4 +1,4 @@
-@ids 530
+@ids 535
 @title The Crossing #1
 @recap An inspector made Noemi sign a form to say that her grandfather is dead, and a minute later the drowned crossing bell rang. She and Itsuki rowed out in the fog and found nobody there. #2
 
@@ -14,15 +14,20 @@ Noemi (neutral): The champion. Don't talk, I'm having my spine done. #5
 She was in the massage chair, being slowly kneaded. It takes coins, but she had an understanding with it. #6
 From beyond the curtain came the sound of a scrubbing brush being used as a weapon. #7
 Koharu Isobe had owned up to the blackout. It had been a welder, she said, and she wouldn't be taking questions. She'd been given a month of Mrs Oda's baths. #8
-Koharu (angry): Who grouted this? Was it a child? Was it done with a foot? #9
-Oda (angry): You're here to scrub it, not to review it. #10
+Koharu (angry): This grout's rotten. I can get my whole finger in. Have you got any cement? #9
+Oda (angry): You'll scrub it and leave it rotten. #10
 Koharu (neutral): Urabe. You're calling the race tomorrow. #11
 Noemi (neutral): Spanner. I am. #12
-Koharu (angry): I've won it three years running, and my aunt at Gate Four thinks I've never finished. Last year you told her I'd been carried off by a ray. #13
+Koharu (angry): I've come second four years running, and Mrs Kanda thinks I've never finished. Last year you told her I'd been carried off by a ray. #13
 Noemi (neutral): You were very brave. #14
-Koharu (angry): Just say what happens. It's two hundred metres. It's people in washtubs. How hard can it be? #15
-Noemi (smile): I'll certainly bear it in mind as an approach. #16
-The brush went back behind the curtain and took it out on the deep end. #17
+Koharu (angry): Just say what happens. It's four hundred metres. It's people in washtubs. How hard can it be? #15
+Koharu (sad): I'm going to win, this year. Dad'll be on the tram, he can't get off. He's only got the wireless to go by. #531
+The chair went on kneading. Noemi had opened one eye. #532
+Noemi (sad): I can't, Spanner. It's promised to somebody. #533
+Koharu (angry): How can it be promised? It's not happened yet! #534
+Noemi (neutral): I could have you beat the ray. I could have you beat it quite badly, and he could be ever so proud. #16
+Koharu gave her a long look, and went back behind the curtain. The brush started up again, more slowly. #17
+Noemi (sad): That's the first thing she's asked me for since the juniors. It would have to be that. #535
 @hide koharu
 Oda (neutral): You. Sit. You've a button hanging. #18
 She sewed it on with me inside the shirt. She had been doing a lot of that kind of thing since Friday. I'd been given a hat, and a whistle on a string. #19
@@ -45,7 +50,7 @@ Itsuki: I'd heard that. #34
 Noemi (sad): And they laugh. I know that it's perfectly safe. But I can't watch somebody not come up, Caller, not even for a count of three. #35
 Noemi (sad): I went to a practice, once. They had to stop, and get me out from under a trestle. #527
 Itsuki: You watched me. At the swimming test. #528
-Noemi (sad): Yes. You were a count of twelve. #529
+Noemi (sad): Yes. You were a count of nine. #529
 I remembered the boots on the bottom step, with the harbour coming in over the tops. I had thought that she'd come to gloat. #530
 I looked at my plan. I'd used three colours. #36
 Itsuki: There's a lot of wind noise on a roof. #37
@@ -63,7 +68,7 @@ We had two fish boxes to sit on and a view of a drainpipe. #42
 Noemi put her hood up, pulled the strings until only her nose showed, and held out a sleeve for the sock. #431
 @sfx radio-tune
 Noemi (smile): Good morning, and what a sight. Sixty tubs, listeners, as far as the eye can see. The Swiss are here. #43
-On the other side of the ice house, Mr Goto fired his pistol. There was a cheer, and a glug, and a voice saying that Manabe had lost the dressing room. #44
+On the other side of the ice house, Mr Goto blew his whistle. There was a cheer, and a glug, and a voice saying that Manabe had lost the dressing room. #44
 Noemi (smile): And they're away, and it's a wonderful start for young Manabe, who's dry as a bone and has time to wave. #45
 Noemi (neutral): The Mayor's second, under sail. Then the Bishop. Then Isobe, who's stopped to mend somebody else's, and oh dear, here's that ray again. #46
 A long way off, somebody who was busy winning screamed, "I CAN HEAR YOU." #47
@@ -96,7 +101,7 @@ Noemi (neutral): Down Cockle Lane. Left at the dairy. Past the house with the fi
 Noemi (smile): He's saying something back. I won't repeat it. She's thrown a fig. #70
 She wasn't gabbling any more. She gave every corner its name, and the right number of steps, and which dog. #71
 Noemi (neutral): Over the crossing, and the gates are up for him. And it's the Bishop and Old Needle. It's the Bishop. There's nothing in it. Eighty-four years old. #72
-Noemi (laugh): And it's Old Needle! By a handle! For the seventh year running, and he isn't even breathing hard! #73
+Noemi (laugh): And it's Old Needle! By the length of a fig! For the seventh year running, and he isn't even breathing hard! #73
 The real crowd had gone to lunch some time before. Her voice rang round the back of the ice house, and a cat looked out of a barrel. #74
 @music okinose-morning
 She loosened her hood, and came out pink and damp. #75
@@ -123,7 +128,7 @@ Hirano: She did throw a fig, you know. Fifty-one years ago. I don't recall telli
 Noemi (neutral): You put it in a card about slugs. #90
 Hirano: Did I? #91
 Itsuki: Where is Cockle Lane? I haven't come across it. #92
-Hirano: It's under three metres of water, just now. Second on the left after the telephone poles. #93
+Hirano: It's under four metres of water, just now. Second on the left after the telephone poles. #93
 Hirano: I was the last house, right at the bottom. I'm a heavy sleeper, and I'd had my hip done. I was the very last one out. #94
 Noemi (neutral): Well, we mustn't keep an athlete in the damp. #95
 Hirano: I've been meaning to say, Noemi. Every year I think, when she brings the cup. It's only that it's so mixed up with the, with what we don't. #96
@@ -194,14 +199,14 @@ Koharu (neutral): It's on my sheet. #456
 Noemi (neutral): Then tick it. #457
 They looked at each other. It was a small roof, and neither had anywhere else to look. #458
 Koharu ticked it. #459
-Koharu (sad): He used to give me peppermints. Your grandad. They had fluff on. #460
+Koharu (sad): He used to give me barley sugar. Your grandad. Out of his hat. #460
 Noemi (surprised): Did he? #461
 Koharu (angry): I don't know why I said that. Your north stay's slack. #462
 @hide koharu
 She went down the ladder without using the rungs. #463
 @music low-quarter
 Noemi (sad): That's the longest talk we've had since we were eleven. Did you think it went well? #464
-Itsuki: You got on to peppermints. #465
+Itsuki: You got on to barley sugar. #465
 Noemi (sad): She can't stand me. She works three minutes away, and she goes round by the road. I don't blame her, she lost her house. #466
 Itsuki: That wasn't your doing. #467
 Noemi (smile): No, it was a lucky fault. It's on the plaque. Pass me that vest. #468
@@ -255,7 +260,7 @@ Noemi (neutral): Yes. That's all right, then. I've nothing else to hide. #498
 The holiday had cost us Monday's dive, and I'd never seen her so well as she was that week. She had been spotted outdoors twice. #122
 On Thursday she turned up with her arm in a sling. #123
 Noemi (neutral): It's my mind. I've sprained it. #124
-Hatori (sad): I would be delighted to accept that. However, the Board's inspector lands at one, and will ask to see this morning's reading. #125
+Hatori (sad): I would be delighted to accept that. However, the Board's inspector has been in the building since eight, and has asked to see this morning's reading. #125
 Noemi (neutral): Couldn't you show him an old one? They're all much the same. Up, down. #126
 Hatori (neutral): Five minutes. I shall be holding the watch myself. #127
 @hide hatori
@@ -360,13 +365,13 @@ Noemi was already squelching toward the door, saying something over and over und
 @bg radio-booth day
 @music three-burglars
 @ambience cicadas
-The inspector had been expected to spend the whole afternoon at the Institute. #202
-But by three he had been over it from top to bottom with a meter, and was asking the way to the tower. #500
-We saw him start up the hill at four. That gave us time to put the grey set in the hammock, under a blanket, with a hot-water bottle. #203
+The inspector had been expected to stay at the Institute until his boat. #202
+But by eleven he had been over it from top to bottom with a meter, and was asking the way to the tower. #500
+We saw him start up the hill at noon. That gave us time to put the grey set in the hammock, under a blanket, with a hot-water bottle. #203
 @sfx knock
 Inspector: There are no wasps. #204
 Noemi (neutral): They're at a funeral. #205
-He was a small, tidy, tired man, and he wasn't stupid. I'd been counting on his being stupid. #206
+He was a small, damp, tired man, and he wasn't stupid. I'd been counting on his being stupid. #206
 Inspector: I have here transcripts of seventy-six horoscopes. I should like to know your source. #207
 Noemi (neutral): Saturn, mostly. #208
 Inspector: Your lucky numbers agree with the harbour gauge to the nearest centimetre, two days in advance. #209
@@ -429,7 +434,7 @@ In the end she put the jar on top of it, so that it wouldn't blow away, and open
 @echo voice sayo
   @bg shrine-hill night
   @show sayo neutral
-  At one that morning the voice came from a new direction. Sayo was sitting behind the shrine with a transmitter on her knees, being eaten by mosquitoes. #260
+  At one that night the voice came from a new direction. Sayo was in the shrine's drum store with thirty-eight kilos of transmitter, being eaten by mosquitoes. #260
   She had expected Urabe to give the inspector the channel. It would have been rational. He had gone up with a meter, and come down blowing his nose. #261
   She sent the heights. After "That is all" she added "Received", which was in the vocabulary, and which was not strictly an answer to anything. #262
 @end
@@ -482,16 +487,16 @@ Noemi (tearful): I heard you, Grandpa. Same time next week? #294
   @bg pump-house night
   @show koharu surprised
   Koharu was sitting on the floor with the burnt end of a cable in her glove. #295
-  She'd only wanted a lamp. There had been a spare pair of wires behind the panel, and she had thought, those don't go anywhere. #296
+  She'd only wanted a float switch. There had been twelve dead pairs of wires in the old signal box, and she had got as far as seven. #296
   Nine strokes, before the line melted. She had stood there saying "stop, stop, stop" and hitting it with a sandwich. #297
   She had turned on the wireless to find out how much trouble she was in. She'd had her confession ready. It was two words long, and one was "wiring". #298
   @show koharu sad
   And then that voice, with all the paint off it. She hadn't heard that voice since they were small enough to share a coat. #299
-  The telephone was four hundred metres away. Double-four. Sorry, Urabe, my fault, crossed line, he's still dead. #300
+  There was a telephone at the tram shed. Double-four. My fault, Urabe, crossed line, he's still dead. #300
   She tried it aloud. She tried it with "unfortunately". #301
   The cable was finished; you could have drawn with it. It would never ring from here again. So that was that, and nothing to be done. #302
   @show koharu angry
-  A hundred and sixty metres out, though. A boat, a boathook, something round the rowlocks. You'd want a two-pound hammer, to get the same note. #303
+  Three hundred metres out, though. Eight minutes, with rags round the oars. There was a ladder up the mast, and the striker was on the outside. #303
   She had no free nights. She got out her pencil, and looked at Friday, and crossed out "sleep". #304
   @bg radio-booth night
 @end
@@ -520,7 +525,7 @@ Noemi (neutral): You needn't come. It's water. It's quite a lot of water, and it
   Noemi (angry): Don't finish that. I've had it for one hour. You can have it in the morning and take it to bits. #313
   She was on the stairs before I'd found my shoes. I went after her anyway. #314
 * [0] "I'll hold the rope, from the bank." #315
-  Noemi (neutral): It's a hundred and sixty metres. We haven't that much rope. #316
+  Noemi (neutral): It's three hundred metres. We haven't that much rope. #316
   Itsuki: I'll hold the first part. #317
   Noemi (smile): Come and hold the first part, then. #318
   I meant to. But there turned out to be no rope at all, and by then I had one foot in. #319
@@ -549,7 +554,7 @@ Noemi (neutral): Left a bit. This is Dairy Street. Mind the chimney. #334
 Itsuki: How deep is it here? #335
 Noemi (neutral): Ankle. #336
 Itsuki: Thank you. #337
-A telephone pole came by, with a wet band round it a metre high, as if the water had lately been further up. It had been a dry summer, people said. #338
+A telephone pole came by, with a wet band round it as wide as my hand, as if the water had lately been further up. It had been a dry summer, people said. #338
 Somewhere off in the white, something was thudding, slow and regular. #339
 Itsuki: What's that noise? #340
 Noemi (neutral): Frogs. Straight on. #341
@@ -584,7 +589,7 @@ Itsuki: And the night it flooded? #368
 Noemi: The siren went. He put this on me, because I was wet. And he got his torch. #369
 I waited, but that was the end of that sentence. #370
 Noemi: He knocked on a hundred and thirty doors. Then he rang this, to say that they were all out. Five to twelve. #371
-Noemi: There's a switch for it up on the embankment, in the dry. And there's one in a hut, about three metres under your bottom. #372
+Noemi: There's a switch for it up on the embankment, in the dry. And there's one in a hut, about seven metres under your bottom. #372
 Itsuki: Which did he use? #373
 Noemi: Well, he's not on the embankment. #374
 So he had rung it from the hut, at the very bottom, with the sea about to come in. I lifted my feet off the planks, and then felt rude, and put them back. #525
@@ -658,4 +663,4 @@ Tamura: I can't see it. Oh, I hope they're the right ones. Was it sixty-one twic
 Nagi: Sixty-one twice! Don't you listen to the programme? #427
 The wading went away. The crate turned round once, and bobbed off in the direction of the frogs. #428
 Noemi took her sleeve back. Her eyes were shut, and she was breathing slowly and evenly, with a slight snore. #429
-Sixty-one is a song called My Heart Goes Round and Round. I had played it on Tuesday, twice, for a friend. #430
+Sixty-one is a song called My Heart Goes Round and Round. I had played it on Wednesday, twice, for a friend. #430
