@@ -1,4 +1,4 @@
-@ids 568
+@ids 570
 @title A Hand's Breadth #1
 @recap Worn out, Koharu ticked a check that she had not made, and Gate Nine ran loose and stopped a hand's breadth from her. They had their first real fight, and now the water has stopped going down. #2
 
@@ -74,9 +74,9 @@ Koharu (neutral): Three weeks. It's not bad. This side's hardly ever dirty, for 
 Sayo (sad): That will be it. #57
 @echo blackout sayo
   @show sayo sad
-  She had been coming at four since the nineteenth, through the coal hatch, with a toothbrush. She could manage two hundred tiles before it grew light. #58
-  There were six thousand. At that rate she was repaying three per cent of the sentence, and it had not even been noticed as a kindness. That was as it should be. #59
-  Nobody had told her about the ceilings. She was not tall enough for the ceilings. #60
+  She had been coming at four since the nineteenth, with a toothbrush and the key from under the pot. She could manage nine hundred tiles before the boots came. #58
+  There were six thousand. She was repaying fifteen per cent of the sentence, and it had not even been noticed as a kindness. That was as it should be. #59
+  But it was why they finished early, and so it was why they had been given the ceilings. She was not tall enough for the ceilings. #60
 @end
 @hide sayo
 Koharu (neutral): She's getting odd, that girl. It's living on her own. She wants a hobby. #61
@@ -199,21 +199,23 @@ Koharu (angry): Wet that towel. Neck and armpits. Then get Kuroda, and don't sto
 @music low-quarter
 @ambience hum
 The clinic has one room. They put him on a trolley by the window, since the bed behind the curtain was taken, and ran two bags of water into him. #489
-Kuroda: Heatstroke. He'll do, but another hour and he wouldn't have. At his age they forget to be thirsty. #490
+Kuroda: Heatstroke. His temperature's forty. Another hour and he'd have died. Keep that towel wet, and don't let him get up. #490
 Koharu (sad): It's that roof. It's a single skin. I've been meaning to line it since May. #491
-Kuroda: It's being eighty-four, Isobe. I don't believe you can get the part. #492
-Hirano: Is that the girl? I was just at home. It was lovely and cool. #493
+Kuroda: It's not the roof. He's old and he forgets to drink. Sit down, Isobe, you're a worse colour than he is. #492
+Hirano: Eh? Who's that? Is that the girl? I was just at home. It was lovely and cool. #493
 Koharu (sad): You were in Row C. #494
-Hirano: No, no. Under the tree. It takes all the sun off the back step, you know, from two o'clock. I never needed a fan in my life. #495
-Hirano: My wife put it in. It was a stone out of her lunch. Fifty-one years, and we never had a plum off it you could eat. #496
+Hirano: No, no. Under the plum tree. It takes the sun off the back step, from two o'clock. From two o'clock, it does. Has Sumi brought the washing in? #495
+Nobody answered. He looked round at the trolley, and the tube in his arm, and I watched nine years arrive. #569
+Hirano: No. No, she hasn't, has she? I'd forgotten. I do that, when I've been asleep. #570
+Hirano: She put that tree in. My wife. The year we married. We never had a plum off it you could eat. #496
 Itsuki: Sour? #497
-Hirano: Shocking. She pickled them every June, all the same. She's been gone nine years, and I've one jar left. #498
+Hirano: Eh? Sour, yes. She pickled them all the same, every June. I've the one jar left. It was under my arm when I was carried out. #498
 Hirano: I have one on her birthday. #499
 Hirano: Would it be in leaf, do you think? Just now? #500
 It had been under the sea for seven years. He had mended nets all his life, and knew as well as anyone what salt water does. #501
 Koharu (neutral): I should think it's resting. #502
-Hirano: That's what I think. Well, there's no hurry. There's three plums in the jar, and I don't suppose I'll need them all. #503
-Hirano: You look shocking, child. You should get this young man to take you to the pictures. #504
+Hirano: Resting. Yes. Well, there's three plums in the jar. I don't suppose I'll need them all. #503
+Hirano: You're a good girl. You do come round a lot. I wish you'd stop a minute, when you come. #504
 He went to sleep, with no trouble at all, in the middle of patting her glove. #505
 @bg high-street noon
 @ambience cicadas
@@ -251,8 +253,8 @@ We still had five fans to deliver. She went back in first and stood one by the t
 @bg wall-walk noon
 @music okinose-morning
 @ambience sea
-Once a year, at the full moon nearest August, they open every gate in the Ring at dead low water and shut it again, to prove that they can. #143
-On Thursday Koharu took me to the edge of the parapet to be introduced. I had been working on top of Gate Nine for a month and had never actually looked at it. #144
+Once a month, at the full moon, they open every gate in the Ring at dead low water and shut it again, to prove that they can. #143
+July's had been put off for my swimming test. So on Thursday Koharu took me to the parapet to be introduced to Gate Nine, after a month of working on top of it. #144
 Koharu (neutral): That's the leaf. Forty tonnes. It slides, like a cupboard. Motor winds it up the slope into the wall, and its own weight brings it home. #145
 Itsuki: And the trench it runs in? #146
 Koharu (neutral): Track. And that flat bit at the end's the sill, where it shuts against the post. When she's open, somebody goes down and scrapes the sill. #147
@@ -343,7 +345,7 @@ Koharu (neutral): Not if we keep in the shadow of the wall, and then go down the
 The water had dropped nearly half a metre. Each pole wore a black sock. #198
 Here and there the tip of a television aerial had come through, and was drawing a long V. #199
 I had on the waistcoat, but I'd noticed on the way down the steps that I hadn't done it up. #200
-Koharu (neutral): This is Cockle Street we're over. School Steps. Now it drops away. Don't think about it. #201
+Koharu (neutral): This is Cockle Lane we're over. School Steps. Now it drops away. Don't think about it. #201
 Itsuki: Seven metres. #202
 Koharu (smile): Six and a half. #203
 The mast came up out of its own reflection, with a yellow and black cross on it, and the bell on top. Straight below us was a small square roof. #204
@@ -425,7 +427,7 @@ The tide had gone out further than I'd known it could. Half the town was along t
 Hatori had a microphone, and a handkerchief on his head. #260
 Hatori: To all gates. It is fourteen hundred hours. The keel is in the cradle and the tower is manned. This is an exercise. #261
 @sfx siren
-The siren gave its yearly moo. Under my feet the motor wound the leaf back up into the wall, and daylight came through the Ring where I had never seen any. #262
+The siren gave its monthly moo. Under my feet the motor wound the leaf back up into the wall, and daylight came through the Ring where I had never seen any. #262
 Hatori: Brakes on. Power off. #263
 A long way down, a small orange figure trotted out along the footing, climbed into the track, and started scraping barnacles off the sill. #264
 @sfx clank
@@ -506,7 +508,7 @@ Koharu (angry): We made a draught. #312
 Itsuki: And the noise? That high note? #555
 Koharu (sad): I thought that was me. #556
 A technician had come up with a length of paper. He said that it was probably nothing, but all the sensors in the track had gone off the scale together. #313
-Technician: They're still warm, sir. They're only listening devices, there's nothing in them to get warm. #314
+Technician: They've burnt out, sir, all three thousand. They're still warm. They only listen, there's nothing in them to burn. #314
 Hatori took the paper. He read it, and then he looked along the wall toward the Institute, and the low white building next to it. #315
 Hatori (sad): Thermal expansion of the rail. I shall put that. Isobe has explained it very well. #316
 @farside gate reiko

@@ -1,4 +1,4 @@
-@ids 500
+@ids 506
 @title The Third Signal #1
 @recap Sayo's mother is awake inside the Sounder, and spent a year of her strength to stop Gate Nine. She has about thirty days left, and the only record of how she went down is behind a steel door. #2
 
@@ -7,8 +7,8 @@
 @bg chart-room day
 @music significant-figures
 @ambience cicadas
-The heat came on the twenty-fifth and sat down on the island like a relative. #3
-The tram rails ticked. The Ring kept off every breath of wind, and by noon you could have ironed a shirt on it. #4
+From the twenty-fifth the thermometer outside the chart room went up by a degree a day, like something being auctioned. #3
+The Ring kept off every breath of wind. The ink dried on the way to the paper, and the charts rolled themselves up and had to be sat on. #4
 Daigo had taken to lying in the corridor, where there was lino. The Director had undone a cuff. Sayo was still in the white coat, buttoned to the neck. #5
 Itsuki: Aren't you boiling? #6
 Sayo (neutral): Boiling is a hundred. Please do not lean on the tin, the pins have become one pin. #7
@@ -206,14 +206,14 @@ With the application in the out tray, she had nothing to do. It had never happen
 Sayo (neutral): I have been to the office, and it is all done. I have been home, and it is all still there. It is ten past one. What do people do? #408
 Itsuki: In this? Lie on the floor. #409
 Sayo (neutral): To what end? #410
-Oda (neutral): There's no end. That's the beauty of it. Mind my feet, I'm pinning. #411
+Oda (neutral): Never mind to what end. Get down there and be quiet. Mind my feet, I'm pinning. #411
 I was standing on the low table in the late Mr Oda's wedding shirt. #412
 He had been a short man with an enormous neck, and I could turn round inside the collar. #476
 Sayo lay down on the matting, parallel to the wall, with her arms by her sides. #413
 Sayo (neutral): Is this right? #414
-Oda (neutral): You look as if you're waiting to be identified. Bend something. #415
+Oda (neutral): Not like that, you'll frighten the customers. Bend something. #415
 She bent a knee. The fan went to and fro. A wind chime that hadn't moved since Saturday hung in the doorway with its tongue out. #416
-Sayo (neutral): There is a stain on your ceiling in the shape of Hokkaido. #417
+Sayo (neutral): There is a stain on your ceiling in the shape of Tasmania. #417
 Oda (smile): That's it. Now you're getting it. #418
 Sayo (surprised): I have seen it before. I have seen it from exactly here. There was somebody's foot in my ribs, and I had been eating watermelon. #419
 Mrs Oda put a pin into me. #420
@@ -338,14 +338,18 @@ At noon on Saturday we were coming back from the postbox, and Koharu Isobe was a
 She was sitting on the kerb in the full sun, with her cheek against the pole and a rice ball halfway to her mouth. There was a clipboard sliding off her knee. #458
 Sayo said "Bell" very quietly, and I stopped. #459
 @show sayo sad
-She got down and caught the clipboard just as it went. It was the list for Gate Nine, thirty lines long, with a tick on every line but the last. #460
-Sayo (neutral): "Brake shoe, inspect pin." She said on Tuesday that she had only that to do. #461
+She got down and caught the clipboard just as it went. It was the list for Gate Nine, twelve lines long, with a tick on every line but the last. #460
+Sayo (neutral): "Twelve, brake pin." She said on Tuesday that she had only that to do. #461
 Itsuki: Should we wake her? #462
 Sayo (neutral): There are two hours. It is a ten-minute job, and she has never missed a check in her life. #463
 Sayo (sad): It is the first time that I have seen her with her eyes shut since the seventeenth. Look, she has scouring powder in her ear. #464
 A fly landed on the rice ball. Sayo moved it on. #465
 Sayo (sad): If I wake her, she will say, "What, Tokiwa?" and I shall have to be the person who has taken away her sleep and then come back for the rest. #466
-Itsuki: It's up to you. #467
+Itsuki: She'd want to be woken. You would. #467
+Sayo (sad): I would. I should be furious with anybody who decided otherwise. I know that, Amagai. Let me not be right for a moment. #502
+She crouched down until her face was level with the goggles. Her hand went out as far as the shoulder, and stayed over it. #503
+Down on the kerb, one of Koharu's gloves was going round and round, in small circles. She was doing the baths. #504
+The hand went back. #505
 Sayo (neutral): A week ago I should not have hesitated. I should have read it out to her, with the line number. #468
 Sayo (smile): But I have been having such good results from leaving things alone. #469
 She put the clipboard back, and tucked it under the glove so that it wouldn't slip. Then she got her umbrella off the handlebars and opened it. #470
@@ -354,17 +358,17 @@ The shade came down over Koharu as far as her boots. #478
 Koharu sighed, and slid a bit lower. She slept there, beautifully cool, until the foreman came and shouted at eight minutes to two. #472
 Sayo (smile): There. I believe that that was kind. Was it? I have not much to compare it with. #473
 Itsuki: It was very kind. #474
-It was, too. I've been over it as often as she has, and I still can't make it come out as anything else. #475
+It was, too. She has had it out and looked at it most nights since, and that is the part that she can't forgive. #475
 
 == the-drill
 @date 1 August
 @bg sounder-hall lit
 @music okinose-morning
 @ambience hum
-Once a month, at the top of the full-moon tide, they cut the power to each gate in turn and prove that the crew could work it by hand. #214
+Once a month, at low water on the full moon, they wind all twelve gates open, cut the power, and prove that the brakes will hold them. #214
 The keel lies in the Sounder throughout, to feel whether anything leaks. The diver goes along to ask her. #215
 It was thirty-six degrees. The Director was at the console with a microphone and a wet handkerchief on his head, knotted at the corners in a regulation manner. #216
-Hatori (neutral): Gates One to Eight, satisfactory. Gate Four is reminded that this is an open channel. Stand by, Nine. Diver down, please. #217
+Hatori (neutral): All gates report open. Gate Four is reminded that this is a public channel. Stand by. Diver down, please. #217
 Sayo (smile): Number? #218
 Itsuki: Three. It's the only cold water in town. #219
 Sayo (neutral): Baths were four when you came. I shall have to redraw the axis. #220
@@ -377,7 +381,7 @@ She'd been redecorating. There was a travel poster behind the enquiries desk, an
 Along one wall were twelve tall doors that I hadn't seen before, with brass numbers. #222
 Sayo (neutral): Those are the twelve gates. I have them in on drill days, and feel them as you do your teeth. Eight has a little weed in it. #223
 The hall's loudspeaker comes through in there, small and far up. #224
-Hatori: Fourteen hundred. Nine, your power is off. Take up the weight on the brake. #225
+Hatori: Fourteen hundred. Brakes on. Power off. #225
 Sayo (smile): Nine is always a pleasure. Isobe keeps it so beautifully. You will see, it hardly makes a— #226
 @sfx clank
 @music off
@@ -387,7 +391,7 @@ Sayo (surprised): That is not the brake. #227
 Every book in the library moved a centimetre to the left. #228
 @music falling-glass
 Hatori: Nine is loose. Clear the track. #229
-The ninth door had started to slide. It was only a door, in there, but I could feel in my fillings that it weighed forty tonnes. #230
+The ninth door had started to slide. It was only a door, in there, but the ice sagged under it as it came. It weighed forty tonnes. #230
 Sayo (surprised): There is somebody on the track. There is a weight on the sill plate, it is fifty-one kilos. It has lost two kilos since May. #231
 Itsuki: That's Koharu. Tell them! #232
 Sayo (tearful): I cannot tell anyone, I am the sea! She has caught her foot. She is pulling at it. Six seconds. #233
@@ -413,19 +417,20 @@ The door screamed, and slowed, and screamed, and stood still. #247
 Nothing happened for a bit. Loose pages were coming down all round us. #248
 Hatori: Nine, report. Nine. Foreman, will you please... Say again? How far? #249
 Hatori: Thank you. No. I have no idea. #250
-Sayo (surprised): Fifty-one kilos. It is moving. It is standing up. #251
+Sayo (surprised): Fifty-one kilos. It is moving. It has come out of its boot. It is off the sill. #251
+The door let go, and shut with a boom that brought down the travel poster. #506
 Sayo (tearful): It has kicked the gate. #252
 She had put her hand up to the side of her head, and was holding it just off the hair, so as not to disturb it. #253
 Something went back past our ankles, toward the hole. It was about as much as the draught under a door. #254
 I crawled after it and hung my head over the edge, and listened until my ears rang. #255
 It was four minutes by the hall clock. #256
-Voice: ...two point nought metres. Falling. #257
+Voice: ...nought point two metres. Rising. #257
 
 == the-cost
 @bg chart-room day
 @music the-quiet
 @ambience cicadas
-It had stopped a hand's breadth from her. The foreman had measured it with the hand. #258
+It had stopped a hand's breadth from her, and waited twenty seconds. The foreman had measured the marks with the hand. #258
 By three o'clock there were nine theories going round the quay, of which the favourite was rust. Koharu had been sick, refused a blanket and gone home. #259
 Sayo hadn't had her sandwich. She had walked from the pool to the chart room, leaving a wet stripe, and torn off the trace. #260
 Sayo (neutral): I remember it. I do not usually. Is my hair still the way that it was? #261
@@ -434,7 +439,7 @@ Sayo (neutral): Please tell me if it begins to slip. #263
 The third line went straight up off the top of the paper. The pen had torn the margin. It stayed up there for the width of two fingers, and came down. #264
 After that, I thought at first that the pen had run dry. #265
 @sfx door
-Hatori (surprised): There was no power to that gate. The brake shoe was lying on the floor. I have had the sensors read, and they are all burnt out, from the inside. #266
+Hatori (surprised): There was no power to that gate. There was a piece of dowel where the brake pin should be. And the sensors are all burnt out, from the inside. #266
 Hatori (surprised): Forty tonnes, Miss Tokiwa. I should like to be told that it was rust. #491
 She held up the paper. She didn't say anything. He came across the room, holding on to the furniture, and looked. #267
 Sayo (neutral): Something on impulse, you said. Something wasteful. #268
@@ -488,7 +493,7 @@ We went by the narrow path, round three sides of the lawn. It was only wide enou
 Kuroda: You're two minutes early. I'll alert the newspapers. Who's that in the collar? #308
 Sayo (neutral): A visitor. #309
 Kuroda: She doesn't have visitors. She has you. #310
-The doctor was a dry, grey, folded-looking woman. She glanced at me, and then at the middle of my chest, like someone checking on an old repair. #311
+Dr Kuroda had folded her arms. She glanced at the middle of my chest, as she does whenever we meet, before going on up to see who it was. #311
 Kuroda: Her pulse went to a hundred and sixty at two o'clock. First time it's been over fifty since I've had her. I don't suppose either of you knows why. #312
 Sayo (neutral): She was running. #313
 Kuroda: I'll put "heat". #314
@@ -552,7 +557,7 @@ She held my eye until I had to look at the goose. #363
 @music low-quarter
 @ambience sea
 She didn't go home, and she didn't say not to come, so at ten that night we were on top of the wall again, between Eight and Nine. #364
-They'd hung lamps round the gate. It stood two-thirds of the way across its track with a long bright scar behind it, and people had been leaving it oranges. #365
+They'd hung lamps round the gate, and chained it. There was a long bright scar in the track where it had stood still, and people had been leaving it oranges. #365
 Tuesday's chalk cross was still there. She scuffed it out with her shoe, paced back toward where the paper had been, and crouched, and made another. #366
 It was about one shoe from the last pebble. #367
 Somebody had been along since Tuesday and drawn a hopscotch in the part that she'd just rubbed out. It went from about November to the following June. #480
@@ -606,9 +611,9 @@ Sayo (sad): I am going to have to use you very hard, Amagai. I had hoped to be a
 @end
 @music three-burglars
 Sayo (neutral): The Sounder keeps a log. Everything that it did on that night, to the hundredth of a second. It is a grey cartridge, the size of a bar of soap. #399
-Sayo (neutral): The inquiry was told that it had been spoiled by water. It is in Box 114, on the top shelf of the sealed archive. I have seen the Director not looking at it. #400
+Sayo (neutral): The inquiry was told that it had been spoiled by water. It is in Box 114, on the top shelf of the sealed archive. The Director mutters in his naps. #400
 Itsuki: Behind the steel door. #401
-Sayo (neutral): Which has one key, and a guard who never leaves the building. Except for one evening in the year, when he goes up on the roof with a deckchair. #402
+Sayo (neutral): To which I have no key, and which has a guard who never leaves it. Except on one evening in the year, when he goes up on the roof with a deckchair. #402
 Down on the quay, somebody was pasting up a poster by torchlight. It had a big red chrysanthemum on it, bursting. #403
 Itsuki: You said that you hadn't got a taste for breaking rules. #404
 Sayo (neutral): I have not. I intend to do it so well that it will hardly count. #405

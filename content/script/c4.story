@@ -1,4 +1,4 @@
-@ids 508
+@ids 513
 @title Requests #1
 @recap The song requests are a code: the Low Quarter's families saw Koharu open the gate, and secretly buy the parts for her pump. At the drill, Itsuki found that Noemi's siren is a tape, because she cannot touch the lever. #2
 
@@ -13,7 +13,7 @@ Itsuki: Six times. #4
 Noemi (neutral): It's a grower. #5
 Itsuki: It's two and a half minutes long and it's mostly accordion. #6
 Noemi (neutral): We only need play the beginning. They just like to hear it start. #7
-So we heard it start six times. The heat had come in behind the fog and sat down on the island, and the egg boxes were giving off a faint smell of hen. #8
+So we heard it start six times. The fog had lifted on a heat wave. The records were going wavy at the edges, and the egg boxes gave off a faint smell of hen. #8
 I hadn't said a word about the crate. Noemi's position was that she had been asleep, and that I had too. #9
 But a producer has to keep a list of what's been played, for the royalties, which we didn't pay. I had been reading mine in bed. #10
 Most requests on Slack Water were what you'd expect. People wanted the song from their wedding, or the one that annoyed their neighbour. #11
@@ -63,7 +63,7 @@ I did have it in columns. On Monday afternoon I laid them out across the floor o
 @sfx pinch
 Pinch (surprised): Click. #48
 Itsuki: They're on loan. You'll get them back. #49
-I had twenty-six requests for a friend, going back to the start of my time. I'd tried first letters, last letters, and reading them in a mirror. #50
+I had nine requests for a friend, going back to the start of my time. I'd tried first letters, last letters, and reading them in a mirror. #50
 The only hard fact I had was that sixty-one, twice, had been followed in three days by two steel rings. #51
 @hide pinch
 @sfx knock
@@ -81,7 +81,7 @@ I had been about to drink some barley tea. I put it down. #62
 Itsuki: When was that? The clamps. #63
 Daigo (neutral): Saturday. #64
 On Sunday we had played Hold Me Tight, six times. #65
-Itsuki: Daigo, what did she want the week before? Round about the race. #66
+Itsuki: Daigo, what did she want before that? Just after the race. #66
 Daigo (neutral): Oh, that was the bearings. Two main bearings. She called them some things I had to look up. #67
 Itsuki: And a gasket. Was it a thick one? #68
 Daigo (surprised): It's uncanny. He's reading the game like a book. #69
@@ -143,11 +143,12 @@ Oda (angry): He was always shown the door, when he did this sort of thing. I exp
 Oda (neutral): Well, he knows half. Half's worse than all, he'll go about tripping over the other end of it. Somebody tell him. Tell him the part that's tellable. #109
 There was a silence, in which thirty people went over the part that was tellable, feeling for the edges. #110
 Tamura: We're the Low Quarter. We were, I mean. One from each street. #111
-Nagi: She's pumping it out! That's what! The Isobe child! There's an old pump on the embankment, and she's been at it every night since the spring, on her own! #112
+Nagi: She's pumping it out! That's what! The Isobe child! Four years she's been building a pump in that shed, on her own, and now she's got it going! #112
 Itsuki: The frogs. #113
 Noemi (neutral): I did my best. #114
 Itsuki: The whole quarter? With one pump? #115
-Nagi: With one pump made of rubbish! She was cutting washers out of her own boots! So we see that things wash up. #116
+Nagi: With one pump made of rubbish! She was cutting washers out of her own boots! So since April we've been leaving things in the bins she goes through. #116
+Tamura: Only then it was a bronze impeller. Ninety thousand. Nobody throws that away, so it had to wash up, and now it all does. The seaweed was my idea. #509
 Itsuki: But that's wonderful. Why is it a secret? Why aren't you all down there with her? #117
 The tram driver had been turning his cap round. #118
 He was a slow, wide, quiet man, and I had never connected him with anybody. Then he frowned, and it was Koharu's frown. #390
@@ -214,7 +215,7 @@ Tamura: Any other business? Then it only remains to ask what we're to do with it
 @bg low-quarter night
 @music nineteen-minutes
 @ambience pump
-There is a place under the embankment where the current sets toward the pump house, because of the pump. You put the crate in there, and give it a poke. #172
+We took it down in Mrs Oda's pram. There is a place under the embankment where the current sets toward the pump. You put the crate in, and give it a poke. #172
 I went in up to the shins. It was an eight, but I had something in my arms, and that always takes off a point. #173
 Noemi (neutral): More seaweed on the left. It wants to look as though it's been through a lot. #174
 Itsuki: Doesn't she ever wonder? It's got NAGI written on it. #175
@@ -252,7 +253,7 @@ Noemi (sad): She says that most times. #199
 Itsuki: Do they know? The music lovers? #200
 Noemi (neutral): They don't stay for this part. They poke it and go home, and feel a bit better. I tell them she looked pleased. #201
 Itsuki: Every crate makes it worse. She thinks that she's stealing them. #202
-Noemi (neutral): And without the crates she'd have no pump, and without the pump I think she'd have walked into that water by June. So. #203
+Noemi (neutral): And without the crates she'd have no pump, and without the pump I think she'd have walked into that water by now. So. #203
 Itsuki: So it's kind. #204
 Noemi (sad): It's ever so kind. It's the kindest place in the world. You could die of thirst here, with everybody tiptoeing round so as not to wake you. #205
 She rolled on her back. The grass closed over most of her. #206
@@ -280,11 +281,11 @@ Mrs Nagi took me on for afternoons, in the ice house, at six hundred an hour. Sh
 It was the only cool place on the island. By Thursday it had a population. #394
 Noemi (neutral): I'm here in a supervisory capacity. #395
 She was lying full length on a block of ice, in the raincoat, with her hands crossed on her chest. She slid very slowly toward the drain. #396
-Daigo (laugh): And here's Manabe, for his prawn! It's been another big night at the office, Isobe's been saying some very hard things about an impeller— #397
-Nagi: An impeller! Fancy! What bore? #398
+Daigo (laugh): And here's Manabe, for his prawn! It's been another big night at the office, Isobe's been saying some very hard things about a drive belt— #397
+Nagi: A belt! Fancy! What length? #398
 Daigo (surprised): She's looking at me in that way again. Itsuki, is this the thing that we found out? #399
 Itsuki: No. #400
-Daigo (neutral): Hundred millimetre. #401
+Daigo (neutral): Two metres ten. #401
 @hide daigo
 He got two prawns. Mrs Nagi wrote something on a haddock, and went off with it toward the post office. #402
 I went on chipping. I had been at it for two hours, and had earned twelve hundred, and blisters. I couldn't remember when I had enjoyed anything so much. #403
@@ -306,7 +307,7 @@ Noemi (surprised): I might say that we're a bit crackly. #417
 @music low-quarter
 She sat up. I had only been making conversation. I'd have given the twelve hundred to have it back. #418
 Noemi (sad): It's got dust on it. Every time. Somebody's been putting the dust on. #419
-Noemi (sad): That's my seaweed. I taught them that. #420
+Noemi (sad): It's the seaweed. They're doing the seaweed on me. #420
 The town had been floating crates to her, too. She had run the whole scheme for Koharu, and it had never entered her head. #498
 Itsuki: I might be wrong. #421
 Noemi (angry): I'm the pipe. You can't do it to the pipe. Who do they send the cards to? #422
@@ -431,12 +432,16 @@ Noemi (surprised): No. It doesn't record. It's a peculiarity of the note, it com
 Oda (neutral): Go and look at the bolt. #469
 She was at the sink with her back to us, doing something to a cucumber. #470
 Itsuki: Have you seen it? #471
-Oda (neutral): Never mind what I've seen. Nobody goes up the tower on drill day. The painters don't, the post doesn't. It's rule sixteen. #472
-Itsuki: You've got rules for other people's buildings? #473
-Oda (angry): She does it very nicely, and she does it by herself. It's the same every month, to the second. You couldn't tell one from another. #474
+Oda (neutral): Never mind what I've seen. Nobody goes up the tower on drill day. Nobody ever has. You'll do as everyone else does. #472
+Itsuki: Is that a rule? #473
+Oda (angry): It's manners. She does it very nicely, and she does it by herself, and it's the same every month to the second. #474
+She had put down the knife. I had never known her pass up a number. #510
+Oda (sad): I took a flask along, for the first one after. I got as far as the bottom stair, and I could hear her from there, and I brought it home again. #511
+Noemi (surprised): You never said. #512
+Oda (sad): It was only tea. #513
 Noemi had been folding up the map. She missed a crease, and had to go back. #475
 Noemi (sad): It's practice. #476
-Oda (sad): That's what I always say. I say, that's practice, that is. Eat some cucumber, you're the colour of a candle. And take that coat off. #477
+Oda (sad): That's right. It's practice. Eat some cucumber, you're as white as a sheet. And take that coat off. #477
 Noemi (neutral): I'm cold. #478
 Oda (angry): It's thirty-four degrees in the porch! #479
 Noemi (neutral): I'm not in the porch. #480
@@ -467,7 +472,7 @@ That took until ten past one. I kept thinking about that glass of water, and tha
 @bg tower-roof noon
 @music okinose-morning
 @ambience cicadas
-Once a month, at the full moon, Okinose shuts all twelve gates to see if it still can. The siren goes at two, and everybody carries on with their lunch. #270
+Once a month, at the full moon, Okinose opens all twelve gates and shuts them again. The siren goes at two, and everybody carries on with their lunch. #270
 It was thirty-six degrees. The lead on the roof had gone soft, and took the print of my sandals. #271
 I only meant to hand something in and go away again. Nobody could call an ice a kind look. #272
 She wasn't in the booth, so I had gone up the ladder, with an ice in each hand, using my elbows. #273
@@ -486,18 +491,18 @@ Noemi (surprised): It's your day off. #282
 Itsuki: I brought you a salt one. #283
 Noemi (neutral): This is just a backup. The real one's at the cleaner's. #284
 @sfx gate-groan
-All round the island the gates had started to move, with a long, low grumble. #285
+All round the island the gates had been wound back, with a long, low grumble, and were standing on their brakes. #285
 From there you could see every one, each with its dot of crew. #455
-Nine was the nearest, almost under us. Its dot was orange, and had climbed down into the track to look at something. #286
+Nine was the nearest, almost under us. Its dot was orange, and had climbed down into the track to scrape the sill. #286
 @sfx clank
 @shake
 There was a crack that I felt in my feet. #287
 @music falling-glass
-Eleven gates went on grinding along. The ninth had gone quiet, and was moving quite a lot faster. #288
+Eleven gates stayed where they were. The ninth had started for home. #288
 @quote
 Hatori: Nine is loose. Clear the track. #289
-It came out of every loudspeaker on the wall. The orange dot had its head inside a housing, and didn't stir. #290
-Itsuki: She can't hear. Noemi, she's got her ear things on, she can't hear him. She'd hear the siren. #291
+It came out of every loudspeaker on the wall. The orange dot went on scraping. #290
+Itsuki: It hasn't gone in. Noemi, she's asleep on her feet, she's not listening to him. She'd hear the siren. #291
 Noemi had snatched up the reel. She was trying to get the end of the tape back into the slot, and it was curling away from her in the heat. #292
 Itsuki: There isn't time! Use the real one! #293
 She crossed the roof. I'll always say that for her; she went straight across, off the path. She tore the lacing, and dragged the canvas away. #294
@@ -506,12 +511,12 @@ She put out both hands, and they stopped. #296
 They stopped about a centimetre short, with the fingers curved to fit. She leaned on them. I saw her boots slide backwards, she was pushing so hard. #297
 There was nothing in the way. I could see daylight between her hands and the wood. #298
 Noemi (tearful): Go on. Go on. Oh, please. It's a real one, it's a real one, go on. #299
-I had dropped the ices and was halfway there, and I wasn't going to be in time either. Over her shoulder I saw the dot look up. #300
+I had dropped the ices, and I wasn't going to be in time either. Over her shoulder I saw the dot look up, and start for the side, and stick by one foot. #300
 @sfx gate-groan
 @music off
 Forty tonnes of gate stood still. #301
 It didn't slow down, or hit anything. It was as if it had remembered something. From the tower there didn't seem to be any gap at all. #302
-Then the dot sat down. Then it got up again, and kicked the gate, and very small and clear across the hot air came the sound of Koharu Isobe swearing. #303
+Then the dot came out of its boot and rolled clear, and the gate slammed. Very small across the hot air came the sound of Koharu Isobe kicking it. #303
 Itsuki: She's all right. Noemi. It stopped, I don't know how. She's all right. #304
 Noemi (sad): Oh, good. #305
 She was still holding the air round the lever. #306
@@ -592,7 +597,7 @@ She had left them out of the programme twice that week. I hadn't mentioned it, i
 @music slack-water
 @ambience hum
 The bag that night was the fattest I'd ever carried. It had all been put through the door by hand, since two o'clock, and it was all for a friend. #362
-They wanted brake shoes. They wanted chain, and a hard hat, and ear defenders of the sort that you can hear through. Someone had asked for a mattress. #363
+They wanted brake pins. They wanted chain, and a hard hat, and one boot. Someone had asked for a mattress. #363
 Noemi (neutral): We've had a great many requests this evening, and we'll get through what we can. It's been a musical sort of day. #364
 She was the colour of lard, and had a wet sock round her neck. She started nineteen records. #365
 The last card in the bag was written on the back of a tram timetable. #366
