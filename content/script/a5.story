@@ -1,4 +1,4 @@
-@ids 521
+@ids 528
 @title Small Repairs #1
 @recap On fireworks night they stole Gate Nine's log, which had fused into a brick, and found Sayo's watch on the archive floor. Koharu took off a glove to mend it, and at dawn the first roof broke the surface. #2
 
@@ -166,17 +166,22 @@ The arrow moved up to Mate that day. She had to stand on a box. #129
 @bg sounder-hall lit
 @music spoon-thief
 @ambience hum
-Daigo (neutral): Can I ask you something, as a fellow professional? Do yours ever send you for things? #130
-Itsuki: What sort of things? #131
-Daigo (sad): This week Manabe's been asked to buy a stopwatch and some black wool, and to find out what a night guard has for supper. That's one of them. #132
-Daigo (neutral): The other one wanted to know if I could see her when she stood very still. I think they might be planning my birthday. #133
+Daigo (neutral): Have you got a minute? It's not for me. It's a thing I've noticed, and I don't know who you hand it in to. #130
+Itsuki: What sort of thing? #131
+Daigo (sad): It's my two. They've both been nice to me this week. Miss Tokiwa asked what size I take in quiet shoes. Miss Urabe gave me an egg. #132
+Daigo (neutral): And they've each asked where I'll be on Saturday night, and told me not to tell the other. I think they might be planning my birthday. #133
 Itsuki: When's your birthday? #134
-Daigo (laugh): February! That's what's so touching! #135
+Daigo (laugh): November! That's what's so touching! #135
+Daigo (neutral): I've got them a card each, to give back. It's only that nobody's had me round, you know, since I came. You get asked in everywhere. #522
+I did. I'd had so many dinners pressed on me that I had started going home the back way, and he had been eating in the hostel with the caretaker. #523
+Itsuki: Come to Mrs Oda's on Sunday. She'll be horrible to you. #524
+Daigo (surprised): Would she? Properly? Like she is to you? #525
+He went off to iron something. #526
 @hide daigo
 Koharu came in without the crutch. She'd had three nights' sleep that week, and it had gone to her head. She had been seen looking at a flower. #136
 Koharu (smile): I got two more yesterday. Memories, from when I was little. They come up by themselves now, a day or so after a dive. #137
 Itsuki: That kid again? #138
-Koharu (laugh): We put a crab in the ballot box! And there's one where he's stuck in the school railings, and I'm charging people to look. #139
+Koharu (laugh): We put a crab in the ballot box! And there's one where I've made him wings out of a deckchair, and he's on the wash-house roof, saluting. #139
 Itsuki: He seems to have had a hard life. #140
 Koharu (smile): He loved it. He'd do anything if you said he needn't. I can't think where he went. You'd think I'd have noticed, a thing that size. #141
 I was a little sick of that kid, to be honest. She could never see his face, and she still thought more of him than of anyone who had one. #142
@@ -225,21 +230,21 @@ Itsuki: It's the best one. Shall we get in? #148
   There was a new door off the long passage, between the racks. It was only about a metre high. I went through it on my knees. #173
   Koharu (smile): Mind the wet paint. I've had to build on. #174
   It was a sort of lean-to, full of sun. She had put up one small shelf, and set things out along it, well spaced, to make them look more. #175
-  A tooth on a thread. A ballot paper with a claw mark. Two bent railings. A paper cup with green syrup down one side. #176
+  A tooth on a thread. A ballot paper with a claw mark. A pair of striped canvas wings. A paper cup with green syrup down one side. #176
   Itsuki: They haven't got labels. #177
   Koharu (smile): They don't need anything doing. That's what I can't get over. I keep turning them upside down, and they're just nice. #178
   Koharu (neutral): I thought I'd always been like this, see. I thought I was born with a rag in my hand, feeling terrible. But look at her. She's a little pig. #179
   She held the cup to my ear. Inside it somebody was laughing, with her mouth full, a great coarse honk that went on until she choked. #180
   Itsuki: You did that on Sea Day. #181
   Koharu (blush): I know. It just came out. I think it's growing back. #182
-  I picked up the railings. They were warm, and there was a place on each where the paint had been rubbed off, by ears. #183
-  My own ears ached. I had the oddest wish to put the things in my pocket and take them home. #184
+  I picked up the wings. They were warm, and one had been bent by a water butt. The straps were worn to the shape of somebody's shoulders. #183
+  My own shoulders ached. I had the oddest wish to put the things under my arm and take them home. #184
   Itsuki: Where are they coming from? #185
   Koharu (neutral): They're on the mat, after you've been. I thought you must be treading them in. #186
   Itsuki: Do you want more? #187
   Koharu (sad): I want the lot. I've never wanted anything that wasn't a part before. I lie there on Sunday night thinking, it's Monday tomorrow. #188
   Koharu (blush): And I can't tell if that's for them or for who brings them. It's all come in the same box. #189
-  I put the railings back exactly where they had been. They did look well there. #190
+  I put the wings back exactly where they had been. They did look well there. #190
   On my way out I wiped my feet, thoroughly, on purpose. #191
 @depth 3
   @bg sea-house trench
@@ -260,7 +265,7 @@ Itsuki: It's the best one. Shall we get in? #148
   Itsuki: They threw me out of the track. You weren't watching them then. There wasn't time. #205
   Koharu (surprised): No. #206
   Itsuki: And they did my brakes. That's twice they've got loose that I know of. #207
-  Koharu (sad): That's not a big enough sample. #208
+  Koharu (sad): Twice isn't a test. I wouldn't pass a kettle on twice. #208
   Itsuki: It's all one way, though. #209
   I went over and crouched by the table. They came to the gauze at once, both of them, and pressed against it on my side. #210
   Koharu (tearful): Don't encourage them. They're bad enough about you as it is. #211
@@ -280,7 +285,7 @@ Across the hall, Sayo had looked up from her desk. She wrote something down, and
 @bg itsuki-room night
 @ambience crickets
 That night I went through my childhood with a pencil. I made it thirty-three memories. #218
-I'd never counted before, so there was no reason to think that it used to be more. #219
+An old note at the back of the book said fifty-seven. But I was twelve when I wrote that, and very likely showing off. #219
 
 == second-friday
 @date 7 August
@@ -372,12 +377,12 @@ Tamura: Oh, dear. Oh, the two of you. Oh, it's very bad tonight, the syrup. #273
 Koharu (blush): That's enough being seen. Let's be seen over there, where it's darker. #274
 Over there were two stalls, side by side. She slowed down in front of them in a way that she probably thought was imperceptible. #275
 @choice #276
-* [set a5_goldfish] Try the goldfish scooping. #277
-  The scoop is made of tissue paper. I went through three. She watched the fourth with her head on one side. #278
-  Koharu (neutral): Wet it all over first. It tears where the wet meets the dry. Now go in edgeways, like a gasket. #279
-  I got a small, gloomy one with a thick lip. We looked at it in its bag. #280
-  Koharu (laugh): It's the Landlord! It's his nephew! He's come about the rent! #281
-  So we had a goldfish with us, for the burglary. #282
+* [set a5_chime] Try the hoopla. #277
+  The hoops are a hair smaller than the pegs. I went through three. She took the fourth, and warmed it in her armpit, and stretched it over her knee. #278
+  Koharu (neutral): Flat, and let it drop. You're not throwing it, you're fitting it from a distance. #279
+  It went on with a click. The man unhooked a glass wind chime, with eleven danglers. #280
+  Koharu (laugh): That's the loudest thing on the stall! You could've had the sponge! #281
+  So we had a wind chime with us, for the burglary. #282
 * [set a5_mask] Try the shooting gallery. #283
   I missed five times. She took the gun away, looked down it, bent it slightly over her knee, and gave it back. #284
   I hit the next thing I pointed at, which was a plastic mask of a squid. #285
@@ -403,9 +408,9 @@ She touched the first pick to the keyhole, and the door swung open. #295
 Itsuki: That was very quick. #296
 Koharu (angry): It wasn't locked. #297
 Itsuki: Well, that's lucky. #298
-Koharu (angry): It's a SEALED ARCHIVE! Who leaves that open? Look, the paper's been slit! Anybody could walk in! #299
+Koharu (angry): Five NIGHTS! Look, the paper's been slit! I turned the handles! I did them in boxwood! #299
 Itsuki: Koharu, what are you doing? #300
-Koharu (angry): Locking it. It'll only take a minute, and then I can start. #301
+Koharu (angry): I'm going to do it anyway, with it open. It's only four minutes. I'll know. #301
 I got her inside by the sash. #302
 @bg chart-room archive
 @sfx firework
@@ -442,7 +447,7 @@ She was already flat on the floor with her arm in up to the shoulder. When she d
 It was a steel watch. The strap had torn away at the pin. It said ten past twelve. #329
 Koharu (surprised): Tokiwa? TOKIWA did this? #330
 Itsuki: She did oil the hinges. #331
-Koharu (sad): She's never had it off. She has it on for swimming, in a bag. #332
+Koharu (sad): She's never had it off. She even wears it in the pool. #332
 @sfx door
 @music off
 Guard: Hello? Is somebody in the charts? Only I'm missing the ones that go wheee. #333
@@ -452,14 +457,14 @@ Then it went up her sleeve, and she took me by the collar and put us both in the
 @bg black
 @hide all
 It had been designed for maps. I had a hacksaw against my shin and her hair in my mouth. The log was taking up about a third of the available room. #337
-@if a5_goldfish
-  I held the goldfish above our heads, where it dripped. #338
+@if a5_chime
+  I had the wind chime in both hands, with a dangler between each pair of fingers and the other three in my teeth. #338
 @elif a5_mask
   The squid had slid round, so that I was spending the most intimate moment of my life looking out through its mouth. #339
 @end
 Guard: Oh, my. Oh, my goodness. Oh, that'll be the bangs. They've shaken it right over. #340
 @sfx heartbeat
-She smelled of camphor, and soap, and just underneath, to my relief, of gear oil. #341
+She smelled of starch, and soap, and just underneath, to my relief, of gear oil. #341
 Somebody's heart was hammering. We were too close together to tell whose. #342
 The torch came along the bottom of the cupboard door, and stopped. I felt her stop breathing. #343
 I could feel her starting to shake, too, with the dark, or the smallness. #344
@@ -517,7 +522,7 @@ Itsuki: Well, you've always wanted to. #384
 Koharu (angry): You're not listening. If I clean it, it'll GO. I can't put it back together seized. I wouldn't know how. #385
 She turned it on its edge, and showed me the little knob. It was standing out from the case by the thickness of a fingernail. #386
 Koharu (sad): See that? It never broke. That's pulled out. That's how you stop them, to set them. She did that herself, and it's stuck there. #387
-Koharu (sad): She was eleven, and she thought, right, that's enough time, I don't want any more. And she said to me on Monday, "It is as I want it." #388
+Koharu (sad): She was twelve, and she thought, right, that's enough time, I don't want any more. And she said to me on Monday, "It is as I want it." #388
 Koharu (sad): So I can leave it how she wants it, and it dies. Or I can go round behind her, with a lovely reason. #389
 Itsuki: As I did, when I let you sleep. #390
 Koharu (neutral): I wasn't going to say. #391
@@ -548,8 +553,8 @@ Koharu (neutral): And a bit of bread. It's for picking up the screws. Get a big 
 @ambience crickets
 She shut the window, put the crab outside, and tied her sleeves back with flex. #410
 Then she pulled a crate up to the bench and sat on it. It didn't count, being work. #411
-@if a5_goldfish
-  The Landlord's nephew was given the empty jar on the ledge, just for the night. It was the first thing that had ever been in it. #412
+@if a5_chime
+  The wind chime was hung on the lamp, to warn us if either of us breathed. #412
 @elif a5_mask
   I was made to wear the squid, so as not to breathe on anything. #413
 @end
@@ -611,7 +616,9 @@ She hadn't even wound it. There was a little left in the spring, from the last p
 @sfx watch-tick
 The wheel swung over, and came back, and swung over. #455
 Koharu (tearful): Her mum wound that. That's from the morning of the storm. She'd have done it at breakfast. #456
-We listened to Reiko Tokiwa's breakfast go by, five ticks to the second. #457
+We listened to Reiko Tokiwa's breakfast go by, five ticks to the second. Every fifth one had a tiny limp. #457
+Itsuki: Is it meant to do that? #527
+Koharu (sad): Bent tooth. I had the tweezers on it. But that's how it went when she let me listen, so it's stopping bent. Don't look at me, I feel ill. #528
 @music lanterns
 Koharu (sad): You saw the pattern. #458
 Itsuki: Yes. #459
@@ -630,7 +637,7 @@ Koharu (blush): No. It's a permanent fault. #467
 @music september
 @ambience hum
 Mr Abe had roped off the archive and gone to sleep against the rope. We stepped over him at twenty past five, with our sandals in our hands. #468
-Sayo's desk was perfectly bare. Koharu set the watch by the hall clock, wound it, and put it in the exact centre. #469
+Sayo's desk was perfectly bare. Koharu set the watch by the hall clock, wound it, and laid it on a clean rag in the exact centre of the blotter. #469
 Then she moved it a bit, so it would look casual. #470
 @sfx watch-tick
 Itsuki: No note? #471

@@ -1,4 +1,4 @@
-@ids 517
+@ids 518
 @title Borrowed Time #1
 @recap The perfect burglary went wrong at every step, but Sayo and Itsuki got away with a dive log that they cannot read. She lost her mother's stopped watch in the archive, and next morning it was on her desk, going. #2
 
@@ -64,20 +64,20 @@ Sayo (angry): I have just gone to some trouble not to say that. #504
 @music the-quiet
 @ambience cicadas
 She had said that she would tell Koharu about the blackout on Monday. It was no longer safe to, but it was written down, so on Monday we went. #50
-I had never been inside Gate Nine. There was a crank as tall as I am, a workbench, and an iron hatch in the floor. #51
+I had never been inside Gate Nine. There was a workbench, something chest high under a tarpaulin, and an iron hatch in the floor. #51
 I went round the hatch. There was plenty of room to walk over it, but I went round, along the wall, with my back to the bricks. #52
 @show koharu neutral
 Koharu had eighty or ninety little black things laid out on the bench in rows, and was cutting one in half with a hacksaw. #53
 Koharu (neutral): If it's oranges, put them with the others. #54
 Sayo (neutral): It is not oranges. How is your toe? #55
-Koharu (neutral): Attached. Look at this, you're clever. That's a track sensor. It's cooked from the middle out. They all are, three thousand of them. #56
+Koharu (neutral): Black. Look at this, you're clever. That's a track sensor. It's cooked from the middle out. They all are, three thousand of them. #56
 Koharu (angry): There's no power to them. There's never any power to them, they're ears. You can't stop a gate with ears. #57
 Sayo (sad): It would be very unusual. #58
 Koharu (angry): They're saying rust. On my gate. #59
 She threw the halves in a bucket and picked up another. #60
 Koharu (sad): They go to your machine. That's the only place they go. You were in it. #61
 Sayo (neutral): One remembers very little. #62
-Koharu (sad): I skipped the brake, Tokiwa. I ticked the box and I never looked. I was lying there watching it come and I thought, well, that's fair. #63
+Koharu (sad): I skipped the brake, Tokiwa. I ticked the box and I never looked. I was stood there watching it come and I thought, well, that's fair. #63
 Koharu (angry): And then somebody let me off. I don't like it. I want to know who I owe. #64
 Sayo took a small step back. She had thought that she was the only person on the island who talked like that. #65
 She could have told her: my mother, and it cost a year. And Koharu would have picked that up, with the ceilings and the cable, and carried it till she dropped. #66
@@ -87,9 +87,9 @@ Sayo (neutral): That it has been put to another account. #69
 Koharu (angry): Is that a joke? Mainland, is that one of her jokes? #70
 Itsuki: She hasn't got any. They just happen near her. #71
 Sayo (sad): There was another matter. It concerns the seventeenth of July. #72
-Koharu (neutral): I said sorry for that. I'm not doing it twice, I had to lie down after. #73
+Koharu (neutral): I did your pen for that. What's gone now? Is it the umbrella? Give it here. #73
 Sayo (sad): No. It is that I... #74
-It was very hot in there. A fly was walking round the top of the crank. #75
+It was very hot in there. A fly was walking round the top of the tarpaulin. #75
 If she said it, Koharu would have to tell Mrs Oda, to get off the baths. It would be at the Director by lunch. And Saturday needed someone to unlatch a window. #76
 I watched her get to the bottom of that column. #77
 Sayo (sad): I think that you need not do the ceilings. Mrs Oda does not look up. She has a neck. #78
@@ -285,7 +285,7 @@ Sayo (neutral): In the morning she could not lift the teapot. She said that it w
 The box ticked, and limped, and ticked. #189
 Itsuki: Do you sleep now? #190
 Sayo (neutral): I lie in the correct position. #191
-I've never worn a watch. I looked at my own wrist, which had nothing on it but a goose bite, and put it down on the shelf next to her head. #192
+I leave my own watch with my trousers. I looked at my wrist, which had nothing on it but a goose bite, and put it down on the shelf next to her head. #192
 Itsuki: It's just to keep it out of the way. #193
 Sayo (blush): It does not tick. #194
 Itsuki: It does a bit, if you get close. #195
@@ -336,12 +336,13 @@ Number fourteen. I'd been hoping to keep that one. #227
 @music spoon-thief
 @ambience hum
 On Friday evening, with twenty-five hours to go, we passed Mr Abe's cubbyhole and saw the deckchair in the wastepaper basket. #228
-Guard: I shan't be going up this year, Miss Tokiwa. #229
+Guard: Oh, it's you, Miss Tokiwa. No, I shan't be going up this year. No. I thought I wouldn't. #229
 Sayo (surprised): You have gone up for nineteen years. #230
-Guard: That was before I let the side down. One night I leave my post, for a row round the harbour, and the whole town goes out. It's been preying on me. #231
-Guard: So I'll be sat right outside your chart room from seven till morning. With cotton wool in, so I'm not tempted. #232
+Guard: Yes, well. That was before. I went off in that boat, you see, and all the lights went out. I shouldn't have gone. I knew it wasn't my birthday. #231
+Guard: And your mum on that machine, in the clinic. I keep thinking, what if the battery had been flat? I think about it when I'm doing my round. #518
+Guard: So I'll be sat outside your chart room, seven till morning. I've got some cotton wool. I shan't hear a thing. #232
 He had pictures of fireworks all round the walls, cut out of magazines, with their names and birthdays underneath. #233
-Guard: They've got a Triple Crown Chrysanthemum this year, with a changing pistil. Twenty past eight. I expect somebody'll tell me about it. #234
+Guard: It's a Triple Crown Chrysanthemum this year. Twenty past eight. It's got a changing pistil. Well, it's only a firework. #234
 She took me behind a pillar. #235
 Sayo (sad): It is the blackout again. I keep thinking that I have come to the end of it. #236
 Itsuki: Is there a step for it? #237
@@ -351,18 +352,18 @@ Sayo (sad): He would not wish it stolen. #240
 She looked round the pillar. Mr Abe was trying the cotton wool for size. #241
 Sayo (sad): I am so tired of being accurate at people. Wait here. #242
 She went back and stood in front of the cubbyhole with her hands behind her. #243
-Sayo (neutral): Mr Abe. It was I who sent you round the harbour. I wanted you out of the building, for a reason of my own, and I knew that it was not your birthday. #244
-Guard: Well, I did think it was early. #245
-Sayo (neutral): You did not leave your post. You were removed from it by an expert. I should like you to stop being preyed on. #246
+Sayo (neutral): Mr Abe. It was I who sent you round the harbour. I wanted you out of the building, for a reason of my own. And I had tested that battery three times. #244
+Guard: Had you? Three times? So she was all right? She'd have been all right whatever I did? #245
+Sayo (sad): For two hours and five minutes. I could have told you so three weeks ago. It did not occur to me that anybody else was lying awake about her. #246
 Guard: And would you be wanting me out of the way tomorrow, at all? #247
 Sayo (sad): Yes. Very much. #248
 I put my head in my hands. #249
 Guard: Is it anything that'll hurt the building? #250
 Sayo (neutral): It will be lighter by ninety grams, and then heavier by some soap. #251
 He thought about it. He took out one piece of cotton wool, and looked at it. #252
-Guard: I was on the door, you know, that night. I held it open for the barrow. Your mum always said good evening, and told me how far out my watch was. #253
+Guard: She always said good evening, your mum. Every night. I was on the door, you know, when it happened. I held it open for the barrow. #253
 Sayo (surprised): What barrow? #254
-Guard: Did I say barrow? I'll be doing my round at a quarter to nine, Miss Tokiwa, and what I find then I'll have to report. I'm very thorough at a quarter to nine. #255
+Guard: Oh, dear. No. I never said that. I do my round at a quarter to nine, Miss Tokiwa. I'll have to report what I find. A quarter to nine, that is. #255
 He got the deckchair out of the basket and began picking the pencil shavings off it. #256
 She came back to the pillar, not walking quite straight. #257
 Sayo (surprised): I simply told him. It took half a minute. Appendix B is fourteen pages. #258
@@ -381,7 +382,7 @@ I was by the goldfish stall in Mr Oda's summer kimono and a pair of quiet shoes.
 Somebody in dark blue had been standing next to me for a while, and I had moved over to give her room. #263
 Sayo (neutral): You are looking for me over my own head. #264
 @show sayo blush
-She had her hair up. There was a whole neck under there. The cotton smelled of camphor, and had been shortened by a hand's length, in tiny furious stitches. #265
+Without the white coat she had no edges. The cotton smelled of camphor, and had been shortened by a hand's length, in tiny furious stitches. #265
 Sayo (blush): Mrs Oda did it. I was not consulted. I cannot take a step of more than thirty centimetres, and I have had to recalculate the entire approach. #266
 Sayo (neutral): The soap is in the bow. You have not said anything for eight seconds. #267
 Itsuki: I'm rounding. #268
@@ -397,7 +398,7 @@ We had a quarter of an hour to be seen in. She had budgeted for one stall. #271
   Sayo (neutral): It is fruit, fundamentally. #278
   It was nearly as big as her head. She had made no impression on it by ten to eight, and refused to leave it behind. #279
 @end
-I saw a yellow sleeve going away through the crowd, from the direction of the Institute, and thought nothing of it. #280
+Mr Hirano went by in his chair, wearing a big yellow raincoat. I couldn't see its owner anywhere, and thought nothing of it. #280
 Sayo (neutral): Ten to. Look at me as though you could not wait another moment. #281
 Itsuki: I can't. The ladder's slipping. #282
 Sayo (smile): That is excellent. Keep exactly that face. #283
@@ -436,7 +437,7 @@ It took her five more minutes to get it back to how she'd found it. #304
 @sfx door
 @bg chart-room archive
 It was a long thin room with one high window, and the fireworks came in through that and went along the shelves in red and green. #305
-Everything had a luggage label. A crank handle. A small yellow boot. A fish barrow, stood on end. Four walkie-talkies in a row, with stickers on. #306
+Everything had a luggage label. An open padlock. A small yellow boot. A fish barrow, stood on end. Four walkie-talkies in a row, with stickers on. #306
 There were fresh footprints in the dust, and two clean oblongs on a shelf where things had been. #307
 Sayo (angry): We have been burgled. #308
 Itsuki: Tokiwa, why are there four of those? #309
@@ -500,7 +501,7 @@ And she did what she always does, though it has told her the same thing for seve
 There was a long graze there, from the bracket. Under the graze was a band of very white skin. The watch had gone. #345
 @show sayo surprised
 She pushed back the other sleeve. She looked at the step, and the step below. She shook out the bow. #346
-Sayo (surprised): It was loose. I never had a link taken out. It would not have fitted her, afterwards, if I had. #347
+Sayo (surprised): The strap was going, at the pin. I knew that it was. I would not have anybody touch it. #347
 Then she was going down the hill, and I only caught her because of the thirty centimetres. #348
 Itsuki: Look. Tokiwa, look at the roof. #349
 @music falling-glass
@@ -534,7 +535,7 @@ She sat down on the step. #374
 Sayo (sad): People think that it stopped when it happened. From shock, or the water. They think that it is rather beautiful. #375
 Sayo (sad): I pulled out the crown. It was going perfectly well. It was going on to eleven minutes past, as if that were a reasonable thing to do. #376
 Sayo (sad): I meant to push it in again when she woke up, so that she should not have missed anything. I thought that it would be about an hour. #377
-Sayo (sad): After a year I tried it, just to see. It had rusted solid. #378
+Sayo (sad): After a year I tried it, just to see. It had seized solid. #378
 Itsuki: You never took it to anyone? #379
 Sayo (tearful): They would have mended it. #380
 She had her right hand wrapped round the white place, so tight that the fingers were going blue. #381
@@ -588,30 +589,30 @@ Guard: Soap. #412
 Sayo (surprised): Only soap? #413
 Guard: I went over that floor on my hands and knees. I told you I was thorough. Did you see the pistil change? I cried like a child. #414
 He went off down the corridor. She stood looking after him, and then she turned round to the desk, and I walked into her back. #415
-It was lying in the middle of the blotter, on a clean square of rag, with the strap laid out straight. #416
+It was lying on the blotter, a little to one side of the middle, on a clean square of rag, with the strap laid out straight. #416
 Neither of us moved. It's a very quiet room, the chart room. That's how we heard it. #417
 @sfx watch-tick
 @near watch
 It was going. #418
 @music nineteen-minutes
-Quick and light, with a limp on every fifth beat. The glass had been polished. It said seven minutes to eight, and while we watched, it said six. #419
-Sayo (surprised): It was rusted solid. I have had it under a microscope. There was not a part in it that could move. #420
+Quick and light, with a limp on every fifth beat. The glass was new. It said seven minutes to eight, and while we watched, it said six. #419
+Sayo (surprised): It was solid. I have had it under a microscope. There was not a part in it that could move. #420
 Itsuki: The door was locked. Mr Abe was outside it all night. #421
 Sayo (surprised): It is right. Amagai, it is right to the second. #422
 @farside watch koharu
   @show koharu neutral
-  Of course it was right. She'd rung the speaking clock twice, standing on the drainpipe. #423
-  She was still on the drainpipe. They had come in ten minutes early, who does that, and she'd only just got the window down behind her. #424
-  It had been lying in the wreckage at half past eight with its face up, and Abe's feet already on the stairs. She hadn't thought. You see a thing, you pocket it. #425
+  Of course it was right. She had set it by the hall clock at twenty past five, after stepping over Abe. #423
+  She'd only come back to see through the window if it was keeping time. And they had come in ten minutes early, who does that, and here she was on the sill. #424
+  It had been lying under the shelves with its glass cracked, and Abe's torch already at the door. She hadn't thought. You see a thing, you pocket it. #425
   @show koharu sad
-  A hundred and twelve parts. Seven years of salt. #426
+  A hundred and twelve parts, washed in a sake cup. Seven years of oil gone to varnish. #426
   The crown had been pulled, she'd seen that straight off, and there was a little dent behind it, from a thumbnail. #502
-  She knew what it was to keep a thing broken on purpose. She had sat there till two before she could make herself push it in. #427
+  She knew what it was to keep a thing broken on purpose. She had left that until last, and it was nearly light before she could make herself push it in. #427
   There was a bent tooth on the escape wheel, too, that gave it a hop. She'd had the tweezers on it. It would have taken a second. #428
   But that was older than the rust. That was how it had sounded when somebody was wearing it. It was the first fault she had ever left in. #429
   @show koharu angry
   Now Tokiwa was making a noise. Oh, no. She wasn't staying for that. She'd sooner drop. #430
-  It was only three metres, and there was a hydrangea. #431
+  It was only a metre, and there was a hydrangea. #431
 @end
 She picked it up in both hands, and held it against her ear, and her knees went. #432
 I got the chair under her. It had charts on it. #433

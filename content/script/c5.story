@@ -1,4 +1,4 @@
-@ids 496
+@ids 497
 @title The Folded Edge #1
 @recap Every photograph in Okinose has one side folded back, and Itsuki has seen whose elbow is in the crease. On fireworks night he and Noemi took a snapped tape and a book of 2,300 signatures from the archive. #2
 
@@ -241,7 +241,7 @@ Something in the depths of the raincoat went clink, like a conscience. #191
   Itsuki: Why what? #202
   Noemi (neutral): Just why. In general. I've had the key for seven years, and I've been using it to do eggs. #203
 * [0] "Fifty years isn't so long. I'll be sixty-one." #204
-  Noemi (neutral): We could go on the bus. #205
+  Noemi (neutral): We could go on the tram. We'd get in half price. #205
   Itsuki: Make a day of it. #206
   Noemi (sad): You'd never last. You'd be in there with a spoon by Friday, tunnelling. #207
 @end
@@ -249,7 +249,7 @@ She felt about in the coat, and drew out a long steel key with some yolk on it. 
 Noemi (neutral): Reading isn't remembering. Is it? If it's only paper. If it's just something that happened to some people. #209
 Itsuki: I don't know. #210
 Noemi (sad): If you start to go, I'm shutting the box. I'll be asking you about that eyelid every two minutes. #211
-Noemi (neutral): Saturday's the fireworks. Mr Abe's never missed one. He goes out on the front steps at half past seven, and says "Ooh" until nine. #212
+Noemi (neutral): Saturday's the fireworks. Mr Abe's never missed one. He goes up on the roof at half past seven, and says "Ooh" until it's time for his round. #212
 Itsuki: Shouldn't we have a plan? #213
 Noemi (smile): We've got a key, Caller. Plans are for people who haven't. #214
 
@@ -366,32 +366,33 @@ On the way out, Noemi asked me about the eyelid, and I told her, and she said, "
 @ambience sea
 On Friday we took the deckchairs down for the bell, and somebody had got to our place first. #433
 Dr Kuroda was sitting on the parapet with her bag beside her, peeling an apple with a scalpel. #434
-Kuroda: I'm a deputation. I was out of the room when they voted. Urabe, go and look at something. #435
+Kuroda: They've sent me to talk to you. I didn't want to come. Urabe, go and stand somewhere else. #435
 Noemi (neutral): I've seen it all. #436
-Kuroda: Then stay, and don't be whimsical. Amagai, you've been frightening my patients. I've had nine cases of palpitations since Monday, and a toe. #437
+Kuroda: Then stay, and be quiet. Amagai, stop going in the shops. Tamura's blood pressure is a hundred and ninety. And I've had a broken toe to set. #437
 Itsuki: I'm sorry about the toe. #438
-Kuroda: I'm to tell you that you have a rare condition, which is made worse by curiosity. They wanted me to give it a Latin name. #439
-Itsuki: Have I? #440
-Kuroda: I don't know. Seven years ago a colleague gave us a warning about you. It was one sentence long, and she has not been able to take questions. #441
-The peel was coming off in one piece, so thin that the stars showed through. #442
-Kuroda: We've done as we thought it said, and you're alive. It may be doing no good at all. But I can't find out without stopping, and I'm too frightened to stop. #443
+Kuroda: I'm supposed to tell you that you're ill, and that asking questions makes it worse. #439
+Itsuki: Does it? #440
+Kuroda: I don't know. That's the truth. We were given one sentence about you, seven years ago, and I've never been able to examine the person who said it. #441
+The peel was coming off so thin that the stars showed through. #442
+Kuroda: We did what we thought it meant, and you lived. It may be doing nothing. The only test is to stop, and if I'm wrong you die. So I haven't tested it. #443
 Itsuki: What if I find out for myself? #444
-Kuroda: Then you're a nuisance, and have a perfect right, and I wish that you'd wait until I've retired. #445
+Kuroda: It's your body. I can't forbid it. I'd ask you not to, and I'm not asking as a doctor. #445
+The scalpel had gone in too deep, and she had to start the peel again. I don't suppose that had happened to her before. #497
 Noemi (sad): What if somebody was going to help him? Somebody who knew better. What would you call her? #446
 Kuroda: I'd ask whether she was sleeping. #447
 Noemi (neutral): I'm famous for it. #448
-Kuroda: You're famous for lying down. Show me your hands. #449
+Kuroda: You're not. You've lost three kilos. Show me your hands. #449
 Noemi didn't. The doctor waited, and then went up the sleeve after one. #450
 She looked under the bandage. It was a rope burn, from a bell cord that didn't exist. #451
 Kuroda: Twice a week? #452
 Noemi (sad): It's only a few minutes. #453
 Kuroda: And does it make any difference? #454
 Noemi (sad): Some. It'd be much more, otherwise. #455
-Kuroda: Yes. I wondered why he was lasting so well. #456
-Itsuki: Lasting? #457
-Kuroda: It's a medical term. Have some apple. #458
+Kuroda: I thought so. He ought to be far worse by now. #456
+Itsuki: Worse how? #457
+Kuroda: I've said too much. Have some apple. #458
 She did the bandage up again, properly, and put the hand back where she had found it. #459
-Kuroda: Well, I've deputed. I shall tell them that you were much struck. I'm on duty tomorrow night, for the burns, and I'll have the end bed made up, for no reason. #460
+Kuroda: Keep that dry. I'm on duty tomorrow night, for the burns. Whatever you're going to do, do it then, and if he so much as stumbles, bring him straight to me. #460
 She went off along the wall. The peel had been left on the parapet, wound back into the shape of an apple. #461
 Noemi (sad): We don't have to, you know. We could just go and see the fireworks, like people. #462
 Noemi (sad): I could lose the key. I could do it now, it's a very short walk to the sea. You'd never be sure that it wasn't an accident, and you could be nice about it. #463
@@ -438,7 +439,7 @@ Oda (angry): I didn't sit up three nights letting down a hem for it to be worn i
 The curtain of the women's side moved, and thought better of it, and moved again. #302
 @show noemi blush
 I had been going to say something funny. I'd had it ready since lunch. #303
-Somebody had found out where her hair went. There was a neck. #304
+Somebody had found out where her hair went. It had been hiding a pair of ears, both crimson. #304
 There were two wrists, and a whole outline, and she was standing inside it, feeling the draught. #482
 Noemi (blush): It's a disguise. Nobody'll know me. I walked past the mirror just now and said "Sorry". #305
 Itsuki: Where's the coat? #306
@@ -469,11 +470,11 @@ The whole town was on the quay, facing the same way. We went along the back of i
 Daigo went by, carrying a stepladder and a stopwatch, and said that he didn't know either. #326
 @sfx firework
 At half past seven the first one went up, and three thousand chins went with it. #327
-We walked up to the Institute. Mr Abe was on the front steps, with his cap on the back of his head and his hands clasped. #328
+We walked up to the Institute. Mr Abe was at the edge of the roof, in a deckchair, with his cap on the back of his head and his hands clasped. #328
 Noemi (neutral): Evening, Mr Abe. We've come to rob the archive. #329
 Guard: Ooh. #330
 Noemi (neutral): We'll let ourselves out. #331
-Guard: Oh, that's a chrysanthemum, that is. That's a double. Mind the step. #332
+Guard: Oh, that's a peony, that is. That's a double. Oh, you beauty. #332
 
 == the-archive
 @bg chart-room archive
@@ -481,7 +482,7 @@ Guard: Oh, that's a chrysanthemum, that is. That's a double. Mind the step. #332
 @ambience hum
 @sfx door
 She had to let her hair down to open the door. It swung in without a sound, on a smell of cold cardboard. #333
-I had imagined something like a bank. It was a long, narrow room with steel shelves, one of them rather wobbly, and a tall window at the end. #334
+I had imagined something like a bank. It was a long, narrow room with steel shelves, one of them rather wobbly, and one high window at the end. #334
 We didn't need the torch. Every few seconds the whole place went green, or gold, and all the shadows swung across the floor and back. #335
 Noemi (neutral): Eyelid. #336
 Itsuki: Mrs Ando. #337
@@ -563,7 +564,7 @@ It was me that she wanted, and it had nothing to do with the photograph. I had n
   Noemi: How long has this been going on? #399
   Itsuki: Since about the wasps. #400
   Noemi: Oh, dear. Oh, that's dreadful. What a good thing we found out. #401
-  Her little finger had come across the floor, and hooked itself over mine. We both went on looking at the window. #402
+  She tipped over sideways, by degrees, until her head met my shoulder. It crackled; she had tape in her hair. We both went on looking at the window. #402
 @end
 @sfx firework
 @cg off
