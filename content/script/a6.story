@@ -1,4 +1,4 @@
-@ids 544
+@ids 546
 @title What the Water Kept #1
 @recap On her own roof, Koharu told Itsuki that she opened Gate Nine and has never known why. On lantern night Sayo confessed to forging his invitation, though she had read that diving would harm him. #2
 
@@ -16,8 +16,8 @@ Koharu (neutral): It's been a dry summer. #7
 Nobody answered. They weren't looking at her. Each of them was looking at a different place. #8
 @music low-quarter
 Tamura: That's my weathercock. I thought it was a cockerel. All these years I've been telling people it was a cockerel, and it's a fish. #9
-Woman: We're behind you, then. Count along. One, two... that's us, with the ball in the gutter. #10
-Man: I told you it was in the gutter. #11
+Woman: We're behind you, then. Count along. One, two... that's us, with the ladder against the chimney. #10
+Man: And I've been blaming your brother for that ladder. #11
 Nagi: Well, what a SURPRISE! Who'd have thought it! A pump! In that shed! I'm staggered! Aren't we all staggered? #12
 Crowd: We're staggered. #13
 Isobe: I thought it was wasps. #14
@@ -33,7 +33,7 @@ Koharu (surprised): Is that all? #23
 Oda (neutral): What else would there be? #24
 @echo crates oda
   @show oda sad
-  They had rehearsed it on Thursday, in the women's side, with the taps running. Nagi had been asked to do less. #25
+  They had rehearsed it on Wednesday, with the card on the door and the taps running. Nagi had been asked to do less. #25
   The hard part was the arms. It had been put to a vote and carried that nobody was to hug her, and Fumi could see sixty people holding on to their baskets. #26
   Nine crates were stacked inside that door, and every one had been through her pram. She looked straight at them, and asked herself what they could possibly be. #27
 @end
@@ -188,7 +188,7 @@ Koharu (angry): Got you. Lamp! #148
 @music off
 Misaki: Oh! Hello, dear. I was just passing. #149
 Koharu (surprised): MUM? #150
-Misaki: It's very good weed. It seemed a shame. I thought I might do something with it at the school, with vinegar. #151
+Misaki: I'm only doing the weed. It does clog so. I've been very careful, I've got your father's waders on. #151
 Koharu (angry): You're up to your waist! There's a three-tonne suction on that! Who else is in this? #152
 Misaki: Nobody. It's only my night because Mrs Sato's got her leg. #153
 Koharu (angry): There's a ROTA? #154
@@ -196,18 +196,19 @@ Koharu (angry): There's a ROTA? #154
 She went down the steps three at a time and hauled her mother out by the braces. #155
 Then she stood her on the wall and started wringing out her cardigan, while she was still in it. #156
 Koharu (angry): What if you'd slipped? What if your hair had gone in? #159
-Misaki: I've a net on, dear. I am a professional. #160
+Misaki: Don't shout, dear. I had my net on. #160
 Koharu (angry): And who's been polishing Six? #161
 Misaki: That's Mr Tamura. He does so want to be useful. #162
 Koharu (neutral): And the hoses? #163
 Misaki: I couldn't say. I did notice your father's slippers were wet. #164
 Koharu (angry): I'll have the lot of you put on the mainland. I'll get a dog. #165
-Misaki: That would be company for you. Mind the buttons, they were Granny's. #166
+Misaki: Yes, dear. Mind the buttons. You're pulling, Haru. You're hurting a bit. #166
+Koharu let go as if the cardigan had been live. She took a step back, and put her hands behind her. #545
 Itsuki: Shall I take the colander, Mrs Isobe? #167
-Misaki: Thank you, Itsuki. There's a prawn in it that I'd like to see put back. #168
+Misaki: Oh, thank you, Itsuki. No, I didn't mean stop. It's only a cardigan. Come here. You've missed a sleeve. #168
 Koharu (sad): I asked for one thing. I said behind the rope. Why can't any of you just sit there and be given something? #169
-Misaki: I don't know, dear. I can't think where you'd get it from. #170
-Koharu opened her mouth, and went on wringing. #171
+Misaki: Well, you never will. You never let me give you so much as a bun. Seven years, Haru. It's not very nice, always being on the other end. #170
+Koharu opened her mouth, and came back, and did the sleeve. #171
 Misaki: It's my kitchen too, you know. I chose that lino. I'd like to be able to say I'd had a hand in getting it back, even if it was only a colander. #172
 Koharu (sad): You shouldn't have to. You didn't do anything. #173
 Misaki: No. I didn't, did I? I've thought that a good deal. #174
@@ -232,17 +233,18 @@ Koharu (angry): Don't push it. #188
 @hide koharu
 @music spoon-thief
 She walked her home. I stayed to let Daigo down, since he'd been told not to move. #189
-Daigo (sad): I didn't follow all of that. Is it something to do with fencing? #190
-Itsuki: I think it's just families. #191
-Daigo (neutral): Can I give you a bit of analysis, from the stand? You keep pointing that lamp at her when there's nothing to mend. #192
-Itsuki: It's where she's looking. #193
-Daigo (neutral): No. It's where you're looking. #194
+Daigo (sad): Is it over? I shut my eyes. I didn't think I ought to be looking. #190
+Itsuki: You can come down now. #191
+Daigo (sad): I might stop up a minute. I was going to ring my mum on Sunday, and I never did. #192
+Itsuki: Hold on, I'll give you some light for the rungs. #193
+Daigo (neutral): You won't. You've got it on her. You've had it on her all the way to the signal, and there's a street lamp there. #194
 Daigo (laugh): And I don't want to call it too early, but she's asked me three times today where you'd got to. You were behind her for two of them. #195
 Itsuki: We're going home in three weeks. #196
 Daigo (sad): I am. I've got a place at a bank. I've been in two girls' heads all summer, and I don't think either of them could pick me out of a line. #197
-Daigo (neutral): It's all right. Somebody's got to come fourth. But if I'd got a bit of string in my buttonhole that somebody'd spliced for me, I'd not be counting days. #198
-Itsuki: You're wasted on a bank. #199
-Daigo (laugh): That's what the bank said! #200
+Daigo (neutral): I don't mind. But she spliced you that bit of string. I'd stay for that. I would, I'd just stay. #198
+Itsuki: It's not as simple as that. #199
+Daigo (surprised): Isn't it? Which bit isn't? #200
+I held the ladder, and tried to think which bit, until he had got all the way to the bottom. #546
 By morning the rope had advanced another four metres. Koharu stepped over it without a word, and I noticed that one of the posts had been given a wheel. #201
 
 == net-lane
@@ -252,7 +254,7 @@ By morning the rope had advanced another four metres. Koharu stepped over it wit
 @ambience cicadas
 @sfx oars
 We dived on Thursday morning as usual. #202
-She came up with a memory of a kite. I had to sit on the edge of the pool for a while, looking for my other sock, which I had on. #203
+She came up with a memory of some stilts. I had to sit on the edge of the pool for a while, looking for my other sock, which I had on. #203
 At five she handed the whistle to Daigo and told him not to blow it, and we took the wardrobe down Net Lane. #204
 It was a real lane now, with sides. We rowed along at the level of the gutters. #205
 Everything was the same soft grey, and steaming, and it stank. #206
@@ -386,7 +388,7 @@ Itsuki: There's no moon tonight, at least. #313
 Koharu (neutral): I did say the middle of August. #314
 She went up. I held the boat against the mast, with one hand, while looking over the side. The roof of the hut was only an oar's length down. #315
 @sfx crossing-bell
-She did eight, at the usual speed. Then she left a gap, and did the ninth by itself, and didn't stop it with her cuff. It took a long time to die. #316
+She did the nine, slowly. Then she hung there, and just as I thought she was stuck, she gave it a tenth, with the flat of her glove. It was hardly a pat. #316
 The sleeve, up on the tower, had started waving at the first stroke. It slowed down. It stayed out there, quite still, with the cuff hanging. #317
 Koharu (sad): That was goodbye. Do you think she got it? #318
 Itsuki: I think so. #319
@@ -454,7 +456,7 @@ Itsuki: What did you use instead? #376
 She nodded back the way we had come, at Gate Nine. She had oiled its hinge every evening for years, and I had taken it for maintenance. It was his grave. #377
 Itsuki: Oh. #378
 Koharu (neutral): Got your end? To me. Mind the chimney, it's got somebody living in it. #379
-We slid the boat into Cockle Street. It floated for about ten metres, and sat down on something, and we had to get out and lead it home. #380
+We slid the boat into Cockle Lane. It floated for about ten metres, and sat down on something, and we had to get out and lead it home. #380
 The water came up to my chest. It was pitch black, and full of fences. #381
 I was halfway to the steps before it struck me that I had got into it without mentioning it to myself. #382
 Koharu (smile): I wasn't going to say. #383
@@ -470,20 +472,20 @@ I did go over it. #386
 I sat on the futon on Saturday night with the notebook, and went through her from end to end, and couldn't find anything that I'd have taken out. #387
 That took until ten. Then, since I had the pencil in my hand, I turned back a few pages. #388
 On the sixth of August I had listed my thirty-three childhood memories, with a few words for each, so that I'd know them again. #389
-"Number four: up a ladder with a kite." I shut my eyes and waited for the back of my head to come along. #390
+"Number four: on stilts, in wet tar." I shut my eyes and waited for the back of my head to come along. #390
 It's a strange thing to read a note in your own writing about something that never happened to you. #391
-Number four had gone. So had nine, and ten, and "railings", which I had underlined, as a particular favourite. #392
+Number four had gone. So had nine, and ten, and "eel race", which I had underlined, as a particular favourite. #392
 I went down the column with the pencil. There were twenty-one. #393
 @sfx pinch
 Pinch (neutral): Click? #394
 Itsuki: Nothing. Stocktaking. #395
-She'd had one about a kite, on Thursday. She had told it to me in the boat, with actions. #396
-I'm slow about myself, but I can see two things when they're put side by side. The tooth. The railings. The fig, the duct, the plank between the windows. #397
+She'd had one about stilts, on Thursday. She had told it to me in the boat, with actions. #396
+I'm slow about myself, but I can see two things when they're put side by side. The tooth. The wings. The fig, the duct, the plank between the windows. #397
 It made no sense. I had grown up inland, with a green gate. #398
 But I didn't need to know how the pipe ran. Every time we dived, some of my memories went, and the same ones turned up in her. #399
 @hide pinch
 And I thought about what was in mine. A boy on his own, doing pointless things, seen from behind. I'd never even liked him much. #400
-Then I thought about her in the boat, being the kite, laughing until she choked. They were the only things I'd ever known her to enjoy owning. #401
+Then I thought about her in the boat, being stuck in the tar, laughing until she choked. They were the only things I'd ever known her to enjoy owning. #401
 @sfx knock
 @sfx door
 Oda (neutral): I've let down that robe. You'll not go to the lanterns showing your shins, it's disrespectful to the dead. What are you sitting in the dark for? #402
@@ -635,7 +637,7 @@ Itsuki: No headaches. #518
 Koharu (neutral): Pins and needles? #519
 Itsuki: No pins and needles. #520
 Koharu (sad): Anything gone? Anything you had when you got off that boat, that you haven't got now? #521
-She had hold of both my sleeves. She'd had a wash. She had a tooth, a kite and some railings, and they were all the childhood that she owned. #522
+She had hold of both my sleeves. She'd had a wash. She had a tooth, some stilts and a pair of wings, and they were all the childhood that she owned. #522
 If I told her where they came from, she would never dive again, and every one of them would turn into a debt. #523
 So I lied to her. I have gone over it more than anything else that summer, and I can't make it come out as a slip of the pencil. #524
 Itsuki: Nothing gone. #525

@@ -1,4 +1,4 @@
-@ids 508
+@ids 511
 @title Residuals #1
 @recap Sayo found out that the dives are taking Itsuki's memories, and stopped them. She told him that she pulled her mother's tether; what she told Koharu on the quay, to be slapped for it, she will not say. #2
 
@@ -62,8 +62,8 @@ Sayo (neutral): They say that there are roofs coming up in the Low Quarter. That
 @music low-quarter
 @ambience pump
 It had all come out on Sunday. It wasn't the dry summer. #48
-Koharu Isobe had been pumping out the Low Quarter at night, by herself, with a thing she'd found in a shed. #461
-The Director had gone down to forbid it, and had come back having lent her four more. #49
+Koharu Isobe had been pumping out the Low Quarter at night, by herself, with a thing that she'd built out of a tram. #461
+The Director had gone down to forbid it, and had come back having lent her six more. #49
 So now there were roofs. They stood about in the brown water in rows, furred with weed, with crabs leaving by the gutters. #50
 Half the town was along the embankment, not saying much. Now and then somebody would point, and somebody else would say no, that's the Satos', we're the next. #51
 @show sayo neutral
@@ -77,7 +77,7 @@ Hirano: I left a kettle on, you know. I've been thinking about it for seven year
 We wheeled the bicycle along to where there weren't any people. From there you could see down what had been a street, with a mast at the end, and a bell on it. #59
 Two roofs stood side by side, so close that their gutters touched. Mrs Oda was on the bank above them, in her apron, with her hands rolled up in it. #60
 Itsuki: Which is hers? #61
-Sayo (neutral): The left. The other belonged to a man who worked on the cable ships, I believe. He moved inland. #62
+Sayo (neutral): The left. The other belonged to a widower with a boat. He sold it and moved inland. I believe that he is on the cable ships now. #62
 Itsuki: That's a coincidence. My dad's on the cable ships. #63
 Sayo (sad): It is a large industry. #64
 There was a skylight in the right-hand roof. I thought, that sticks, you have to thump the corner. Then I thought, they probably all do. #65
@@ -237,7 +237,7 @@ Itsuki: What were they? #151
 Daigo (neutral): "Punctual" and "Floats". #152
 I sat down next to him. I was jealous, of Daigo, who had frost in his eyebrows and had never done anybody any harm. #153
 Daigo (neutral): Can I say something off the record? Not as Manabe. #154
-I hadn't known there was anyone else in there. #155
+He took off one of the towels, to show that he meant it. #155
 Daigo (neutral): I don't know what's going on. I never do. But I've been in all three of them now, and you notice things. #156
 Daigo (sad): They've all got a gap. Isobe's got a table laid for one more than there's fish. Urabe's tram stops where there isn't a stop, and waits. #157
 Daigo (neutral): And hers has got a little electric fire. I went to warm my hands, and she said, "That is reserved." #158
@@ -301,7 +301,7 @@ Sayo (sad): I have him in my head now, you know. Fifteen afternoons of him. He s
 Itsuki: He sounds all right. #432
 Sayo (sad): He is marvellous. And then I come here, and there is you, thrashing along with your eyes shut. #433
 Sayo (neutral): And I think, that is what has been done to him, and I am helping myself to what is left. #434
-It's odd to be jealous of someone for being you. I sat down in the shallows, where it was warmer. #435
+I had never had a rival before, and this one was ten years old and couldn't be hit. I sat down in the shallows, where it was warmer. #435
 @choice #436
 * [+5] "How far could he swim?" #437
   Sayo (neutral): I do not think that anybody measured. It was no trouble to him, so there was nothing to find out. #438
@@ -361,7 +361,7 @@ Itsuki: Why? #202
 Sayo (tearful): There is no why. #203
 Sayo (tearful): I have the steps, and the hair, and the catch. I have it in such detail that I could give you the temperature. #204
 Sayo (tearful): And where the reason goes there is nothing at all. #465
-Sayo (sad): It is not like forgetting. When one forgets, there is a place where it was. This is perfectly smooth. #205
+Sayo (sad): It is a page of working with the first line left off. Every step follows, and there is nothing that it follows from. #205
 Sayo (neutral): I have tried supplying one. That I was angry with her. That I wanted her to come home and finish her toast. That I wished to see what would happen. #206
 Sayo (sad): That is the likeliest. I have always liked to see what would happen. #207
 Sayo (sad): So I am a thing that did that once, with no warning, for nothing. And I have been watching it ever since, and writing down what it costs people. #208
@@ -465,19 +465,22 @@ Sayo (smile): It is about six minutes off. I shall not shake your hand. #280
 @music low-quarter
 @ambience cicadas
 The priest caught us at the tram stop. He's a shy man, and he'd been lying in wait behind the timetable with it held behind his back. #467
-Priest: Miss Tokiwa. I went to the house. I know what you're going to say, and I only bring it because it's on my list. #468
+Priest: Ah. Miss Tokiwa. I did go to the house, but you weren't, so I. It's the usual, I'm afraid. #468
 It was a nice one, with a cedar base. Her mother's name went down the side in wet-looking black. #469
 @show sayo neutral
 Sayo (neutral): She is not dead, thank you. #470
-Priest: No. I did ask the bishop again, and he says it's a grey area. Shall I leave it on the step, as usual? #471
+Priest: No. No, of course. Shall I just leave it on the, where I generally? #471
 Sayo (neutral): I have always meant to ask. Who pays for them? #472
-Priest: Oh, nobody. It's just that the first year, you came to the door by yourself, in an apron, and told me at such length why you didn't need one. #473
-Priest: And I thought, that child wants someone to tell. So I've kept it up. #474
+Priest: Oh, I do. It isn't much. It's just that the first year, you came to the door in an apron. You had to stand on something to reach the chain. #473
+Priest: And you told me all about her. Why she wasn't dead. Her pulse and so on. It took forty minutes, and I don't think anyone else had, had asked. #509
+Priest: So I thought that if I brought another. I couldn't think how else to get you to. I'm not very good at visiting. #474
 She stood there with her mouth a little open. She had been through it with him six times, with diagrams. #475
 Sayo (surprised): I thought that you were being obtuse. #476
-Priest: It's a large part of the work. How is she? #477
+Priest: Yes. I'm sorry. How is she? #477
 Sayo (sad): She is very tired. She has about a fortnight. She did my hair, on the first. #478
-Priest: Did she? That's nice. That's more than most of mine do. #479
+Priest: Did she? Oh, I am glad. Which side? #479
+Sayo showed him. He put on his other glasses, and looked at it properly, and said that it was beautifully done. #510
+It had been washed several times since. She had been putting it back each morning from a diagram. #511
 Sayo (sad): May I take it this year? I shall not float it. I only think that I ought to have one ready, and the others have got string in. #480
 He gave it to her. She carried it as far as the postbox, at arm's length, with the name turned away. #481
 Sayo (sad): That is the first time that I have made provision for failing. I thought that it would feel more prudent. #482
@@ -503,7 +506,7 @@ Koharu looked up the quay then, straight at me, across ninety metres and all tho
 @music off
 @sfx slap
 @near invitation
-I saw it a quarter of a second before I heard it. It was twenty to eight. Sayo's head went right round, and her hair came down on that side. #289
+I saw it a quarter of a second before I heard it. It was twenty to eight. Sayo's head went right round, and a comb flew out of her hair. #289
 @farside invitation sayo
   @show sayo sad
   She had expected it to be like the bathhouse, and to stick. It had come out as smoothly as a drawer. #290

@@ -1,4 +1,4 @@
-@ids 505
+@ids 511
 @title A Lantern That Stays #1
 @recap Noemi told Itsuki that she pulled the siren while the Ring was holding, and sent her grandfather down. Her lantern for him would not leave the shore, and she has given up the whistling lessons. #2
 
@@ -55,15 +55,17 @@ Oda (sad): The Isobe child's been found out. She's gone and got the roofs up. #3
 @music low-quarter
 @ambience pump
 For a month the town had been saying what a dry summer it was. But you can't say that about a row of chimneys with the weed still on them. #40
-By Monday it was official. The Director had been to look at the pump, and had said that it was a disgrace, and sent down four more. #41
+By Monday it was official. The Director had been to look at the pump, and had said that it broke twenty-three regulations, and sent down six more. #41
 The Music Appreciation Society had been astonished, one at a time, in a queue. Mr Tamura had overdone it and had to be given brandy. #42
 Slack Water did a special, in daylight, from the embankment. #43
 @sfx tape-click
 Noemi (neutral): Good afternoon. I'm standing in front of what looks like a lot of hats, left out on a pond. #44
-Noemi (neutral): They're coming up about a hand a day. If you think that one of them's yours, please don't wave, it only encourages them. #45
+Noemi (neutral): They're coming up about a stair a night. If you think that one of them's yours, please don't wave, it only encourages them. #45
 People had brought stools. They sat in rows, in the same order as their streets, and hardly spoke. Now and then somebody would point. #46
-Nagi: That's my aerial! I told him it was crooked! Seven years I've been saying it was crooked, and he said I'd imagined it, and LOOK! #47
-Noemi (smile): A happy day for the Nagis. Mrs Oda, can you see yours? #48
+Nagi: That's mine. The one with the— that's my kitchen, under there. That's where I had the boys' heights. #47
+The needle on the recorder hardly moved. I'd turned it right down for her, as usual, and for once I needn't have. #506
+Nagi: I thought I'd want to shout. Isn't that funny? Go and ask somebody else, lovey. #507
+Noemi (sad): That was Mrs Nagi, listeners, if you didn't know the voice. Mrs Oda, can you see yours? #48
 Oda (neutral): Third along, with the ball in the gutter. #49
 Noemi (neutral): And whose is the one next door, that's joined on? #50
 She heard it as she said it, and lowered the microphone. It was the only time that I ever saw her sorry she'd asked a question. #500
@@ -76,19 +78,23 @@ Oda (sad): It's very quiet, at the baths. I'd thought that I would like it. #503
 She knew what I'd taken from the archive, and I knew that she knew. I stood as near to her stool as I could without its counting. #504
 Oda (angry): And they never came for their ball. Get along, you're in my light. #54
 @hide oda
-We went along the rows. Noemi knew every roof before she was told, from the slugs. She introduced people to their own sheds. #55
+We went along the rows. Noemi knew every roof before she was told. One old man had been weeping for an hour over the wrong one, and she stood behind him. #55
+Itsuki: Aren't you going to tell him? #508
+Noemi (neutral): His has fallen in. It's two along. That's the Usamis', and they've gone to Nagoya, so nobody's using it. #509
+Man: It's stood up well, hasn't it? I did those tiles myself. #510
+Noemi (smile): It's a credit to whoever did them. #511
 She was in tremendous form. She had been up for two days mending the tape, and it had made her glitter. #56
 But she did the whole broadcast walking sideways, and I worked out that it was so as to keep her hood between herself and the middle of the water. #57
-The mast had grown. It had two metres of striped leg showing now. And beside it, just under the surface, was a small dark square: the roof of the crossing hut. #58
+The mast had grown. It had two metres of striped leg showing now. And beside it, a good way down, you could make out a small dark square: the crossing hut. #58
 @sfx tape-click
 Itsuki: That's the end of the reel. #59
 Noemi (neutral): How long, do they think? Till it's all out? #60
-Itsuki: Koharu says the twenty-seventh, with five pumps. #61
+Itsuki: Koharu says the twenty-seventh, with seven pumps. #61
 Noemi (neutral): Right to the bottom. #62
 Itsuki: She says you'll be able to eat off it. #63
 Noemi (smile): Isn't that marvellous. Isn't she clever. And I got her the bearings. #64
 She was picking the fluff off the microphone's sock, one bit at a time. #65
-Noemi (sad): They went down with hooks, afterwards. The hut door was off. They said he'd have gone out through the gate on the ebb, and be halfway to Chile. #66
+Noemi (sad): They went down with hooks, afterwards. The hut door was wide open. They said he'd have gone out through the gate on the ebb, and be halfway to Chile. #66
 Noemi (sad): So he's not in there. I know that. It's not that I think there'll be anything. #67
 Itsuki: It's that there won't. #68
 Noemi (sad): It'll be a shed, Caller. With mud in. People will walk past it with wheelbarrows. #69
@@ -137,14 +143,14 @@ Itsuki: Mrs Ando. #101
 It was her test of whether I still had my memories: the name of my first teacher. We did it so often that it had become a sort of cooing. #102
 The truth is that since Monday's dive I had only had the name. I knew there was a thing on her eyelid because I'd said so, so often. #103
 I had gone to have a look at her on Monday night, and there had been a classroom-shaped place, swept. #104
-I'd then done something that I had been putting off, and counted my childhood. I had always said about two hundred memories. I went through them with a pencil. #105
-There were a hundred and sixty-one. #106
+I'd then done something that I had been putting off, and counted my childhood. There had always been fifty-seven memories. I went through them with a pencil. #105
+There were forty-five. #106
 @if c5_kept_photo
-  I'd got out the throat-sweet tin, and looked at the elbow until it was light. It's odd to be jealous of your own arm. #107
+  I'd got out the throat-sweet tin, and looked at the elbow until it was light. It knew what the plaster was for, and I didn't. #107
 @elif c5_returned_photo
   Pinch had watched me do it. In the morning there was a spoon on my pillow, one of his best, with a cathedral on the handle. #108
 @else
-  Of course, I might always have been rounding up. #109
+  Of course, I might have turned over two at once. #109
 @end
 I had thought it must be the ledger, or the elbow: all that finding out. If I told her, she would shut the box. #110
 So I said "Mrs Ando", and she said "Good", and bent over the razor again. That was two people I had been kind to since Sunday. #111
@@ -258,8 +264,8 @@ Noemi (sad): He never lost count of anything. That's him giving notice. #191
   @show koharu tearful
   She had dragged the boat the last sixty metres, up to her thighs in Dairy Street. Next week there'd be nothing but mud, and mud takes footprints. #192
   It was her own pump that had done it. She had mended the one thing so well that she'd broken the other. #193
-  Nine was the signal. She stood there with the hammer, and thought that you couldn't just stop, not without saying. #194
-  She did the tenth with her hand. #195
+  Nine was the signal. She hung there on the ladder, and thought that you couldn't just stop, not without saying. #194
+  She did the tenth with the flat of her glove. #195
 @end
 @bg radio-booth night
 @ambience hum
@@ -311,9 +317,9 @@ There was a telephone on the desk by my elbow, and an extension on the wall by t
   Itsuki: You'd lost a boot and not gone back for it. I've seen you go back for half a biscuit. #233
   There was a long crackle on the line, all four metres of it. #234
   Noemi (tearful): It was a good biscuit. Stay on, Caller. You don't have to say anything. Just don't hang up. #235
-* [0] "You were eleven." #236
-  Noemi (sad): Yes. I've tried that one. It works for other people who were eleven. #237
-  Itsuki: It works for Koharu. You think so yourself. #238
+* [0] "You don't blame Koharu. Why is it different?" #236
+  Noemi (sad): Because I wasn't in her at the time. It's much easier to be fair from outside. #237
+  Itsuki: You renumbered three hundred records for her. #238
   Noemi (sad): She'd have had a reason. Her father says so. Nobody's ever said that I had one, they just say what a mercy. #239
   But she reached behind her, and I wheeled my chair back until it was within range. #240
 * [-2] "It wasn't your fault. None of it." #241
@@ -415,7 +421,7 @@ Noemi (smile): Since yesterday? Thank you. That's bracing. #492
 We were working our way along by the ice house, at about twenty to eight, when there was a crack from the direction of the harbour steps. #255
 @sfx slap
 Over the heads I saw Sayo Tokiwa, with her face turned sideways, and Koharu walking away from her very fast. It was too far to hear anything else. #256
-Sayo stood a moment. Then she put her hair straight, and picked up her lantern's matches, one by one. #257
+Sayo stood a moment. Then she put her feet together, and looked down the steps, where her comb had gone. #257
 Noemi (sad): Oh, no. And they'd been doing so well with the scissors. #258
 Itsuki: What was that about? #259
 Noemi (sad): I don't know. Nobody's written in. #260
