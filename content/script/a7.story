@@ -1,4 +1,4 @@
-@ids 504
+@ids 515
 @title Four Heights #1
 @recap Itsuki slept for three days, and woke to find his own name on Koharu's doorpost. The log says that she opened the gate to save him, but waited thirty minutes first, and she has taken back her spanner. #2
 
@@ -77,7 +77,7 @@ I folded the form in four, with the empty part inside. #55
 @ambience pump
 @hide all
 On Wednesday the cicadas stopped. The sky had gone the colour of a tin tray, and the Director came along the embankment nursing a barometer. #56
-Hatori (neutral): To Isobe. There is rain coming. Manabe has been down twice, and can tell me only that it will be "a big one for the visitors". #57
+Hatori (neutral): Isobe, there is rain coming. Manabe has been down twice, and made himself ill, and cannot get me a figure. #57
 Hatori (neutral): If it is under a hundred millimetres, your pumps may stay where they are. If it is over, the bank will slip, and they'll go into the mud with it. #58
 Koharu (neutral): Then I'll move them. #59
 Hatori (neutral): That is four days' work, and four more to put them back. The great tides begin on the twenty-ninth. You would not be dry this year. #60
@@ -92,11 +92,21 @@ Itsuki: I've put on three kilos, sir. #68
 Hatori (sad): Yes. That was not the question either time. #69
 @hide hatori
 He went away along the rails. Beyond the rope, Mr Hirano had been parked where he could see the top half of a plum tree. #70
+Hirano: Is that the Director? What's he say? Is it still the twenty-seventh? #505
+Koharu (sad): He's just passing the time of day, Mr Hirano. #506
+Hirano: Eh? Only I've told my niece the twenty-seventh. She's sending my good trousers. #507
+Koharu (sad): That's right. #508
+Hirano: The twenty-seventh. I can manage that. #509
+She went into the shed, where he couldn't see her, and I followed. #510
 Koharu (sad): I've got a headache. #71
 Itsuki: You haven't. #72
 Koharu (sad): I could have. I could run into something. #73
 Itsuki: It's six minutes. You went over me with a hose. #74
-Koharu (neutral): I know I did. You passed. So why do I feel like when there's a screw left over? #75
+Koharu (angry): I know I did. And yesterday you asked Mum where she kept the spoons, and she told you, and then you asked her again. #511
+Itsuki: I was checking up on the crab. #512
+Koharu (sad): That's quick. You've got very quick, this week. You used to have to think. #513
+She waited. I have often thought that if she'd asked me once more, just then, I would have told her. But she had been told once, and she trusted a checklist. #514
+Koharu (neutral): No. You passed. I did it myself. So why do I feel like when there's a screw left over? #75
 She was turning the cog over and over on the bench. #76
 Koharu (sad): It's not even the pumps. That's what's so dirty. It's that kid. I nearly had his face last time, he was just starting to turn round. #77
 Koharu (sad): I want it so much I can't tell if I think it's safe. You'll have to say. I'm not fit to. #78
@@ -126,7 +136,7 @@ Koharu (neutral): Straight to the meter and straight out. Don't touch anything, 
 @bg sounder-hall lit
 @music the-quiet
 @ambience hum
-It was nearly half past ten before she ran out of things to check. The first drops were ticking on the roof of the hall. #98
+It was nearly half past ten before she ran out of things to check. The rain had come in the night, and was drumming on the roof of the hall. #98
 Sayo was at her desk, with a yellow bruise, and a new comb in her hair that had been machined from solid brass. She had put her pencil away. #99
 Sayo (sad): I have entered an objection to this dive. I am aware that I am not well placed to. #100
 Koharu (neutral): Does that comb pull? #101
@@ -160,7 +170,7 @@ Itsuki: It's in good condition. #107
   Itsuki: What will you say to him? #119
   Koharu (angry): I'll say where d'you think you've been. I'll say I've had to do everything myself. #120
   Koharu (smile): Then I'll show him you. I'll say, look what I got while you were out. I trained it from nothing. #121
-  Another parcel dropped out of my sleeve. I got my foot on that one. It was long and thin, and I could tell by the shape that it was the one with all the blue. #122
+  Another parcel dropped out of my sleeve. I got my foot on that one. It was long and thin, and I could tell by the shape that it was the last good one I had. #122
   Koharu (surprised): Is that for me? #123
   Itsuki: I thought I might hang on to it for a bit. #124
   Koharu (smile): Course. You have it. I've got heaps. #125
@@ -208,7 +218,7 @@ Itsuki: It's in good condition. #107
   Koharu (neutral): I know who you are, down here. I've known since I fell on you. Nobody else would've put their arms out. #161
   Itsuki: Why didn't you say? #162
   Koharu (sad): It's a long way up. And she's so busy. #163
-  Koharu (tearful): And I know where they're coming from, the kite and that. I've always known that too. That's what I keep down here. I knew, and I let her go on opening them. #164
+  Koharu (tearful): And I know where they're coming from, the stilts and that. I've always known. That's what I keep down here. I knew, and I let her go on opening them. #164
   Itsuki: So did I. #165
   Koharu (tearful): I know you did. We're a pair of swine. #166
   Itsuki: You can have the rest. There's only a few. Then you'd have him back. #167
@@ -300,7 +310,7 @@ Koharu came out of the corner. She had dried her face, and put something else on
 @sfx paper
 Koharu (neutral): Crab brought me these. Friday. He's never given anybody anything. #225
 It was the list of my memories, folded very small. Thirty-three lines, and twelve of them crossed out. I had dated the crossings-out, being me. #226
-Koharu (neutral): "Up a ladder with a kite." That's the fifteenth, that pencil. And I asked you on the sixteenth. #227
+Koharu (neutral): "On stilts, in wet tar." That's the fifteenth, that pencil. And I asked you on the sixteenth. #227
 Koharu (sad): "Nothing gone." You knew I was taking them, and you looked at me and said it back. #228
 @choice #229
 * [0] "They were no use to me. You were so happy." #230
@@ -328,7 +338,7 @@ Koharu (neutral): Find out. There's two things I've got to show you, and the Dir
 @ambience rain
 He had it on a card. He looked at the card, and put it away, and addressed the drip stand. #246
 Hatori (sad): To Amagai. Isobe has arrived at most of this with a crowbar, so I do not think that I can now make it worse. #247
-Hatori (neutral): Item one. You were born in this room. You lived at sixteen, Net Lane, until you were eleven. #248
+Hatori (neutral): Item one. You were born on this island, in a fish van. You lived at sixteen, Net Lane, until you were eleven. #248
 Itsuki: The back window sticks. #249
 Hatori (neutral): I dare say. Item two. On the night of the storm you were drowned. Dr Kuroda restarted your heart, but you had been too long about it, and you did not come back. #250
 Hatori (sad): Item three. You had three friends: Isobe, Tokiwa and Urabe. The Sounder could fetch you back, at the cost of everything that they remembered of you. #251
@@ -336,7 +346,8 @@ Hatori (sad): They were asked. I am told that Isobe did not let the question fin
 Koharu (neutral): I don't remember that. #253
 Hatori (sad): No. That was the price. #254
 Hatori (neutral): Item four. You have had the use of those memories. When you dive, they go home to the keel. Isobe has now had all that can be shaken loose. #255
-Itsuki: That's why I could see the back of my head. It was her view. #256
+Hatori (sad): The other girls' are in you still. But they were stacked on top of hers, and have gone down behind something. I do not think that you will reach them. #515
+Itsuki: That's why I could see the back of my head. It was their view. #256
 Hatori (sad): You generally went first. #257
 It's a peculiar thing to be told. I kept waiting to feel that the floor had gone, and all I could think was that I hadn't been on my own. #258
 All those years, showing off to nobody. #259
@@ -486,14 +497,14 @@ Koharu (sad): If I'd turned it at twenty-five past, you'd have got your socks we
   She had asked to be let off a hundred and nine times. She had offered him her bike, and her knife, and to be his servant. Now there was nobody to say no. #367
   Nobody would know, either. Sayo had her arms over her head. She could turn it now and say that he'd said she could, right at the end, very quietly. #368
   It was probably what he had been going to say. After the squid. #369
-  Through the window there were still torches in Cockle Street. Five, six. One of them was going very slowly and dipping, with somebody on its back. #370
+  Through the window there were still torches in Cockle Lane. Five, six. One of them was going very slowly and dipping, with somebody on its back. #370
   She found that she didn't care about them. #371
   That was the thing she would have been most ashamed of, if she had been let keep it. She didn't care if it was her own mother. #372
   She'd have drowned the lot, and the mainland too, for one more go of him saying "over". #373
   But he cared. He had cared so much that he'd done the octopus twice. And it was the only thing of his that was still going, and he had given it to her to hold. #374
   Her arms started without her. She felt the handle begin to dip, and she got her knee under it, and her teeth in her sleeve, and fought them. #375
   The log has no column for that. It took far more strength than the forty turns. #376
-  "I'm holding it," she told the floor. She had no voice left, it was only a shape. "I'm holding it, you pig. Look. Like I love it." #377
+  "Into a what?" her mouth kept asking the floor. But underneath she was telling him, I'm holding it, you pig. Look. Like I love it. #377
   Nine minutes to go. #378
 @end
 Itsuki: There were people down there. The siren had only just gone. You'd have been giving them time. #379
@@ -608,7 +619,7 @@ Itsuki: Can I tell you in the morning? #461
 @bg itsuki-room night
 @music nineteen-minutes
 @ambience crickets
-The rain gave over about nine. I lay on the futon and, from habit, went to pick an old memory to go to sleep by. #462
+The rain had given over at last. I lay on the futon and, from habit, went to pick an old memory to go to sleep by. #462
 There was the piece of string that I had straightened for the Director, and the mushroom. Otherwise, just shelf. #463
 I thought that I had better find out how bad it was. So I got the notebook, and turned to a clean page, and headed it Things I Have Got. #464
 > One: a deckhand, reading my ticket. Two: half a mackerel. Three: being fallen on. #465
@@ -622,7 +633,7 @@ Itsuki: No, you were right. Was it you that I went down there after? #471
 He thought about it. Then he went to his corner, and dug, and came back with a very old spoon, black all over, and laid it on my knee. #472
 That was number four hundred and six. #473
 @hide pinch
-I finished at ten past three, with five hundred and eighty. I'd had thirty-three for the whole of my childhood, and had thought myself well off. #474
+I finished at ten past three, with five hundred and eighty. I'd had fifty-seven for the whole of my childhood, and had thought myself well off. #474
 And there wasn't a cowlick in any of them. They were all from in here, looking out, and in about five hundred the same person was in the way. #475
 Nobody had lent me those. If I dived again, and every borrowed thing went home, I would still have this summer to stand on. #476
 Dr Kuroda had wanted to know what was holding me up. It was that. #477

@@ -1,4 +1,4 @@
-@ids 492
+@ids 496
 @title Ninety-Seven Point Three #1
 @recap The log says that Itsuki drowned, and was rebuilt in thirds from three friends' memories, with a small gap that he filled himself. He has chosen to go on, and Sayo says that she has found a dive that will cost him nothing. #2
 
@@ -50,7 +50,7 @@ Sayo (neutral): You must have done something really bad at some time. Everybody 
   She rubbed it off the blackboard with her finger, and neither of us felt like having won. #41
 * [+5] "I don't miss people." #42
   Sayo (surprised): At all? #43
-  Itsuki: We moved four times. I'd be fairly all right at some friends, and then I'd leave, and nothing. It was like they were standing in for somebody. #44
+  Itsuki: I've been through four lots of classmates. I'd be fairly all right at some friends, and then term would end, and nothing. They were like stand-ins. #44
   Itsuki: I thought there was a bit left out of me. #45
   Sayo (sad): And is that still the case? #46
   Itsuki: You went to the dentist last month and I didn't know what to do with my arms. #47
@@ -70,20 +70,23 @@ I didn't say anything, because anything would have made it worse. The next morni
 @bg clinic day
 @music the-quiet
 @ambience cicadas
-Dr Kuroda said that if she was going to be booked in advance, she would have a look at the venue. #422
+Dr Kuroda said that she would not come to the dive unless she could examine me first. #422
 So on Tuesday I sat on her couch with my shirt off, while Sayo waited on the other side of a screen, correcting the eye chart. #423
-Kuroda: Breathe in. Who did these shoulders? It looks like a ploughed field. #424
+Kuroda: Breathe in. These shoulders have had far too much iodine. #424
 Sayo: They were done on medical advice. #425
 Kuroda: Breathe out. Does it ever ache here, in wet weather? #426
 She had put two fingers on my breastbone, without looking, on a spot about the size of a coin. #427
-Itsuki: How did you know? I fell off something, when I had the fever. #428
-Kuroda: Third and fourth ribs. It's a common injury in people who've had someone kneeling on them for a quarter of an hour. Fevers do that. #429
-Kuroda: It's knitted very nicely. I've often wondered. #430
+Itsuki: That's my dent. You said that it had knitted. I've been wondering how, if I was born with it. #428
+Kuroda: You weren't. It's two ribs. You get it from somebody kneeling on you for a quarter of an hour, and not stopping when they crack. #429
+Kuroda: I still feel them go, sometimes, when I'm making pastry. Put your arm down. #430
 She wrote something down, and then sat tapping the pen on her teeth. #431
-Kuroda: I signed a thing once, so I can't tell you why I think you're an idiot. You'll have to take it as a general finding. #432
-Kuroda: But I've a form here for anyone having a procedure, and it's got a box for who to ring. I'm not putting a ship. #433
+Kuroda: I signed something, so I can't give you my reasons. Don't do it. You may stop breathing. I mean that as a plain medical opinion. #432
+Itsuki: How likely is it? #493
+Kuroda: One in four. And I was fifty-three, last time. I had better wrists. #494
+Behind the screen, the pencil had stopped. #495
+Kuroda: You're going to anyway. Then I need a next of kin. Somebody who can get here. #433
 Itsuki: There isn't anybody else. #434
-Kuroda: Then ring the ship. Now, on that telephone, and tell him where you are. He's had one call from me in his life, and I'm not making him a second out of the blue. #435
+Kuroda: Then ring your father, now, and tell him where you are. I've had to telephone that man once. I won't have it come out of the blue again. #435
 It took twenty minutes to get the satellite. I had it all worked out. I'd start with the library, and work round by degrees to its being under the sea. #436
 @sfx telephone
 Father: Itsuki? What's wrong? It's not our day. #437
@@ -98,8 +101,9 @@ Father: And I thought, well, I don't know who this is, but he's a lovely boy. #4
 Father: I don't know why I said that. It's this satellite, it makes you say things. What did you want to tell me? #445
 Itsuki: Only that I might be hard to get hold of on Thursday. We're stocktaking. #446
 I put it down. Dr Kuroda looked at me over her glasses. #447
-Kuroda: That was pitiful. #448
+Kuroda: That's not what I asked you to do. #448
 Itsuki: I know. #449
+Kuroda: He thanked me, you know. That night. I told him what state you were in, and he said thank you for ringing. I can still hear it. #496
 @show sayo sad
 The screen had moved. Sayo was standing at the end of it, with the eye chart rolled up in her hands. #450
 Sayo (sad): You may put me. In the box. I shall be there in any case, and it will save the call. #451
@@ -340,7 +344,7 @@ Itsuki: Tokiwa, that's wonderful. #211
 Sayo (sad): Please do not be pleased yet. I have put that part first so that you should have had something. #212
 Sayo (neutral): She could reach you then, but there was nothing to reach. One cannot restore a thing without a copy. #213
 Sayo (neutral): So she looked round for anywhere that you had been written down. #468
-Sayo (sad): And there were three people in the room who had been looking at you, more or less continuously, since they were two. #214
+Sayo (sad): And there were three people in the room who had been looking at you, more or less continuously, since the infants' class. #214
 She turned the reader to face me, and pressed a key. #215
 @cg number-split #216
 There was my number, the one that had hung over the pool. As I watched, two lines went through it, and it came apart. #217
@@ -399,7 +403,7 @@ I shut the notebook. #258
 Itsuki: I picked you off a form. I had three names, and I used a ruler. I thought that was me being drawn to you. #259
 Itsuki: You like people who give reference points. And there I was, first day, full of reference points. Wasn't that lucky? #260
 Sayo (neutral): Amagai. #261
-Itsuki: A third of me's just what you thought I was like. And you were eleven, and you liked me. You'll have left out anything you didn't care for. #262
+Itsuki: A third of me's just what you thought I was like. And you were twelve, and you liked me. You'll have left out anything you didn't care for. #262
 Itsuki: I'm your idea of a nice boy. Of course we get on. #263
 I didn't shout. I'd have liked to, but I didn't know whose it would be. #264
 Itsuki: There's a thing that happens when you come into a room. It's been going on since about the iodine. I'd been meaning to bring it up. #265

@@ -1,4 +1,4 @@
-@ids 524
+@ids 530
 @title The Quiet #1
 @recap Itsuki collapsed, and woke to learn that the town had sworn never to speak of him, to keep him alive. The mended tape gave Noemi her reason, and showed that only the dives ever did him harm. #2
 
@@ -19,7 +19,7 @@ Noemi (neutral): A hundred and seventy-four. Wind. #10
 Itsuki: Wind. #11
 Noemi (neutral): Thirty to go. We'll have it by the weekend. You've put that label on your thumb. #12
 Itsuki: It's where I want it. #13
-I had started to make small mistakes. It turns out that you lean on those old things more than you'd think. I'd go to tie a shoe, and find nobody had shown me. #14
+I had started to make small mistakes. It turns out that you lean on those old things more than you'd think. I'd go to peel an egg, and find nobody had shown me. #14
 @sfx knock
 Nobody ever knocked. We both looked at the hammock, to see if there was time to put anything in it. #15
 Hatori (neutral): There are no wasps. I have known that for some years. May I sit down? #16
@@ -31,7 +31,7 @@ Hatori (sad): It can be done, with a long enough dive and a high enough rate. Th
 @music off
 Noemi (surprised): Forty. #22
 Noemi (angry): We do four. I can only just do four. Tell them that I've died. #23
-Hatori (sad): I have told them that you have mumps, that the pool is cracked, and that Amagai is a foreign national. I have resigned twice. They thanked me for my input. #24
+Hatori (sad): I have told them what I think it will do. I used the word "kill". They thanked me for my interest. #24
 Hatori (neutral): The diver may refuse. It is the only box left on the form. I have taken the liberty of ticking it, and it wants only his initials. #25
 @sfx paper
 He had brought his own pen, with the cap already off. #26
@@ -41,6 +41,12 @@ Itsuki: And if it's coming here? Is four days enough? #29
 Hatori (neutral): That is not a matter for summer staff. #30
 Itsuki: To get sandbags over, and more pumps. To get the clinic moved upstairs. #31
 Hatori (sad): The Board requires ten days' notice for sandbags. #32
+Itsuki: Who can't be moved in four days? #525
+Hatori (neutral): I do not see that that bears on— #526
+Itsuki: Sir. #527
+Hatori (sad): Mrs Kanda. Two on dialysis. And one patient whose apparatus takes a week to set up elsewhere, and has to come from the mainland. #528
+Hatori (sad): You are not to consider her. I have considered her, all last night, and I have still ticked the box. #529
+He had ticked it so hard that it had a dent round it. I didn't know then what it had cost him, but I could see that he hadn't been to bed. #530
 Noemi (angry): Caller, sign it. Sign it, and I'll never ask you for anything again. I'll do you four a night. I'll tell you what's in the left-hand pocket. #33
 She had come round behind him and was making enormous faces at me. She still thought that I didn't know what it was I'd be spending. #34
 @choice #35
@@ -63,7 +69,7 @@ She had come round behind him and was making enormous faces at me. She still tho
 I gave the Director back his pen. I've always volunteered a moment before thinking, but this time I had done the thinking too, and it made no difference. #51
 It was rather a let-down. All those years, I had assumed that it would. #52
 Hatori (sad): You were just the same about the diving board. #53
-Hatori (surprised): That is a general remark. #54
+Hatori (sad): No. I shall not say that it was a general remark. I am too tired. It was the high one, and you were five, and I had asked you not to. #54
 @hide hatori
 When he had gone she got out the bandages, and began doing her hands, round and round, a day early. #55
 Itsuki: Give me that. You can't do the right one. #517
@@ -234,9 +240,9 @@ Itsuki: A spoon. There's a crab on the end of it. #168
 Pinch (smile): Click-click-click-click. #169
 Kuroda: He's been under the bed since Thursday. We've had to sterilise him. What did you do on your ninth birthday? #170
 @hide pinch
-I went to look. The removal men had been. It had the same doors, but the light fell in unexpected places. #171
-There were some memories left, in two heaps. But all the ones that had been Noemi's were gone, and a whole side of the landing was bare. #172
-And laid over the bare part, thin and bright, was a creaky voice saying, there was once a boy. #173
+I went to look. It was like turning the dial late at night, through all the places where there used to be a station. #171
+Two lots of memories were still on the air, faintly. But all the ones that had been Noemi's had closed down, and left a long stretch of hiss. #172
+And in the middle of the hiss, thin and bright, was a creaky voice saying, there was once a boy. #173
 Itsuki: I'm told that I ate a candle. #174
 Kuroda: You did. I got the wick out. Well, you're all there, for practical purposes, and I'd be obliged if you would stop making me do this. #175
 Itsuki: Have you done it before? #176
@@ -270,7 +276,7 @@ Oda (angry): And do up the back of that thing. They've all seen it, but not late
 @bg clinic rain
 @music low-quarter
 @ambience rain
-She had it in her purse, behind her bus pass. It had been folded so small, for so long, that it opened like a bit of cloth. #200
+She had it in her purse, behind her tram pass. It had been folded so small, for so long, that it opened like a bit of cloth. #200
 @sfx paper
 Oda (neutral): I cut it out before I let Genji have the book. I thought, if anybody finds it, it's only names. #201
 It was in her own writing, the one that she used for rules. #202
@@ -289,7 +295,7 @@ The breathing went on, behind the curtain. Mrs Oda nodded toward it. #214
 Oda (neutral): She never came up. But she said one more thing, out of the wall, before the power went. Genji wrote it on his hand. #215
 Oda (sad): "Whatever is called back to them will leave him." #216
 Oda (neutral): If they remembered you, you'd lose it again. You'd go back to how you were in the barrow. That's how we took it. #515
-Oda (neutral): Well, what calls a thing back? Somebody says, do you remember when. Somebody leaves a photograph out. You'd only to walk down the street in front of them. #217
+Oda (neutral): Genji said it might be the machine that did it. But it might be anything. Somebody says, do you remember when. Somebody leaves a photograph out. #217
 Oda (neutral): So we had a meeting, in the big bath, with the water out. It took ten minutes. Your father sold the boat on the Friday. #218
 Itsuki: Everybody. #219
 Oda (neutral): There was one man held out until teatime, and that was because he couldn't find his glasses. #220
@@ -444,7 +450,7 @@ But I had heard her go on for three nights with no voice, sooner than keep one o
 Itsuki: Mrs Oda didn't know what happened at the gate. Or she wouldn't do that part. #329
 Noemi (sad): It didn't come back with the rest. I've got right up to that teatime. We had noodles. Then it's the ladder, and the one boot, the same as ever. #330
 We both looked at the reel. #331
-Noemi (sad): It's an hour and a quarter. It's going to have me on it, telling him about the wolf. #332
+Noemi (sad): It's an hour and a half. It's going to have me on it, telling him about the wolf. #332
 Itsuki: Do you want to hear it by yourself? #333
 Noemi (neutral): I want to have been run over by a tram some years ago. Press the thing. #334
 
@@ -598,7 +604,7 @@ Noemi (tearful): And I can't wish it the other way. I keep trying, to be fair to
 @bg tower-roof night
 @music nineteen-minutes
 @ambience crickets
-The rain stopped at about seven, as if it had been waiting to hear the end too. We slept on the floor until dark, and then went up to look at the wet. #444
+The rain stopped soon after six, as if it had been waiting to hear the end too. We slept on the floor until dark, and then went up to look at the wet. #444
 The umbrellas had gone home. There were lights on all over town, and not a sound. They had no idea what they were supposed to do now. #445
 @if c7_took_leaf
   I had the first leaf in my shirt. I'd kept it dry after all, the whole way down the hill, with my hand over it, while I was storming. #446
