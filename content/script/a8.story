@@ -1,4 +1,4 @@
-@ids 528
+@ids 532
 @title Dry Land #1
 @recap The Low Quarter came dry, the crossing hut gave up Tatsuo's last slate, and Itsuki collected twenty-nine of his thirty minutes. Now a typhoon is coming, and its surge needs somewhere to go. #2
 
@@ -31,12 +31,16 @@ Koharu (sad): Just hold it. #19
 That was how it went for three days. I raked, and shovelled, and was called "Sixteen". She ran seven pumps with a new Clamp who gave a running commentary. #20
 She had knocked once, and I stayed stopped. I had written out an invoice for what she owed me, and I kept it in my sock, waiting for the right day. #21
 Everybody knew by now that I'd been told who I was, and it had taken a great strain off them. I couldn't put down my shovel without being handed a memory. #22
-Nagi: You used to sit in my ice! All morning! You said you were a tuna! #23
-Postmistress: You posted yourself, once. We got you as far as the pier. #24
-Tamura: You owed me for nine melons when you left. No, no, I don't want it. I've just liked having it to look at. #25
-I wrote them all down. They didn't feel like mine, but nor do anybody's. #26
-It was the same with the house. I went through it on Tuesday, up to my knees, and it was a house. #27
-A man had lived there, with a small untidy boy. I hoped they were all right. #28
+Nagi: You used to sit in my ice! All morning! You said you were a tuna! I sold you twice! #23
+Postmistress: You wrote to the Emperor about bedtime. I've still got it. I didn't think it was fit to send. #24
+Tamura: You brought me a beetle when my wife died. In a matchbox. You said it wasn't instead. Oh, dear. I've still got it. #25
+They would tell me, and then stand there, with their shovels, watching my face to see it go in. I learned to say "Did I?" in a number of ways. #529
+Nagi: He doesn't remember. Look at him. He's being polite! He was never polite! #530
+Itsuki: I'm sorry, Mrs Nagi. I do like hearing it. #531
+Nagi: Well, I'll tell it you again tomorrow, then! And you'll remember that! #532
+She did, and I do. I've now been a tuna so often that I could swear to the cold coming through my shorts. #26
+On Tuesday I was sent to shovel out number sixteen. The lock had gone, but there was a row of coat pegs in the hall, and one had been put very low. #27
+My father can't put up a shelf. He had used nine screws. I cleaned them one at a time, and it took me until the whistle. #28
 @bg pump-house night
 @music nineteen-minutes
 But Tuesday night was my night. Nobody had said anything about that, one way or the other, and at ten I found that I'd walked to the shed. #29
@@ -66,7 +70,7 @@ Koharu (tearful): That's five today. #40
   Itsuki: Until you say something else. #52
   She did the belt with her back to me. It took her a lot longer than eight minutes, and she didn't shut the door. #53
 * [-2] Go in. "You see? You need me." #54
-  Koharu (angry): I KNOW I do! I needed the kite! Look how that came out! #55
+  Koharu (angry): I KNOW I do! I needed the stilts! Look how that came out! #55
   Koharu (sad): That's not an argument, that's the fault. Get back over the step. #56
 @end
 Koharu (neutral): It'll be Thursday. About noon. I'm telling all the residents. #57
@@ -103,14 +107,14 @@ Itsuki: Could you keep it in your hat for a bit? I'd like her to hand it in hers
 Foreman: Might not. #81
 Itsuki: No. #82
 The foreman put the pen away, and the form, and peeled a second egg. She seemed to be working up to something. I could feel it through the plank. #83
-Foreman: I was at Six, that night. We all were. It was me that took the crew off Nine. I thought Six looked worse. #84
+Foreman: I was at Six, that night. We all were. Hatori asked could he have the crew off Nine, and I said yes. I said Nine would look after itself. #84
 I had not known that she owned so many words. I kept very still. #85
 Foreman: Four years on, she comes for a job. Fifteen. Wants Nine. I thought, I know what that is, I've got it myself. I thought work would wear it off her. #86
 Foreman: It only put an edge on it. #87
 Itsuki: Did it wear off you? #88
-Foreman: Got bees. #89
+Foreman: Got ferrets. #89
 Itsuki: Do they help? #90
-Foreman: They sting. You know where you are. #91
+Foreman: They bite. You know where you are. #91
 She brushed the shell off her knees, and it went twinkling down into somebody's garden. #92
 Itsuki: I've been thinking along those lines myself. I've got something in my sock. #93
 She looked at the sock, and at me. I don't know how much she could tell from the outline. #94
@@ -170,7 +174,7 @@ They beamed at her, and sang. Mrs Oda, who had no voice at all, was beating time
 On the last note they turned round and poured down the steps, before she could draw breath. #131
 @music september
 Every door in the quarter had burst or rotted years ago. Most were lying in the hall. #132
-It made no difference: all down Cockle Street, people were bending over and unlocking them. #133
+It made no difference: all down Cockle Lane, people were bending over and unlocking them. #133
 Mrs Oda's had stayed up. She turned the key, and tried the handle twice, and went in, and we heard her say, "Well, it's no damper." #134
 Koharu was still on the crate. #135
 Koharu (surprised): Did they get that? #136
@@ -192,7 +196,7 @@ There was a neat square hole by the wash-house, where something had been removed
 Next to the hole was the skeleton of a very small bicycle, with the cables crossed. There was a clean ring on the handlebar, where the bell had been. #146
 @sfx knock
 Hirano: Sixteen! Are you any good at pushing? #147
-So I wheeled him down to the bottom of Cockle Street, and in at his gate, and tipped him out on to the back step. #148
+So I wheeled him down to the bottom of Cockle Lane, and in at his gate, and tipped him out on to the back step. #148
 She was there already, behind the water butt, pretending to look at a pipe. #149
 The plum tree was quite white. It had barnacles to the tips of its twigs, and a length of blue rope in it. #150
 Hirano: Ah. #151
@@ -257,7 +261,7 @@ She nodded, at the pipe, and went to stand outside her own kitchen and be handed
 @ambience sea
 The crossing is the lowest place on Okinose. All the streets run down to it, and from there the wall shuts out half the sky. #202
 The hut was about the size of a telephone box, and made of concrete. We dug for two hours to get at the door. Neither of us hurried. #203
-Koharu (neutral): They found him over by the school, on the third day. So people say he was on his way out. They say he nearly made it. #204
+Koharu (neutral): They never found him. So people can say what they like, and what they like is that he was on his way out. They say he nearly made it. #204
 Itsuki: But he rang the bell. #205
 Koharu (neutral): There's two switches. One here, and one up on the embankment. Everyone's always sort of let on it was the top one, and he slipped. #206
 Koharu (sad): If the key's in there, he rang it from here. And then he stood here, and I opened the gate on him. #207
@@ -389,7 +393,7 @@ I woke at five, with a ring round my ear. It was still tight. Across the way, st
 @music slack-water
 @ambience sea
 She spent Saturday morning on the embankment, putting the top bell switch in order and running a new line to the mast. #306
-There was no need for it. She left his key in it. #307
+There was no need for it. She did away with the lock, and fitted a big button that anybody could press. She hung his key on the post beside it. #307
 She spent the afternoon borrowing a towel to wrap the slate in. #308
 At dusk I happened to be residing at the foot of the tower path when she came along with it under her arm. #309
 It was a good thick one, marked PROPERTY OF ODA BATHS. #310
@@ -398,7 +402,7 @@ Itsuki: I'd give it to her first. #312
 Koharu (sad): I taught her to ride a bike. She did it with her eyes shut. She won't know that, she'll just see me stood there. #313
 Koharu (neutral): If I'm not down in an hour, I've been thrown off. #314
 @hide koharu
-There are a hundred and four steps. I heard her take them at a run, and then, for the last twenty, not. #315
+There are eighty-eight stairs. I heard her take them at a run, and then, for the last twenty, not. #315
 @sfx knock
 @music off
 The sun went into a long, hard-edged bank of cloud that I hadn't noticed before, very low down in the south. #316
@@ -407,7 +411,7 @@ The lamp came on in the clean window. There were two shapes in it, a metre apart
 Then there was only one, rather wide, and yellow on one side. #319
 @music september
 It was quite dark when she came down. She had a wet patch on her shoulder the size of a dinner plate, and no towel. #320
-Koharu (neutral): She read it, and she said, "He's spelled it right, he never spelled it right." Then her legs went. #321
+Koharu (neutral): She read it, and she said, "He's put my whole name. He only ever put N." Then her legs went. #321
 Itsuki: Did you tell her about the bell? #322
 Koharu (sad): I got as far as "Fridays". She'd got hold of me by then, and it didn't seem to be about me. It's a funny feeling. It'll have to be another day. #323
 Koharu (neutral): She still smells the same. Toast and cupboards. #324
@@ -550,8 +554,8 @@ Koharu (blush): It's on order. #428
 @ambience hum
 We had nine hours of that. #429
 On Sunday morning there was a swell running with no wind behind it, and Daigo came to say that we were wanted in Charts. He said it without any commentary. #430
-The foreman was there, and the Director. Sayo had a photograph on the table, of a typhoon. #431
-Sayo (neutral): It turned at four this morning. It is nine hundred and twenty hectopascals, and it is coming here. It will arrive with the highest tide of the year. #432
+The foreman was there, and the Director. He had locked Sayo out of the hall the day before, nobody knew why. She had a photograph on the table, of a typhoon. #431
+Sayo (neutral): It turned on Friday, and at four this morning it stopped wavering. It is coming here. It will arrive with the highest tide of the year. #432
 Hatori (neutral): The Board's forecast puts the surge at noon on Tuesday, the first. #433
 Sayo (neutral): I think that it may be sooner, but I cannot prove that until it is nearer. #434
 Koharu (neutral): How high? #435
@@ -584,7 +588,7 @@ Koharu (tearful): I got one across, Mainland. I'd got the hang of it. I was goin
 She wasn't going to refuse. I don't think that it had crossed her mind. She was just standing there, while it was still a street. #455
 @choice #456
 * [-2] "The foreman could turn it. It needn't be you." #457
-  Koharu (angry): And have HER lie awake? She's got a nice life, she keeps bees. #458
+  Koharu (angry): And have HER lie awake? She's got a nice life, she keeps ferrets. #458
   Koharu (sad): I've already got the hands for it. There's no sense spoiling another pair. #459
 * [+5] "It'll be quicker next time." #460
   Koharu (surprised): Next time? #461
@@ -655,7 +659,7 @@ We watched it go out past the end of the wall and start climbing. #506
 Koharu (neutral): Reason? #507
 Itsuki: I live here. #508
 Koharu (blush): Present and correct. #509
-She picked up the bag. It weighed nothing, I found out afterwards. She had only put the jumpers in, and kept everything that I'd have had to come back for. #510
+She picked up the bag, and it nearly had her over. She had packed every last thing I owned, and sandwiches. It had been a proper choice. #510
 @music falling-glass
 Halfway up the ninety steps, something touched the back of my neck, and I turned round to see who it was. #511
 It was the wind. It was quite warm, and it didn't come in puffs. It just started. #512

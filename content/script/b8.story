@@ -1,4 +1,4 @@
-@ids 505
+@ids 511
 @title One True Answer #1
 @recap Itsuki worked out that Sayo has always meant to take her mother's place, and she admitted that she does not want to. Locked out of the hall with a typhoon coming, they have one night, a bathhouse keeper, Daigo and a crab. #2
 
@@ -28,8 +28,8 @@ We carried a tin of paint up a hundred and twenty steps and did the fox's paw. #
 @echo stamps sayo
   @show sayo smile
   At the post office she asked for a sheet. The Postmistress had to sit down. #20
-  But when she came to it there was only the one card left to write, so she stuck all twenty slugs on that, round the edge, like a wreath. #21
-  "Dear Slack Water. I am moving to a place with no collections. Thank you for the kitchen. Please do not read this one in a funny voice." #22
+  But when she came to it there was only one card left that mattered, to go on Friday. It was a long one, and took two slugs. She gave back the rest. #21
+  "Dear Slack Water. I am moving on Monday." She had put in a line of thanks for the kitchen, and taken it out again. It would have been read in that voice. #22
 @end
 She said "Bell" at every corner, and sometimes on the straight. She had her whole arm round my waist. It was to protect the cash box. #23
 Tamura: Four thousand minutes? Miss Tokiwa, it was only a bench. #24
@@ -67,7 +67,7 @@ Sayo (smile): That is a hundred and six pages. I had no idea that it would be so
 @music hold-this
 @ambience pump
 She left Koharu's page until Tuesday. #46
-The pump house is a brick shed on the embankment, and with five pumps going it makes your eyes shake. Koharu was on top of the biggest, with a grease gun. #47
+The pump house is a brick shed on the embankment, and with seven pumps going it makes your eyes shake. Koharu was on top of the biggest, with a grease gun. #47
 Koharu (angry): If you've come to have the other cheek done, I'm busy. #48
 Sayo (neutral): It was not your welder. #49
 Koharu (neutral): I know it wasn't a welder. Everyone knows it wasn't a welder. You're standing next to it. #50
@@ -120,7 +120,7 @@ It was quite a thick folder. It had tabs. One of the tabs said IF SHE ASKS, and 
 Sayo (neutral): She will want to go back to the Sounder at once, and look for something. She is not to be allowed to until she is strong. It will keep. #90
 Itsuki: Look for what? #91
 Sayo (neutral): She is always looking for something. Generally her pen. #92
-Then she gave the report. Eggs were down. A typhoon had been born near Guam, and was expected to go to China. #93
+Then she gave the report. Eggs were down. The typhoon that had been loitering off Guam was expected to go to China. #93
 Sayo (smile): I have had the house aired, and put your room back as it was. I have moved my things into the box room, as they take up very little space. #94
 Sayo (smile): I have had a melon ice. You would not have liked it. I have been on a bicycle a good deal, and in a tub. #95
 Sayo (smile): I should like you to know that it has been a very full summer. I would not want you to think afterwards that I had not had one. #96
@@ -128,23 +128,29 @@ She leaned over and put her left arm down on the pillow, so that the watch was n
 Sayo (sad): You used to do this when I could not sleep. You said that it was to keep the arm out of the way. I have been meaning to return it. #490
 @sfx watch-tick
 Sayo (neutral): That concludes the report. #98
-Dr Kuroda was in the corridor as we came out, pretending to read a chart. #99
-Kuroda: She's asked me whether the other bed in there is spoken for. Long term. Is she expecting you to have a relapse? #100
+Dr Kuroda was waiting in the corridor. She let Sayo go by, and put her arm across the doorway. #99
+Kuroda: She's asked me whether the other bed is free. Long term. Is she expecting you to have a relapse? #100
 Itsuki: No, it's all fixed. I'm not going to lose anything. #101
-Kuroda: That's nice. She wanted to know if it got the morning sun. #102
+Kuroda: Who says so? #506
+Itsuki: She does. I asked her properly. She can't lie, Doctor, she goes a funny colour. #507
+Kuroda: She's had her teeth seen to. She's asked me how often you turn a patient of forty-eight kilos. Her mother weighs forty-three. #508
+Itsuki: She's very thorough. #509
+Kuroda: I've known that girl since she was a minute old, and she has never once said goodbye to me. She's done it three days running. #510
+I remember feeling sorry for her. It must be hard, I thought, to be a doctor, and not be able to see a person happy without looking for the cause. #511
+Kuroda: Well, you know her best. She wanted to know if it got the morning sun. #102
 
 == dry-land
 @date 27 August
 @bg dry-quarter noon
 @music low-quarter
 @ambience cicadas
-On Thursday the pumps sucked air, and the Low Quarter was dry. #103
-Four hundred people went down the embankment in boots, with buckets and prams. It was very quiet. Everything was the same soft grey. #104
+At eight minutes to twelve on Thursday the thudding stopped, and the Low Quarter was dry. Sayo had predicted noon, and was generous about it. #103
+Four hundred people went down the embankment in boots, with buckets and prams. They left the first footprints, and kept turning round to look at them. #104
 She had the address from the log. We found it next to Mrs Oda, who was already on her knees, scrubbing a step that led to no door. #105
 @show sayo neutral
-Sayo (neutral): You need not go in. #106
-Itsuki: I know. I'm just seeing if anything happens. #107
-Nothing did. It was a small house with a bicycle pump in the hall. None of the three had been there when he was by himself, so I'd never seen his room. #108
+Sayo (neutral): You need not go in. I can measure it for you. #106
+Itsuki: I'd like to see the part that nobody was watching. #107
+That was upstairs, with the door shut. None of the three had been there when he was by himself, so nobody had ever been able to pass it on. #108
 There was a bed frame, and a shelf with a jar of something. On the wall, low down, where you could reach it lying in bed, someone had scratched a row of marks. #109
 Itsuki: What do you think he was counting? #110
 Sayo (sad): It cannot be determined. #111
@@ -370,7 +376,7 @@ She had gone a bit quick. I put a small pencil dot beside it. #455
 @music falling-glass
 @ambience hum
 On Friday the typhoon changed its mind about China. #232
-By Saturday morning it had a name and an eye. The Official Forecast had it passing at a considerate distance on Tuesday the first, at noon, in office hours. #233
+By Saturday morning it had an eye. The Official Forecast had the surge arriving on Tuesday the first, at noon, in office hours. #233
 We went in at nine, to look at the padlocks. Sayo's key went into the hall door and wouldn't turn. #234
 It was opened from inside. He had on a black suit that I'd never seen, and he had cut himself shaving. #235
 @show sayo surprised
@@ -399,7 +405,7 @@ Hatori (neutral): It is sealed. It goes by tomorrow's boat, and the Board will o
   But if she knew, she would contest it. She would write to the Board with appendices, and prove that it was she, and she would win. She always did. #255
   It was one page. #256
   The gate, the siren and the tether, all three, and against them one name, which was G. Hatori. Nobody else had been of an age to be responsible. #460
-  He had been on the far side of the Ring that night, looking at a gauge. He had left four children and a storm in the charge of a door marked KEEP OUT. #257
+  He had been at Gate Six that night, and had sent for every crew. He had left four children and a storm in the charge of one padlock. #257
   He had tried it over on Reiko at dawn, after the tide tables. He always did the tables first, at five, and was gone before the goose was up. #258
   Two thousand, five hundred and fifty-four mornings. He had thought that he was reading to an empty room, and had been able to put some expression into it. #259
   Since the drill he had been too shy to do more than the figures. #260
@@ -412,7 +418,7 @@ Sayo (neutral): I see. That is quite proper. I should have done the same. #263
 Hatori (sad): Yes. I am afraid that you would. #264
 He had begun to close the door. My foot was on the mat, and the mat was technically inside. #265
 @choice #266
-* [-2] "She was eleven, you coward. You're meant to be her family." #267
+* [-2] "She was twelve, you coward. You're meant to be her family." #267
   Hatori (sad): Both points are covered in the report. #268
   Sayo (angry): Amagai, that will do. He has signed twenty-one school reports and he has never once been late with my vaccinations. #269
   Sayo (sad): You are not to call him names. He is the only one that I have had. #270
@@ -545,8 +551,8 @@ He shook my hand, and went and stood by the ticket hut, where he could see the w
 @hide hatori
 Sayo hadn't come. We had thought that it would look better. #344
 Deckhand: Well, now. Going home, is it? That's right. That's best. #345
-Itsuki: I brought your lunch box back. Sorry it's been so long. I couldn't get the spoon. #346
-He opened it. Mrs Oda had filled it, and on top of the rice, in strips of seaweed, she had written LOOK THE OTHER WAY. #347
+Itsuki: Mrs Oda says that this is yours, and you're to open it now, while it's warm. #346
+It was his lunch box. She had filled it, and on top of the rice, in strips of seaweed, she had written LOOK THE OTHER WAY. #347
 He read it for about as long as he had read my ticket. #348
 Deckhand: I carried you off this island once. In a blanket, with your dad. You looked at me like I was a wall. #349
 Deckhand: I've always thought, if he ever comes back, I'll see he gets away again safe. That's all I've wanted, all summer. #350

@@ -1,4 +1,4 @@
-@ids 478
+@ids 482
 @title Open Lines #1
 @recap Itsuki asked the town to break the Quiet, and the telephone rang until dawn. The Director has taken the blame for everything, Koharu brought Noemi something in a towel, and the last ferry has gone. #2
 
@@ -127,7 +127,7 @@ Nagi: THEY WERE PUT IN AFTERWARDS! #94
 @sfx telephone
 Tamura: You had it up the one side so that you could eat the plain half first and have something to look forward to. You explained it to me. You were four. #95
 @sfx telephone
-Examiner: You swam like an otter. I had you down for the county. When I had to get you out with that boathook, I went behind the hut and bit my hat. #96
+Examiner: You did a length at four years old. I had you down for the county. When I had to get you out with that boathook, I went behind the hut and bit my hat. #96
 @sfx telephone
 Postmistress: You posted yourself. You'd got the right stamps on, so I had to. I took you round to Mrs Oda's in the bag, and she refused delivery. #97
 Noemi had given up on the cards. She was working the switchboard with both hands and a knee. #98
@@ -169,7 +169,7 @@ Father: You were a lovely little boy. You're all right now, too. I'm on a ship. 
 By four I had filled the notebook, and was going up my arm. #122
 They had been very good about one thing, without being asked. Nobody touched the Night. #123
 Nobody put the other three in, either; it was always "you and some friends". #433
-Koharu and Sayo still hadn't been told. One was next to five pumps, and couldn't hear. The other, I was fairly sure, was taking it all down. #124
+Koharu and Sayo still hadn't been told. One was next to seven pumps, and couldn't hear. The other, I was fairly sure, was taking it all down. #124
 @sfx telephone
 @show noemi smile
 Hirano: Is that the wireless? I've been holding for two hours. I don't want you, lad, I've nothing on you, you were just a noise. Is she there? #125
@@ -247,8 +247,8 @@ Noemi (tearful): I've said such stupid things. #180
 @bg dry-quarter noon
 @music low-quarter
 @ambience cicadas
-On Thursday the pumps sucked air, one after another, and were switched off, and the Low Quarter was dry. #181
-It was all one colour. #182
+On Thursday the frogs fell silent, one after another, all seven. The Low Quarter was dry. #181
+It looked like a plaster cast of a town. #182
 Everything up to the eaves had been dipped in the same fine grey, the doorknobs and the bicycles and the fig tree. #434
 We had done a four-minute dive that morning, with the doctor holding the watch, and I hadn't lost a thing. #183
 The Board had had the ticket by lunch, and had announced that the surge would come at noon on the first, and be moderate. #435
@@ -261,13 +261,17 @@ Noemi (neutral): I think it's vulgar. I shan't be taking it up. #189
 Her voice had come back about a tone lower, with a burr on it. I was hoping it would stay. #190
 Itsuki: You said it on the tape. #191
 Noemi (neutral): I was young, and it was an emergency. This is you. Third along, with the ball. #192
-The door had gone. I stood on the step, and waited to be overcome. #193
+The door had gone. I stood on the step, and became aware that the shovels had stopped, all the way down Net Lane. #193
+They had gathered at a tactful distance, about sixty of them. Mr Tamura had his handkerchief out in advance. #479
+Nagi: Don't mind us! Take your time! It'll all come flooding— it'll all come back! #480
+I went in quickly, and round the corner, where they couldn't see. #481
 It was a small, grey, empty room, with a grey table. There was a grey cup on it. A crab of the ordinary kind went sideways under the stairs. #194
-Noemi (neutral): You had your height done at the Spanner's, so there's no doorpost. Your bed was under the skylight. You kept a jar of something on that sill, and it burst. #195
-Itsuki: It's a nice house. #196
-Noemi (sad): Nothing? #197
-Itsuki: Nothing. I'm sorry. I did think that there would be. #198
-Itsuki: Everyone's been so glad to have him back. I keep waiting for them to notice that it's only me. #476
+Noemi (neutral): Your bed was under the skylight. You kept a jar of something on that sill, and it burst. I can prompt you, if you want to give them a sob. #195
+Itsuki: Would it be very wrong? #196
+Noemi (sad): It'd make their year. And then you'd have to do the stairs, and the back yard, and be him at Christmas. #197
+I thought about it. Then I put my head out of the window, and said that I was sorry, it seemed a nice house, but I had never seen it before. #198
+There was a silence. A woman said, "Well, it's had a lot of mud," and somebody picked up a shovel, and they all went back to work. #482
+Itsuki: They've been so glad to have him back. I keep waiting for them to mind that it's only me. #476
 Noemi (sad): I've got so much of it. I've got where the biscuits were. It seems such a waste, me having it, when you're the one who's got to stand there. #199
 She had put her hand flat on the wall, at about the height of a light switch for a child. #200
 Noemi (neutral): I keep getting you mixed up. I'll be looking at you, and he goes by, with his socks down. I nearly wiped your nose yesterday. #201
@@ -287,7 +291,7 @@ She took her hand off the wall. It left a clean print, with the old wallpaper in
   It took a clothes prop and both of us. It had been red. When it hit the ground it didn't bounce, it just sat down. #213
   Noemi (smile): That was my throw, you know. It's the only time that I ever got one to go up. #214
 @end
-We came back by Dairy Street. At the bottom of it you could see the mast, all of it now, and at its foot a little shed with the door off. #215
+We came back by Dairy Street. At the bottom of it you could see the mast, all of it now, and at its foot a little concrete shed. #215
 The silt had drifted up inside as high as the window. A man was going by it with a wheelbarrow. #216
 Itsuki: Do you want to? #217
 Noemi (neutral): No. #218
@@ -576,7 +580,7 @@ She looked at the red light. She looked at the fader, which was about four centi
 Noemi (blush): Listeners, there's going to be a short technical fault. #419
 I went round the desk and kissed her. #475
 She got it wrong, and so did I. The headphones clashed. There was something hard and flat in the way, and the boiled egg in her top pocket went off. #420
-Then she shook back her sleeves, and took my face in both hands, and corrected it. #421
+Then she shook back her sleeves, and took my face in both hands, and went for a second take. #421
 I've no list for it. I wasn't counting. It's the only stretch of that summer for which I haven't got a figure. #422
 But there is one, because the Nanny was keeping it for us. She had been waiting six years for Noemi Urabe to be quiet for sixty seconds. #423
 @sfx tape-click
@@ -585,6 +589,6 @@ Somewhere behind me an arm swung out, and came down, and a man began to sing abo
 Noemi (blush): She thinks I'm dead. #425
 Itsuki: Are you? #426
 Noemi (smile): I'll let you know. #427
-Up from the Low Quarter, faint and ragged on the rising wind, came the sound of four hundred people banging on saucepans. #428
+Up from the Low Quarter, faint and ragged on the warm air, came the sound of three hundred people banging on saucepans. #428
 @sfx thunder
 Behind it, a long way south, something else cleared its throat. #429
