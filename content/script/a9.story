@@ -1,4 +1,4 @@
-@ids 533
+@ids 540
 @title Gate Nine #1
 @recap The surge came twelve hours early, with the families still in the Low Quarter and the pawl still bolted. Itsuki went down the valve pit, and Koharu took hold of the crank again. #2
 
@@ -12,11 +12,11 @@ They'd had seven years to think about what they wished they had taken, and they 
 Doors went up School Steps, and sinks, and the piano. #5
 Mr Tamura had his weathercock. The Nagi brothers had been told to bring the step, and had brought it. #6
 Koharu (angry): Not the fig! It's DEAD! Who's that with the bus shelter? Put it back! #7
-The wind had been rising all night, a notch at a time. #8
-The clouds were going over in rows, very fast and low. #9
+Sunday's wind had dropped again in the night, which nobody cared for. #8
+There wasn't a cloud or a gull in the whole sky. It looked as if it had been cleared for something. #9
 We had got Two to Seven up on sleepers by dawn, with their hoses laid and capped. Pump One was under a tarpaulin, with more rope on her than the ferry. #10
-Koharu (neutral): Noon tomorrow. So they can have tonight, if they want it, and everybody out by five. #11
-Koharu (neutral): Plate off at six. Then we've the whole morning to stand about and feel sick. #12
+Koharu (neutral): Noon tomorrow. So they can have tonight, if they want it, and everybody out by six. #11
+Koharu (neutral): Plate off straight after. Then we've the whole morning to stand about and feel sick. #12
 Itsuki: Sayo still thinks it'll be sooner. #13
 Koharu (neutral): She thinks ten. I've allowed for nine. What are you taking? Everybody gets one barrow. #14
 Itsuki: There's nothing in sixteen that I know. #15
@@ -69,7 +69,7 @@ Koharu (neutral): It's lower than I remember. You can see right into the pan fro
 Misaki: Forty. #55
 Koharu (surprised): You never do forty. #56
 Misaki: I know, dear. I didn't notice until I'd done it. #57
-The wind had found the chimney, and was getting a note out of it. We ate all forty. #58
+A first hot puff of wind had found the chimney, and was getting a note out of it. We ate all forty. #58
 Afterwards Koharu stayed behind for a moment. I thought that she was saying goodbye to it, and so she was. #59
 One leg had always been short, and she was folding a bit of card. #60
 
@@ -78,9 +78,16 @@ One leg had always been short, and she was folding a bit of card. #60
 @bg sounder-hall lit
 @music the-quiet
 @ambience hum
-At nine we called at the Institute for the latest. Sayo was already in the cradle, in a bathing cap, and Daigo was doing stretches. #61
-Sayo (neutral): It is speeding up. I am going to stay under until I can give you a minute, and Manabe is going to bring it out if he has to carry it in his teeth. #62
-Daigo (neutral): I will, too. #63
+It came on to blow at nine, as we got to the Institute. The Director had had to let Sayo back in. She was in the cradle, and Daigo was doing stretches. #61
+Sayo (neutral): It is speeding up. I am going to stay under until I can give you a minute, and Manabe is going to bring it out. #62
+Daigo (sad): I've never got a minute before. I've never got nearer than "teatime". I did tell them. #63
+He had stopped stretching. He'd written HOURS on the back of one hand and MINUTES on the other, in case he should mix them up. #534
+Daigo (sad): It ought to be you, really. Everybody knows it ought. What if I drop it? #535
+Koharu (neutral): Manabe. How long did you hold that hose? #536
+Daigo (surprised): Which time? #537
+Koharu (neutral): When it was on. When it had you over the wall and back. I was shouting let go, and you never. Eleven minutes, I made it. #538
+Koharu (neutral): You don't drop things. You don't know what they're for, but you don't drop them. I've put you up to Lamp. #539
+He didn't say anything, in any person. He got into the water and lay there with both fists shut. #540
 @hide daigo
 Sayo (neutral): It must be the minute, Isobe. Early, and the basin is full before the crest comes. Late, and there is no point. I shall put it on all the loudspeakers. #64
 Koharu (neutral): And I don't turn till I hear the bell. Mrs Oda's on the top switch with the list. She rings when she's ticked the last one up the steps. #65
@@ -142,7 +149,7 @@ Koharu (neutral): The lever. I greased it in June. It'd go with one finger. #497
 Noemi (sad): It's not the stiffness, Spanner. #498
 Koharu (sad): No. It never is. I've got one like that. #499
 They stood side by side, watching a dustbin go up the street. #500
-Koharu (neutral): You won't remember this. You couldn't ride a bike, and I said I'd hold the saddle, and you went right down Cockle Street with your eyes shut, screaming. #501
+Koharu (neutral): You won't remember this. You couldn't ride a bike, and I said I'd hold the saddle, and you went right down Cockle Lane with your eyes shut, screaming. #501
 Noemi (surprised): And you'd let go, and I'd been doing it by myself all along. #502
 Koharu (angry): I had NOT let go. I said I'd hold it. I ran the whole way and went through a fence. #503
 Noemi (tearful): Oh. That's much better. That's not how that one usually goes. #504
@@ -169,7 +176,7 @@ On the other side, a long way down, the Low Quarter was dotted with little light
 It took both of us to shut the door. She hung up the lamp, and put the case on the high shelf, and greased the crank, which she had greased at four. #110
 Koharu (neutral): Might as well stop here. I've got a flask. We could do some of yours, to pass the time. Have you had the one with the priest's bicycle? #111
 Itsuki: How many are down there? #112
-Koharu (neutral): All of them. Even the ones who went to the mainland came back for it. They've got Hirano in his yard, in the barrow, he wanted one more night. #113
+Koharu (neutral): Three hundred and six. All that aren't on sandbags. They've got Hirano in his own bed, he wanted one more night. #113
 @sfx power-down
 @bg crank-room storm
 @music off
@@ -181,11 +188,11 @@ The loudspeaker crackled. There was some breathing, and a splash. So it wasn't g
 Sayo: Gate Nine. Twenty-three fifty-five. #117
 Koharu (neutral): She means tomorrow night. That's later. That's good, that's... #118
 Koharu (surprised): She doesn't mean tomorrow. #119
-It was twenty past eleven. The surge was thirty-five minutes away, and four hundred people were standing where we had to put it. #120
+It was twenty past eleven. The surge was thirty-five minutes away, and three hundred people were just where we had to put it. #120
 @music gate-nine
 We got to the window together. The little lights were moving about just as before. #121
 There are no loudspeakers in the Low Quarter, and you couldn't have heard a cannon. #122
-Koharu (tearful): The siren's off. It's all on the mains, there's only the old hand lever. She won't, Mainland. She can't go near it, she goes round by the other stairs. #123
+Koharu (tearful): The tape's on the mains. There's only the old hand lever. She won't, Mainland. She can't go near it, she's worn a path in the roof going round. #123
 Itsuki: I could run down. #124
 Koharu (tearful): A hundred and thirty doors? It took him half an hour, and he knew them! #125
 @sfx thunder
@@ -386,7 +393,7 @@ That was when a corner of the sea door folded over, and the water got to my belt
 @bg crank-room storm
 @music off
 @ambience storm
-I'd said it back, so I came up. It was the hardest thing that I did all night. #281
+I'd said it back, so I came up. Every rung, I thought of a lovely reason not to. #281
 It was sixteen minutes to twelve. She had her thumb on the switch of the field set, and she was searching my face to see if I was still in it. #282
 Koharu (tearful): Who am I? #283
 Itsuki: Koharu Isobe, gates. Don't cut it yet. The hook's gone. #284
@@ -407,7 +414,7 @@ Koharu (neutral): One minute to the bell, if the bell's on time. Twenty-five sec
 Itsuki: I've done seventy-eight. #297
 Koharu (sad): In a BATH. #298
 Koharu (sad): And you'd need the link, to know when to lift. Ten more minutes of it. That's all the rest of you, that's the lot. #299
-She went to the window. The lights had drawn together into a string, going up the steps, and the tail of the string was still a long way down Cockle Street. #300
+She went to the window. The lights had drawn together into a string, going up the steps, and the tail of the string was still a long way down Cockle Lane. #300
 Then she walked over to the crank, and stood as she must have stood before, with her feet apart, and took hold of it. #301
 @if a8_chalk_number
   The spray had been at my chalk. The three thousand had run, and all that you could read now was INCLUDING MUM. #510
@@ -464,7 +471,7 @@ The hatch came down. I got my arm through the twelfth rung, and my head on one s
 It was true that you could hear everything. #334
 Koharu: They're at the chandler's. There's six lights. One's a barrow. Talk, Mainland. You don't have to sound all right. #335
 Itsuki: I'm terrified. It's at my chest. How's the link? #336
-Koharu: It's coming over in lumps. I've just got how you tie your shoes. It's WRONG. #337
+Koharu: It's coming over in lumps. I've just got how you blow your nose. It's WRONG. #337
 I could feel it going. It wasn't pictures any more. #338
 It was more like the props being knocked out from under a boat, one after another, down the length of a slip. #339
 Her thumb was nowhere near the switch. I could feel that too, and what it was costing. #340
@@ -573,7 +580,7 @@ Koharu (tearful): Well, I love you too. And I said it first, when I was sacking 
 Itsuki: I didn't think you'd noticed. #528
 Koharu (blush): I noticed at about two in the morning. I bit through a pillow. #529
 She kissed me, in front of four hundred and twelve people, all of whom were looking at a bucket. #407
-She tasted of pickle, and she'd clearly worked out the angle beforehand. #408
+It was a thorough job, and she'd clearly worked out the angle beforehand. #408
 @cg bare-hands #409
 Then she sat back, and wiped her palm on her knee, and looked at it. It had caught the sun a bit, that week. It was getting a freckle. #410
 She held it out sideways, at about pocket height, with nothing in it. #411
@@ -628,7 +635,7 @@ She let me out at ten past twelve. She had to sit on the floor to reach the key.
 @bg pier noon
 @music september
 @ambience sea
-The ferries started again on Thursday. My father was on the first one, having been taken off his ship by helicopter, and he had two tickets for going back. #444
+The ferries started again on Thursday. My father was on the first one, still in his ship's boots, and he had two tickets for going back. #444
 They had measured me, for the Board. Ninety-seven point three. I was all there, whoever's it was. #445
 Nobody said that I had to go. The foreman had left her hat lying about in a marked manner. #446
 But I'd been to the crank room twice, and both times she had been gentle with me, and kept herself between me and the hatch. #447

@@ -1,4 +1,4 @@
-@ids 544
+@ids 550
 @title Soundings #1
 @recap On the night of the typhoon Itsuki swam his forty metres, and he and Sayo reached the floor of the Sounder. They named the minute that saved the town, and found Reiko, with one tether too few. #2
 
@@ -17,11 +17,17 @@ Nagi: What time tonight? #8
 Sayo (sad): I have not got a time. I have been locked out of the place where the time is. #9
 Man: How high, then? #10
 Sayo (sad): Between nothing much and the end of the town. #11
-Hirano: There's nothing in my stars. I listened specially. It only said I'd have a quiet week, and a nice neap in March. #12
-Sayo (sad): Those were recorded in advance. #13
+Hirano: Eh? Tonight? It wasn't in my stars. I listened specially. A quiet week, she said. #12
+Sayo (sad): Those were recorded in advance. They are out of date. I am afraid that I have reason to know. #13
+It was the nearest that she had ever come to owning up to the voice, and it went by without anyone turning round. #545
+Woman: I've found my mother's sewing box, Miss Tokiwa. It's under the stairs. I've got one corner out. If I go now I shan't ever have it, shall I? #546
+Sayo (sad): No. #547
+Woman: And if it was yours, down there? With one corner out? #548
+Sayo looked at her. She was going to the bottom of the Sounder that night for much the same reason, and she couldn't tell a lie. #549
+Sayo (sad): I should stay. I should be wrong, and I should stay. #550
 Nobody was rude. #14
-They had waited seven years to get at their own cupboards, and they'd been given until noon, and she was a girl on a chest of drawers with no number. #463
-Tamura: We'll only be a few more hours, Miss Tokiwa. I've nearly got down to my wife's piano. If it's really coming, there'll be the siren, won't there? #15
+They had waited seven years to get at their own cupboards, and they'd been given until noon, and she had just told them that she would do the same. #463
+Tamura: We'll only be a few more hours, Miss Tokiwa. The Satos have nearly dug out their piano. If it's really coming, there'll be the siren, won't there? #15
 Sayo (neutral): If there is a siren, how long will you need? #16
 Nagi: We did it in half an hour last time, and that was from bed! #17
 Sayo (neutral): Then keep your boots on, and point the prams at the embankment. I shall try to get you half an hour. #18
@@ -103,8 +109,8 @@ The green light went thirty-four, thirty-four, thirty-five, thirty-four. #67
 @weather storm
 @music three-burglars
 @ambience storm
-It arrived at eight, all at once. By ten the rain was going along the high street without touching it, and the mains had failed. #68
-The Institute had its generator going. We assembled behind the postbox, roped together with the swimming line. #69
+The first gust took the sign off the chemist's at nine. By ten there was seaweed on the tram wires, and the street lamps were stammering. #68
+The Institute had gone over to its generator. We assembled behind the postbox, roped together with the swimming line. #69
 Sayo (neutral): I should like to say again that nobody has told me what they are going to do. #70
 Daigo (laugh): It's filthy conditions, and the team's never trained together! He's loving it! #71
 Oda (angry): Mind my flask. #72
@@ -157,7 +163,7 @@ Itsuki: Yes, sir. #100
 Hatori (sad): I waved. #101
 Sayo (neutral): The swell is at ten seconds, Director. The glass has dropped nine points since supper. It is not coming at noon. #102
 Hatori (sad): I know that it is not. I have been sitting here listening to it not coming at noon. I have rung the Board four times, and they have thanked me for my interest. #103
-Hatori (sad): There are four hundred people in that hole, and I can have the minute for the price of one child. #104
+Hatori (sad): There are three hundred people in that hole, and I can have the minute for the price of one child. #104
 Hatori (sad): It is the same offer as last time. They have not even changed the date. #480
 He had come to the edge of the pool, between us and it. He wasn't barring the way, exactly. He just didn't seem able to be anywhere else. #105
 @choice #106
@@ -432,7 +438,7 @@ Reiko (sad): No. I can see only that mine is leaning on something. #273
 Sayo (neutral): Mother, I had a hundred and forty questions. There is time for one. #274
 Sayo (tearful): Are you cross? #275
 Reiko (surprised): With you? #276
-Reiko (sad): I told a child of eleven to do that, in the voice that I used for bedtime, because I knew that she would not be able to disobey it. #277
+Reiko (sad): I told a child of twelve to do that, in the voice that I used for bedtime, because I knew that she would not be able to disobey it. #277
 Reiko (sad): I have had leisure to review the decision. #507
 Reiko (sad): I would make it again. I have not been cross, Sayo. #278
 Reiko (sad): I have been listening to the price of eggs every day at four, and thinking that I had never deserved such a colleague. #508
@@ -691,7 +697,7 @@ With two cords, her mother says, they can lower it between them, and leave it on
 I lose nothing by going. Memories only travel to a head that's about to wake, and the new tether is to have a valve in it. #539
 So it's every new moon and every full. I swim in the harbour on the other days. I'm up to three hundred metres, and it still looks like a sleeping bag. #439
 @cg long-watch #440
-I wind the watch first, sitting on the edge of the pool. Twenty turns. I had a link put in, and then I had it taken out again, so that it'll fit her. #441
+I wind the watch first, sitting on the edge of the pool. Twenty turns. I wear it on her mother's hole, and keep the one that she punched open with a pin. #441
 Then I pick the question. I get through a good many in a fortnight, and cross them out. #442
 She can afford about a dozen words, and I don't like to waste them on the stopcock. #525
 @sfx dive

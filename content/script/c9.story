@@ -1,4 +1,4 @@
-@ids 598
+@ids 604
 @title Siren #1
 @recap The surge came twelve hours early, with the Low Quarter full of people and the power out. Itsuki went down to knock on the doors, and left Noemi alone with the lever. #2
 
@@ -11,7 +11,7 @@
 Postcard: Dear Slack Water. It has stopped hurting altogether. I have never known it do that. I do not like it. Bad Knee. #3
 On Monday morning there were no birds. There was no wind either, to speak of. The air felt like the inside of a mouth. #4
 The Director had sent for us at ten. He had spent the night on top of the tether's safe, and had the pattern of the handle in his cheek. #5
-Hatori (neutral): Arrangements. The surge is expected at noon tomorrow. It will be some sixty centimetres higher than the wall, or, in the Board's phrase, moderate. #6
+Hatori (neutral): Arrangements. The surge is expected at noon tomorrow. It will be thirty-five centimetres higher than the wall, or, in the Board's phrase, moderate. #6
 Hatori (neutral): At the top of it, Miss Isobe will open Gate Nine, and the Low Quarter will take the difference. #7
 Hatori (neutral): She proposed this herself. I would ask you not to be nice to her. #540
 Hatori (sad): It must be done to the minute. Too soon, and the basin is full before it is needed. Too late, and it is the high street. #8
@@ -19,7 +19,7 @@ Itsuki: And the people down there? #9
 Hatori (neutral): Have been given until six tomorrow morning. They intend to use all of it. There is a piano. #10
 Hatori (neutral): At six, Miss Urabe will sound the siren, by whatever means she customarily employs. #11
 Noemi (surprised): You know that it's a tape? You know about the frog? #12
-Hatori (sad): I was at school with that cough. #13
+Hatori (sad): I served my apprenticeship under that cough. #13
 He unlocked a cupboard, and took out something like a lunch box, with two beads on it and no cord. #14
 Hatori (neutral): The field set. It puts a keel and a diver in touch at up to two kilometres, awake and on their feet. The walkie-talkies will be useless once it starts. #15
 Hatori (neutral): Regulations oblige me to issue it. I have also put a label on, to say that it is not to be used. #16
@@ -64,8 +64,11 @@ Sayo (blush): It is a time. #44
 In the evening we did the round, since it was Monday. Everyone we usually called on had gone down to the Low Quarter, so we went there. #45
 They had been told to take what they could carry. They had swept the steps. #46
 There were curtains up. Somebody had whitewashed a wall. They knew perfectly well what was going to happen to it at noon, and they'd done two coats. #47
-Nagi: We're having our tea in our own kitchen, and I don't care if it's the last thing I do! Which it won't be! We'll be out by six! #48
-Tamura: We thought we'd all just stop the one night. It seems a pity not to, when it's been aired. #49
+Nagi: We're having our tea in our own kitchen! I've brought the cloth! We'll be out by six, so don't start! #48
+Tamura: It's only the one night. We never said goodbye to it, you see, last time. We just ran. I left the supper things. #49
+Tamura: I've washed them up. I know it's silly. I've put them all back in the rack. #599
+Noemi (sad): It isn't silly, Mr Tamura. Will you keep your wireless on? #600
+Tamura: Oh, I'll put it on at twelve, for you. I've only the one battery. #601
 They'd brought down bedding, and lamps. After three days of digging they were so tired that they were walking into things. #50
 Noemi went through it on the luggage rack, facing forwards for once, with her chin on my shoulder. #51
 Noemi (neutral): Left. This is Net Lane, it's got a kink in it. Right at the pump. That's a short cut, behind the dairy, but there's a step down that you won't expect. #52
@@ -75,9 +78,12 @@ She was counting, too. I could feel her jaw going. #55
 Noemi (sad): Three hundred and six. I wish they weren't quite so happy. Happy people sleep like pigs. #56
 The last house in Cockle Lane had a fig tree by the gate, grey to the tips. #57
 Mr Hirano had been put in the front room, on his own bedstead, with seven egg cups along the rail. #542
-Hirano: Fifty years I looked at that crack in the ceiling. I'd been remembering it the wrong way round. #58
+Hirano: Eh? Oh, it's you. That's my crack, in the ceiling. Fifty years I looked at that. She had the side by the wall. #58
 Noemi (neutral): Who's fetching you in the morning? #59
-Hirano: The Nagi boys, at five. I've taken my ears out, so I shall have a lovely night. You'll have to shout. #60
+Hirano: The Nagi boys, at five. You'll have to shout, I've taken my ears out. I never wore them in this room, and I'm not starting now. #60
+Noemi (sad): Couldn't you keep one in? For me? As a trainer? #602
+Hirano: I might hear that she's not there. #603
+There was no answer to that, even from Noemi. She straightened the egg cups. #604
 His hearing aids were in a saucer. Noemi looked at them for a while. #61
 On the way back we passed the crossing. Somebody had dug out the hut, very neatly, and had swept that too. #62
 A new orange cable ran from the foot of the mast, up the side of the embankment, to a post at the top. Koharu was sitting under the post, eating a rice ball. #63
@@ -246,7 +252,7 @@ I reached up behind my ear, and pressed the bead. #145
   Itsuki: I think they float. #184
   She lifted her chin. The jar bobbed away down the aisle, and out at the door, and we heard it clear its throat, once, quite cheerfully, going over a wave. #185
   She looked at her two hands. They were wrinkled from the water, and there was nothing in them at all. #186
-  Noemi (surprised): Aren't they light? They keep going up. #187
+  Noemi (surprised): So that's what they look like. I don't know what they're for, like this. #187
   Itsuki: Then put them on something. #188
 @depth 3
   @bg sea-tram trench
@@ -304,7 +310,7 @@ Man: That's not the tape. #221
 Itsuki: No. Five to twelve. Leave everything, and do the house on each side as you go. #222
 Noemi: Good. That's Dairy Street doing itself. Straight on, twenty steps, and left at the pump. #223
 She was just behind my eyes, a little to one side, with her feet off the ground. She sounded as if she were lying in a hammock. #224
-Noemi: Good evening, and welcome to Net Lane. Nine houses, twenty-two people. Number three's got a baby and number six will want to bring the piano. #225
+Noemi: Good evening, and welcome to Net Lane. Nine houses slept in, twenty-two people. Number three's got a dog and number ten will want to bring the piano. #225
 @sfx knock
 Itsuki: Out! Now! Up the steps! Not the piano! #226
 Woman: It was my mother's! #227
