@@ -11,7 +11,7 @@ const RESET_DELAY_MS = 600;
 
 async function clearStorage(scope: ResetScope) {
   await new Promise((resolve) => setTimeout(resolve, RESET_DELAY_MS));
-  await updateDevState({ session: null });
+  await updateDevState({ session: null, needsRestore: true });
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
     keys.filter((key) => key.startsWith(scope === 'app' ? 'tidelock/' : 'tidelock')),

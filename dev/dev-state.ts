@@ -8,6 +8,8 @@ const DEV_STATE_KEY = 'tidelock-dev/state';
 /** What the stand-ins remember across restarts. */
 export interface DevState extends StoreInventory {
   clockOffsetMs: number;
+  /** After a reinstall, the test store reports no purchase until it is asked to restore. */
+  needsRestore: boolean;
   session: AccountSession | null;
   /** `server` is the real one. Any other value selects the in-memory backend, with that fault. */
   backend: 'server' | BackendFault;
@@ -17,6 +19,7 @@ export interface DevState extends StoreInventory {
 
 const INITIAL_STATE: DevState = {
   clockOffsetMs: 0,
+  needsRestore: false,
   purchases: [],
   pendingProductIds: [],
   session: null,

@@ -33,8 +33,9 @@ export async function approvePendingPurchases(): Promise<void> {
 
 export const testBilling: Billing = {
   getPrices: async () => PRICES,
-  getInventory: async () => getDevState(),
-  restore: async () => getDevState(),
+  getInventory: async () =>
+    getDevState().needsRestore ? { ...getDevState(), purchases: [] } : getDevState(),
+  restore: () => updateDevState({ needsRestore: false }).then(getDevState),
   finish: async () => undefined,
   async purchase(productId) {
     const status = await showPrompt<PurchaseResult['status']>(

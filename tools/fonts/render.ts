@@ -24,7 +24,9 @@ const SOURCES: Record<string, [packageName: string, filePrefix: string]> = {
 const STYLES: Record<string, string> = {
   light: '300Light',
   regular: '400Regular',
-  name: '400Regular',
+
+  // iOS registers fonts by PostScript name, so no two subsets may come from one file.
+  name: '500Medium',
   italic: '400Regular_Italic',
   semibold: '600SemiBold',
   bold: '700Bold',

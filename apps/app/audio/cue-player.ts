@@ -1,5 +1,6 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { getMedia } from '../constants/media';
+import { disposePlayer } from './dispose-player';
 
 const MAX_PLAYER_COUNT = 3;
 
@@ -12,7 +13,7 @@ class CuePlayer {
   setVolume(volume: number): void {
     this.volume = volume;
     for (const player of this.players) player.volume = volume;
-    if (volume === 0) this.players.splice(0).forEach((player) => player.release());
+    if (volume === 0) this.players.splice(0).forEach(disposePlayer);
   }
 
   play(path: string): void {
@@ -21,7 +22,8 @@ class CuePlayer {
     const player = createAudioPlayer(source);
     player.volume = this.volume;
     player.play();
-    if (this.players.push(player) > MAX_PLAYER_COUNT) this.players.shift()?.release();
+    this.players.push(player);
+    this.players.splice(0, this.players.length - MAX_PLAYER_COUNT).forEach(disposePlayer);
   }
 }
 

@@ -1,4 +1,5 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { disposePlayer } from './dispose-player';
 
 const FADE_MS = 1200;
 const FADE_STEP_MS = 50;
@@ -51,7 +52,7 @@ export class LoopChannel {
         1,
         Math.max(0, voice.gain + (voice.source === this.source ? step : -step)),
       );
-      if (voice.gain === 0) voice.player.release();
+      if (voice.gain === 0) disposePlayer(voice.player);
     }
     this.voices = this.voices.filter(({ gain }) => gain > 0);
     this.setVolume(this.volume);

@@ -13,7 +13,9 @@ export type SoundScene = 'menu' | 'story' | 'credits' | 'silent';
 function useLoopChannel(path: string | null, volume: number, isPaused: boolean, isHeld: boolean) {
   const [channel] = useState(() => new LoopChannel());
   useEffect(() => channel.setVolume(volume), [channel, volume]);
-  useEffect(() => channel.setPaused(isPaused), [channel, isPaused]);
+  // A muted player would still take the audio focus from the reader's own music.
+  const isSilent = isPaused || volume === 0;
+  useEffect(() => channel.setPaused(isSilent), [channel, isSilent]);
   useEffect(() => {
     if (!isHeld) channel.setSource(path ? getMedia(path) : null);
   }, [channel, path, isHeld]);

@@ -48,7 +48,12 @@ export const RootNavigator = memo(function RootNavigator({
     >
       {/* With inline requires, `getComponent` defers each screen's code until it is opened. */}
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'fade', freezeOnBlur: true }}
+        screenOptions={{
+          headerShown: false,
+          animation: 'fade',
+          freezeOnBlur: true,
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Title" component={TitleScreen} />
         <Stack.Screen

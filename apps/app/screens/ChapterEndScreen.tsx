@@ -6,16 +6,19 @@ import {
   getRouteId,
   getRunFlags,
 } from '@tidelock/story/runtime';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
+import { Dialog } from '../components/ui/Dialog';
 import { ChapterPage } from '../components/unlock/ChapterPage';
 import { ClosenessSummary } from '../components/unlock/ClosenessSummary';
 import { EndingHint } from '../components/unlock/EndingHint';
 import { useOpenReading } from '../hooks/use-open-reading';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
 import { useChapterLabels } from '../hooks/use-story-text';
+import { selectHasOpenedChapter } from '../store/profile/selectors';
 import { adoptReplay } from '../store/reader/open-thunks';
 
 function ReplayOffer() {
@@ -39,6 +42,7 @@ function ReplayOffer() {
 
 function FinishedChapter({ reading }: { reading: Reading }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { openPlanned } = useOpenReading();
   const { run } = reading;
   const routeId = getRouteId(run.chapterId) ?? getChosenRouteId(getRunFlags(run));
@@ -46,11 +50,24 @@ function FinishedChapter({ reading }: { reading: Reading }) {
     run.chapterId === 'prologue'
       ? routeId && getFirstChapterId(routeId)
       : getNextChapterId(run.chapterId);
+  const isNextNew = useAppSelector(
+    (state) => nextId !== null && !selectHasOpenedChapter(state, nextId),
+  );
+  const [isAsking, setIsAsking] = useState(false);
+  const openNext = (isReplay: boolean) =>
+    nextId && openPlanned((data) => planNextChapter(data, { ...reading, isReplay }, nextId));
   const next = nextId && {
     chapterId: nextId,
     label: t('chapterEnd.next'),
-    onOpen: () => openPlanned((data) => planNextChapter(data, reading, nextId)),
+    // A replay has one bookmark, which the next replay replaces. It is no place for a first reading.
+    onOpen: () => (reading.isReplay && isNextNew ? setIsAsking(true) : openNext(reading.isReplay)),
   };
+
+  function adoptAndOpenNext() {
+    dispatch(adoptReplay());
+    void openNext(false);
+  }
+
   return (
     <ChapterPage
       leavesToTitle
@@ -61,6 +78,15 @@ function FinishedChapter({ reading }: { reading: Reading }) {
       {routeId && <ClosenessSummary result={run} routeId={routeId} />}
       {reading.isReplay && <ReplayOffer />}
       {!next && <EndingHint routeId={routeId} />}
+      {isAsking && (
+        <Dialog
+          title={t('chapterEnd.replayTitle')}
+          body={t('chapterEnd.replayBody')}
+          confirm={{ label: t('chapterEnd.adopt'), onPress: adoptAndOpenNext }}
+          decline={{ label: t('chapter.orderConfirm'), onPress: () => openNext(true) }}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
     </ChapterPage>
   );
 }

@@ -110,7 +110,15 @@ export function EndingScreen({
       </View>
       <View className="flex-1 gap-3" style={{ ...column, paddingBottom: insets.bottom + GUTTER }}>
         {ending && <EndingHeading ending={ending} />}
-        <CreditsRoll />
+        <View className="flex-1">
+          <CreditsRoll />
+          <Scrim
+            stops={[
+              [0.9, 0],
+              [1, 1],
+            ]}
+          />
+        </View>
         <EndingTally />
         <ActionButton
           variant="outline"

@@ -60,8 +60,7 @@ export function SavesScreen({ route: { params } }: ScreenProps<'Saves'>) {
   function handleSlotPress(slot: number) {
     if (mode === 'save' && selectSave(getState(), slot)) setPrompt({ kind: 'overwrite', slot });
     else if (mode === 'save') void dispatch(saveToSlot(slot));
-    else if (params.isInStory && selectHasUnsavedProgress(getState()))
-      setPrompt({ kind: 'load', slot });
+    else if (selectHasUnsavedProgress(getState())) setPrompt({ kind: 'load', slot });
     else loadSlot(slot);
   }
 

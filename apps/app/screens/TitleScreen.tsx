@@ -78,6 +78,7 @@ export function TitleScreen() {
             <View role="heading">
               <Image
                 source={require('../assets/brand/wordmark.png')}
+                accessible
                 accessibilityLabel={PRODUCT_NAME}
                 loading="eager"
                 style={{ width: wordmarkWidth, aspectRatio: WORDMARK_ASPECT_RATIO }}

@@ -1,7 +1,7 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { foregroundChanged, onlineChanged } from './device-slice';
 import { displacedSaveDropped, slotWritten, unlocksChanged } from './profile/slice';
-import { readingMoved, replayStatusChanged } from './reader/slice';
+import { readingMoved, replayAdopted } from './reader/slice';
 import { settingsChanged } from './settings/slice';
 import { shopActivityChanged } from './shop/slice';
 import { persistState } from './storage/persist';
@@ -36,7 +36,7 @@ export function createListeners() {
       foregroundChanged,
       settingsChanged,
       unlocksChanged,
-      replayStatusChanged,
+      replayAdopted,
       displacedSaveDropped,
     ),
     effect: (_action, { dispatch }) => void dispatch(persistState()),
@@ -44,7 +44,7 @@ export function createListeners() {
 
   listen({
     predicate: (action) =>
-      isAnyOf(foregroundChanged, slotWritten, replayStatusChanged)(action) ||
+      isAnyOf(foregroundChanged, slotWritten, replayAdopted)(action) ||
       (onlineChanged.match(action) && action.payload) ||
       (shopActivityChanged.match(action) && action.payload === null),
     effect: (_action, { dispatch }) => dispatch(requestSync()),

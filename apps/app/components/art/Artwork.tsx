@@ -15,6 +15,7 @@ export function Artwork({ path, style = StyleSheet.absoluteFill, ...props }: Art
       accessibilityLabel=""
       accessible={false}
       loading="eager"
+      cachePolicy="memory"
       draggable={false}
       style={style}
       {...props}

@@ -1,5 +1,6 @@
 import type { Stage } from '@tidelock/story/runtime';
 import { View } from 'react-native';
+import { getMedia } from '../../constants/media';
 import { Artwork } from './Artwork';
 import { getBodyFrame, getFaceFrame } from './sprite-layout';
 
@@ -23,8 +24,16 @@ function getSceneryPath({ cgId, background, farSide }: Stage): string | null {
 
 const listShownSprites = ({ cgId, sprites }: Stage) => (cgId ? [] : sprites);
 
-export const countStageImages = (stage: Stage) =>
-  (getSceneryPath(stage) ? 1 : 0) + 2 * listShownSprites(stage).length;
+const getSpritePath = ({ farSide }: Stage, character: string, layer: string) =>
+  `${farSide ? 'moonlit' : 'sprites'}/${character}-${layer}`;
+
+/** Leaves out art that an old save names and this release lacks. */
+export function countStageImages(stage: Stage): number {
+  const spritePaths = listShownSprites(stage).flatMap(({ character, outfit, expression }) =>
+    [outfit, expression].map((layer) => getSpritePath(stage, character, layer)),
+  );
+  return [getSceneryPath(stage), ...spritePaths].filter((path) => path && getMedia(path)).length;
+}
 
 /** A still, square picture of a stage. The far side uses its two-tone copies of the art. */
 export function StagePicture({
@@ -36,9 +45,9 @@ export function StagePicture({
 }: StagePictureProps) {
   const sprites = listShownSprites(stage);
   const sceneryPath = getSceneryPath(stage);
-  const directory = stage.farSide ? 'moonlit' : 'sprites';
+
   const scale = (size * (SCALE_PER_POINT[sprites.length - 1] ?? 0)) / distance;
-  const imageProps = { transition: transitionMs, onLoad: onImageLoad };
+  const imageProps = { transition: transitionMs, onLoad: onImageLoad, onError: onImageLoad };
   return (
     <View className="overflow-hidden bg-abyss" style={{ width: size, height: size }}>
       {sceneryPath && <Artwork path={sceneryPath} {...imageProps} />}
@@ -51,9 +60,9 @@ export function StagePicture({
             scale,
           })}
         >
-          <Artwork path={`${directory}/${character}-${outfit}`} {...imageProps} />
+          <Artwork path={getSpritePath(stage, character, outfit)} {...imageProps} />
           <Artwork
-            path={`${directory}/${character}-${expression}`}
+            path={getSpritePath(stage, character, expression)}
             style={getFaceFrame(scale)}
             {...imageProps}
           />

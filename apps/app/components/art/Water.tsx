@@ -1,4 +1,4 @@
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { COLORS, type ColorToken } from '../../constants/theme';
 import { Scrim } from './Scrim';
@@ -11,17 +11,17 @@ interface WaterProps {
   top: number;
   color?: ColorToken;
   opacity?: number;
-  style?: ViewStyle;
+  left?: number;
 }
 
 /** Fills its parent from `top` down, under a rippled surface. */
-export function Water({ width, top, color = 'urchin', opacity = 0.2, style }: WaterProps) {
+export function Water({ width, top, color = 'urchin', opacity = 0.2, left = 0 }: WaterProps) {
   const surface = createWavePath(width, SURFACE_HEIGHT / 2, width / 2.5, () => 3);
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute bottom-0 self-center"
-      style={{ top: Math.round(top), width, ...style }}
+      className="pointer-events-none absolute bottom-0"
+      style={{ top: Math.round(top), width, left }}
     >
       <Svg width={width} height={SURFACE_HEIGHT}>
         <Path d={`${surface}V${SURFACE_HEIGHT}H0Z`} fill={COLORS[color]} opacity={opacity} />

@@ -25,6 +25,7 @@ interface StageArea {
 const SCALE_PER_HEIGHT = 0.5 / 844;
 /** The image pixels across that one sprite needs beside another. */
 const SHOULDER_WIDTH = 390;
+const SIDE_MARGINS = 200;
 const MAX_SPACING = 620;
 const LISTENER_SCALE = 0.92;
 
@@ -39,9 +40,9 @@ export function layOutSprites(
   const fullScale = Math.max(height, 560) * SCALE_PER_HEIGHT;
   const groupScale = Math.max(
     fullScale * 0.7,
-    Math.min(fullScale, width / (sprites.length * SHOULDER_WIDTH + 60)),
+    Math.min(fullScale, width / (sprites.length * SHOULDER_WIDTH + SIDE_MARGINS)),
   );
-  const spacing = Math.min(width / sprites.length, MAX_SPACING * groupScale);
+  const spacing = Math.min((width * 0.95) / sprites.length, MAX_SPACING * groupScale);
 
   return sprites.map((sprite, index) => {
     const { character } = sprite;

@@ -73,6 +73,7 @@ function PictureTile({ picture, isLarge }: { picture: PictureSummary; isLarge?: 
   if (!isUnlocked) return <LockedTile picture={picture} />;
   return (
     <Touchable
+      testID={`picture-${picture.id}`}
       aria-label={title}
       className="flex-1 justify-end overflow-hidden rounded-xl border border-rail"
       onPress={() => navigation.navigate('PictureViewer', { pictureId: picture.id })}

@@ -7,7 +7,7 @@ import { useOpenReading } from '../../hooks/use-open-reading';
 import { useAppSelector } from '../../hooks/use-store';
 import { selectHasUnreadFarSide, selectReadingData } from '../../store/profile/selectors';
 import { ActionButton } from '../ui/ActionButton';
-import { Dialog } from '../ui/Dialog';
+import { DialogContent } from '../ui/Dialog';
 
 /** The ways into a chapter that is open. */
 export function ChapterActions({ chapterId }: { chapterId: ChapterId }) {
@@ -33,6 +33,13 @@ export function ChapterActions({ chapterId }: { chapterId: ChapterId }) {
         }
       : { title: t('chapter.orderTitle'), body: t('chapter.orderBody'), confirm: readAnyway };
 
+  if (isWarning) {
+    return (
+      <View role="alert" className="max-h-[80%] border-t border-rail bg-deck">
+        <DialogContent {...warning} onClose={() => setIsWarning(false)} />
+      </View>
+    );
+  }
   return (
     <View className="gap-2 border-t border-rail px-5 py-3">
       {hasUnreadFarSide && isRead && (
@@ -60,7 +67,6 @@ export function ChapterActions({ chapterId }: { chapterId: ChapterId }) {
           onPress={() => openPlanned((current) => planReplay(current, chapterId))}
         />
       )}
-      {isWarning && <Dialog {...warning} onClose={() => setIsWarning(false)} />}
     </View>
   );
 }

@@ -74,7 +74,9 @@ export const RouteTree = memo(function RouteTree({
       <View className="grow" style={{ width: menuWidth }}>
         <MapHeading layout={layout} onSelectPrologue={() => onSelect('prologue')} />
         <View className="grow" style={{ minHeight: layout.height + insets.bottom }}>
-          {layout.waterY !== null && <Water width={width} top={layout.waterY} />}
+          {layout.waterY !== null && (
+            <Water width={width} top={layout.waterY} left={(menuWidth - width) / 2} />
+          )}
           <MapLines layout={layout} />
           <RowLabels layout={layout} />
           {ROUTE_CHAPTER_IDS.map((chapterId) => (

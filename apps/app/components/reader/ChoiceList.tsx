@@ -10,6 +10,7 @@ import { useChapterText } from '../../hooks/use-story-text';
 import { selectOptions, type OfferedOption } from '../../store/reader/selectors';
 import { pickOption } from '../../store/reader/step-thunks';
 import { Moon } from '../art/Moon';
+import { Announcer } from '../ui/Announcer';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/Entrance';
 import { Pill } from '../ui/Pill';
@@ -62,6 +63,7 @@ function OptionButton({ option, ...props }: TouchableProps & { option: OfferedOp
 export function ChoiceList() {
   const dispatch = useAppDispatch();
   const options = useAppSelector(selectOptions);
+  const getChapterText = useChapterText();
   const acceptsInput = useInputGuard(CHOICE_GUARD_MS);
 
   function choose({ serial }: OfferedOption) {
@@ -74,6 +76,11 @@ export function ChoiceList() {
 
   return (
     <ScrollView className="mt-3 grow-0" bounces={false} persistentScrollbar>
+      <Announcer
+        message={options
+          .map(({ textKey }, index) => `${index + 1}. ${getChapterText(textKey).text}`)
+          .join(' ')}
+      />
       <Entrance durationMs={CHOICE_GUARD_MS} style={{ gap: 8 }}>
         {options.map((option) => (
           <OptionButton

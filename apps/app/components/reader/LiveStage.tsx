@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/use-store';
-import { selectStage, selectWindowLine } from '../../store/reader/selectors';
+import { selectIsAtChoice, selectStage, selectWindowLine } from '../../store/reader/selectors';
 import type { RootState } from '../../store/types';
 import { Artwork } from '../art/Artwork';
 import { NightSky } from '../art/NightSky';
@@ -91,6 +91,7 @@ export const LiveStage = memo(function LiveStage({ insetLeft, hasScrim }: LiveSt
   const { height } = useWindowDimensions();
   const isFarSide = useAppSelector((state) => selectStage(state).farSide !== null);
   const hasPicture = useAppSelector((state) => selectStage(state).cgId !== null);
+  const isAtChoice = useAppSelector(selectIsAtChoice);
   const weather = useAppSelector((state) => selectStage(state).weather);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
@@ -100,6 +101,14 @@ export const LiveStage = memo(function LiveStage({ insetLeft, hasScrim }: LiveSt
         {!isFarSide && !hasPicture && <Cast insetLeft={insetLeft} />}
         {!isFarSide && weather && <Rain weather={weather} />}
       </StageEffects>
+      {hasScrim && isAtChoice && (
+        <Scrim
+          stops={[
+            [0.36, 0],
+            [0.6, 0.85],
+          ]}
+        />
+      )}
       {/* The scrim also hides the lower edge of the sprites, so only a picture goes without. */}
       {(hasScrim || !hasPicture) && (
         <Scrim

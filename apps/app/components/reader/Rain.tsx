@@ -20,8 +20,10 @@ export const Rain = memo(function Rain({ weather }: { weather: Weather }) {
   const window = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const { spacing, length, fallMs, slantDegrees, opacity } = RAIN_STYLES[weather];
-  const { height } = window;
-  const width = window.width + height * Math.tan((slantDegrees * Math.PI) / 180);
+  // Large enough to cover the screen once it is rotated.
+  const overhang = Math.sin((slantDegrees * Math.PI) / 180);
+  const width = Math.round(window.width + window.height * overhang);
+  const height = Math.round(window.height + window.width * overhang);
   const streaks = Array.from({ length: width / spacing }, (_, index) => {
     const [x, y] = [
       Math.round(getScatter(index, 1) * width),
@@ -39,8 +41,14 @@ export const Rain = memo(function Rain({ weather }: { weather: Weather }) {
 
   return (
     <View
-      className="absolute self-center"
-      style={{ width, height, transform: [{ skewX: `${-slantDegrees}deg` }] }}
+      className="absolute"
+      style={{
+        width,
+        height,
+        left: (window.width - width) / 2,
+        top: (window.height - height) / 2,
+        transform: [{ rotate: `${slantDegrees}deg` }],
+      }}
     >
       <Animated.View style={[{ top: -height }, !isMotionReduced && fall]}>
         <Svg width={width} height={height * 2}>

@@ -12,10 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useLocale } from '../../hooks/use-locale';
-import { useAppSelector } from '../../hooks/use-store';
+import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels, useMenuText } from '../../hooks/use-story-text';
 import { formatStoryDate } from '../../locales/formats';
 import { selectStage, selectSynchroAffinity } from '../../store/reader/selectors';
+import { modeChanged } from '../../store/reader/slice';
 import { AppText } from '../ui/AppText';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
@@ -84,6 +85,7 @@ function FarSideHeading({ secretId }: { secretId: string }) {
 
 function RecapOffer({ chapterId }: { chapterId: ChapterId }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
   const { full } = useChapterLabels(chapterId);
   const recap = useMenuText()(
@@ -91,7 +93,13 @@ function RecapOffer({ chapterId }: { chapterId: ChapterId }) {
   );
   return (
     <>
-      <Touchable className="min-h-11 justify-center" onPress={() => setIsOpen(true)}>
+      <Touchable
+        className="min-h-11 justify-center"
+        onPress={() => {
+          dispatch(modeChanged('manual'));
+          setIsOpen(true);
+        }}
+      >
         <Pill icon="book-outline" color="urchinText" label={t('reader.previously')} />
       </Touchable>
       {isOpen && (

@@ -1,27 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, Pressable, ScrollView, Text, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterText } from '../../hooks/use-story-text';
 import { lineCompleted } from '../../store/reader/slice';
 import { tapStage } from '../../store/reader/step-thunks';
+import { Announcer } from '../ui/Announcer';
 import type { AppTextProps } from '../ui/AppText';
 import { TypedText } from './TypedText';
-
-const IS_WEB = Platform.OS === 'web';
-
-/** Announces a line once, whole. Browsers have no announcement call, so they get a live region. */
-function LineAnnouncer({ announcement }: { announcement: string }) {
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
-  return (
-    IS_WEB && (
-      <Text aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
-        {announcement}
-      </Text>
-    )
-  );
-}
 
 interface StoryLineProps extends Pick<AppTextProps, 'face' | 'size' | 'color' | 'className'> {
   textKey: string;
@@ -39,8 +23,8 @@ export function StoryLine({ textKey, speakerName, ...textProps }: StoryLineProps
 
   return (
     <ScrollView bounces={false} contentContainerClassName="grow">
-      <LineAnnouncer announcement={isSkipping ? '' : spokenLine} />
-      <View aria-hidden={IS_WEB} className="grow">
+      <Announcer messageId={textKey} message={isSkipping ? '' : spokenLine} />
+      <View aria-hidden={Platform.OS === 'web'} className="grow">
         <Pressable
           aria-label={spokenLine}
           tabIndex={-1}

@@ -67,13 +67,7 @@ function DepthScale({ affinity, color }: GaugeProps) {
           className="justify-center pl-[50px] pr-1 pt-2"
           style={{ height: getScaleY(to - from) }}
         >
-          <Water
-            width={GAUGE_WIDTH}
-            top={-5}
-            color="sayo"
-            opacity={0.32 / depth}
-            style={{ left: 0 }}
-          />
+          <Water width={GAUGE_WIDTH} top={-5} color="sayo" opacity={0.3 / depth} />
           <AppText
             variant="name"
             size={depth === reachedDepth ? 16 : 14}

@@ -6,8 +6,9 @@ import { getSpeakerColor, type ColorToken } from '../../constants/theme';
 import { useLayout } from '../../hooks/use-layout';
 import { useAppSelector } from '../../hooks/use-store';
 import { useMenuText } from '../../hooks/use-story-text';
-import { selectIsAtChoice, selectWindowLine } from '../../store/reader/selectors';
+import { selectIsAtChoice, selectStop, selectWindowLine } from '../../store/reader/selectors';
 import { Ripples } from '../art/Ripples';
+import { Announcer } from '../ui/Announcer';
 import { AppText } from '../ui/AppText';
 import { RewindButton } from './RewindButton';
 import { StoryLine } from './StoryLine';
@@ -37,7 +38,8 @@ export function TextWindow() {
   const getMenuText = useMenuText();
   const size = useReadingSize();
   const { height } = useLayout();
-  if (!line) return null;
+  const cgId = useAppSelector((state) => selectStop(state)?.line.cgId);
+  if (!line) return <Announcer message={cgId ? getMenuText(CATALOG_KEYS.picture(cgId)) : ''} />;
 
   const { speakerKey, isSpeakerHidden, textKey } = line;
   const speakerName =

@@ -1,11 +1,13 @@
 import { getTypingMsPerCharacter } from '@tidelock/shared';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Text } from 'react-native';
+import { addAlpha } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/use-store';
 import type { LocalizedText } from '../../store/story/localized-text';
 import { AppText, protectWordBreaks, type AppTextProps } from '../ui/AppText';
 
-const UNTYPED_STYLE = { color: 'transparent' };
+/** Android reads `transparent`, which is 0, as no colour at all. */
+const UNTYPED_STYLE = { color: addAlpha('foam', 0) };
 
 interface TypedTextProps extends LocalizedText, Omit<AppTextProps, 'locale' | 'children'> {
   isComplete: boolean;

@@ -26,7 +26,7 @@ export function WindowFrame({ speakerName, speakerColor, minHeight, children }: 
   return (
     <View
       pointerEvents="box-none"
-      className="mt-[22px] shrink rounded-2xl border border-silt/40 px-5 pb-5 pt-7"
+      className="mt-[22px] shrink rounded-2xl border border-silt/40 px-5 pb-6 pt-7"
       style={{ minHeight, backgroundColor: addAlpha('cabin', opacity) }}
     >
       {speakerName !== null && (

@@ -93,7 +93,7 @@ function QuestionCard({ secret }: SecretCardProps) {
       {answerRouteId && (
         <Bust routeId={answerRouteId} width={100} style={{ right: -4, bottom: -8 }} />
       )}
-      <AppText variant="overline" color="haze">
+      <AppText variant="overline" color="haze" className="-mr-20">
         {joinLabels(t('secrets.unanswered'), useChapterLabels(secret.hiddenIn).position)}
       </AppText>
       <AppText role="heading" aria-level={2} variant="subheading">

@@ -12,6 +12,7 @@ import { useMoon } from '../../hooks/use-moon';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels, useMenuText } from '../../hooks/use-story-text';
 import { useTween } from '../../hooks/use-tween';
+import { selectStop } from '../../store/reader/selectors';
 import { revealDismissed } from '../../store/reader/slice';
 import { advanceLine } from '../../store/reader/step-thunks';
 import { Avatar } from '../art/Avatar';
@@ -88,12 +89,13 @@ export function SecretReveal({ secretId }: { secretId: string }) {
     state.story.index.secrets.find(({ id }) => id === secretId),
   );
   const title = useMenuText()(CATALOG_KEYS.secret(secretId, 'title'));
+  const isOnRevealLine = useAppSelector((state) => selectStop(state)?.line.reveals === secretId);
   const acceptsInput = useInputGuard(DISMISS_GUARD_MS);
   useEffect(() => cuePlayer.play('interface/reveal'), []);
 
   function keepReading() {
     dispatch(revealDismissed());
-    dispatch(advanceLine());
+    if (isOnRevealLine) dispatch(advanceLine());
   }
   function openJournal() {
     dispatch(revealDismissed());

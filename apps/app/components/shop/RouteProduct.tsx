@@ -46,6 +46,7 @@ export function RouteProduct({ routeId, isRow }: { routeId: RouteId; isRow: bool
         </AppText>
         <BuyButton
           productId={productId}
+          className="min-h-[54px]"
           variant="secondary"
           label={t('shop.buy')}
           aria-label={t('shop.buyRoute', { route: routeId })}

@@ -65,6 +65,7 @@ export function TitleMenu({ isStacked }: { isStacked: boolean }) {
         {links.map(({ label, onPress }) => (
           <Touchable
             key={label}
+            aria-label={label}
             className="min-h-11 min-w-11 justify-center px-2"
             onPress={onPress}
           >
@@ -78,6 +79,7 @@ export function TitleMenu({ isStacked }: { isStacked: boolean }) {
         {SHORTCUTS.map(({ screen, labelKey, icon, color }) => (
           <Touchable
             key={screen}
+            aria-label={t(labelKey)}
             className="min-h-[52px] shrink grow items-center justify-center gap-1 px-1"
             onPress={() => navigation.navigate(screen)}
           >

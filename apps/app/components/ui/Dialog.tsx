@@ -20,14 +20,15 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({ title, body, confirm, decline, onClose, children }: DialogProps) {
+/** A question and its answers. Inside a sheet, use it directly: iOS cannot close nested modals together. */
+export function DialogContent({ title, body, confirm, decline, onClose, children }: DialogProps) {
   const { t } = useTranslation();
   const actions =
     decline === null
       ? [confirm]
       : [{ label: t('common.cancel'), variant: 'outline' as const, ...decline }, confirm];
   return (
-    <CenteredOverlay label={title} onClose={onClose}>
+    <View className="shrink">
       <ScrollView contentContainerClassName="gap-2 p-5">
         <AppText role="heading" variant="heading">
           {title}
@@ -50,6 +51,14 @@ export function Dialog({ title, body, confirm, decline, onClose, children }: Dia
           />
         ))}
       </View>
+    </View>
+  );
+}
+
+export function Dialog(props: DialogProps) {
+  return (
+    <CenteredOverlay label={props.title} onClose={props.onClose}>
+      <DialogContent {...props} />
     </CenteredOverlay>
   );
 }

@@ -61,10 +61,17 @@ const TOAST_CONFIG: ToastConfig = {
   notice: ({ isVisible, props }) => isVisible && <NoticeCard notice={props.notice} />,
 };
 
+/** Notices appear in the host that was mounted last. A modal needs its own, or it would cover them. */
+export function ToastHost() {
+  return (
+    <Toast config={TOAST_CONFIG} type="notice" topOffset={useLayout().insets.top + HEADER_HEIGHT} />
+  );
+}
+
 /** Shows each notice that the store raises. */
 export function NoticeToast() {
   const notice = useAppSelector((state) => state.notice);
-  const { insets } = useLayout();
+
   useEffect(() => {
     if (!notice) return;
     const isLong = notice.tone === 'error' || notice.undoSave;
@@ -76,5 +83,5 @@ export function NoticeToast() {
     const sound = SOUND_BY_KEY[notice.key];
     if (sound) cuePlayer.play(`interface/${sound}`);
   }, [notice]);
-  return <Toast config={TOAST_CONFIG} type="notice" topOffset={insets.top + HEADER_HEIGHT} />;
+  return <ToastHost />;
 }

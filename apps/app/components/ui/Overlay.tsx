@@ -22,7 +22,9 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      <View className="flex-1" onAccessibilityEscape={onClose}>
+        {children}
+      </View>
     </Modal>
   );
 }
@@ -37,24 +39,30 @@ export function Backdrop({ onPress }: { onPress: () => void }) {
   );
 }
 
-export function CenteredOverlay({ label, onClose, children }: OverlayProps) {
+export function CenteredCard({ onClose, children }: Omit<OverlayProps, 'label'>) {
   const { insets } = useLayout();
   return (
+    <View
+      className="flex-1 items-center justify-center px-4"
+      style={{ paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }}
+    >
+      <Backdrop onPress={onClose} />
+      <Entrance durationMs={200} style={{ width: '100%', maxWidth: 480, flexShrink: 1 }}>
+        <View
+          className="shrink overflow-hidden rounded-2xl border border-rail bg-cabin"
+          style={{ boxShadow: SHADOWS.dialog }}
+        >
+          {children}
+        </View>
+      </Entrance>
+    </View>
+  );
+}
+
+export function CenteredOverlay({ label, onClose, children }: OverlayProps) {
+  return (
     <Overlay label={label} onClose={onClose}>
-      <View
-        className="flex-1 items-center justify-center px-4"
-        style={{ paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }}
-      >
-        <Backdrop onPress={onClose} />
-        <Entrance durationMs={200} style={{ width: '100%', maxWidth: 480, flexShrink: 1 }}>
-          <View
-            className="shrink overflow-hidden rounded-2xl border border-rail bg-cabin"
-            style={{ boxShadow: SHADOWS.dialog }}
-          >
-            {children}
-          </View>
-        </Entrance>
-      </View>
+      <CenteredCard onClose={onClose}>{children}</CenteredCard>
     </Overlay>
   );
 }

@@ -63,7 +63,7 @@ export function Slider({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={label}
         aria-valuemin={0}

@@ -55,7 +55,11 @@ export function ChapterPage({
       leavesToTitle={leavesToTitle}
       backdrop={<ChapterBanner chapterId={chapterId} height={insets.top + bannerHeight} />}
     >
-      <View className="grow gap-3" style={{ marginTop: bannerHeight - 170 }}>
+      <View
+        pointerEvents={acceptsInput ? 'auto' : 'none'}
+        className="grow gap-3"
+        style={{ marginTop: bannerHeight - 170 }}
+      >
         <Scrim
           stops={[
             [0, 0],
@@ -98,7 +102,6 @@ export function ChapterPage({
             />
           )}
         </View>
-        {!acceptsInput && <View className="absolute inset-0" />}
       </View>
     </MenuScreen>
   );

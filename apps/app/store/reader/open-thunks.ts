@@ -32,7 +32,7 @@ import type { AppThunk, RootState } from '../types';
 import { createWriteContext } from '../write-context';
 import { moveReading } from './move-reading';
 import { createCurrentSave, selectRecordedPicks } from './selectors';
-import { positionRecorded, recapOffered, replayStatusChanged } from './slice';
+import { positionRecorded, recapOffered, replayAdopted } from './slice';
 
 export type OpenResult = 'opened' | 'finished' | 'locked' | 'failed';
 
@@ -119,6 +119,6 @@ export const adoptReplay = (): AppThunk => (dispatch, getState, context) => {
       ),
     }),
   );
-  dispatch(replayStatusChanged(false));
+  dispatch(replayAdopted());
   dispatch(noticeShown({ key: 'replayAdopted', tone: 'success' }));
 };

@@ -62,14 +62,19 @@ export const readerSlice = createSlice({
       state.moveCount += 1;
       const secretId = visitedLines.at(-1)?.reveals;
       if (secretId && !wasRead) state.reveal = { secretId, isShown: false };
+      // Leaving a reveal line by any way but forward shows its card at once.
+      else if (state.reveal && state.reveal.secretId !== secretId) state.reveal.isShown = true;
       if (reading.run.isFinished || (cause !== 'advance' && cause !== 'skip'))
         state.mode = 'manual';
       if (state.recap && (cause === 'open' || state.moveCount >= state.recap.untilMoveCount))
         state.recap = null;
     },
-    replayStatusChanged(state, { payload: isReplay }: PayloadAction<boolean>) {
+    readingFellBehind(state) {
+      if (state.reading) state.reading.isReplay = true;
+    },
+    replayAdopted(state) {
       if (!state.reading) return;
-      Object.assign(state.reading, { isReplay, replayResults: [] });
+      Object.assign(state.reading, { isReplay: false, replayResults: [] });
       state.isRecorded = false;
     },
     lineCompleted(state) {
@@ -101,7 +106,8 @@ export const readerSlice = createSlice({
 
 export const {
   readingMoved,
-  replayStatusChanged,
+  readingFellBehind,
+  replayAdopted,
   lineCompleted,
   positionRecorded,
   modeChanged,

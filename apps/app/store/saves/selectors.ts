@@ -1,4 +1,5 @@
 import { SAVE_SLOTS, type SaveSlot } from '@tidelock/shared';
+import { selectContinueReading } from '../profile/selectors';
 import type { SlotFault } from '../profile/slice';
 import type { RootState } from '../types';
 
@@ -30,9 +31,9 @@ export function selectNewestSlot(state: RootState): number | undefined {
   )[0];
 }
 
-/** True when a chapter is open at a position that none of the twelve slots holds. */
+/** True when the last reading is mid-chapter, at a position that none of the twelve slots holds. */
 export function selectHasUnsavedProgress(state: RootState): boolean {
-  const run = state.reader.reading?.run;
+  const run = (state.reader.reading ?? selectContinueReading(state))?.run;
   if (!run || run.isFinished) return false;
   const describePosition = ({ chapterId, trail, picks }: typeof run) =>
     JSON.stringify([chapterId, trail, picks]);

@@ -35,7 +35,9 @@ export const persistState =
       await records.enqueue(() => writeChangedRecords(records, getState()));
       return true;
     } catch {
-      if (getState().notice?.key !== 'storageFailed')
+      // Every line retries, so the notice repeats only at a chapter's end.
+      const { notice, reader } = getState();
+      if (notice?.key !== 'storageFailed' || reader.reading?.run.isFinished)
         dispatch(noticeShown({ key: 'storageFailed', tone: 'error' }));
       return false;
     }

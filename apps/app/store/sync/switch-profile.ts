@@ -1,11 +1,12 @@
-import { adoptGuestData, mergeReadingData, planLoad, type ReadingData } from '@tidelock/shared';
+import { adoptGuestData, mergeReadingData, type ReadingData } from '@tidelock/shared';
 import { GUEST_PROFILE_ID, profileChanged } from '../profile/slice';
 import { recordOpenReading } from '../reader/open-thunks';
-import { readerClosed, replayStatusChanged } from '../reader/slice';
+import { readerClosed } from '../reader/slice';
 import { writeChangedRecords } from '../storage/persist';
 import { readProfile, removeProfile } from '../storage/profile-records';
 import type { AppThunk } from '../types';
 import { createWriteContext } from '../write-context';
+import { protectBookmark } from './protect-bookmark';
 
 /** Makes `accountId` the active profile. A guest's reading moves into it; another account's stays apart. */
 export const switchProfile =
@@ -16,7 +17,7 @@ export const switchProfile =
       dispatch(recordOpenReading());
       await writeChangedRecords(context.records, getState());
 
-      const { profile: previous, reader } = getState();
+      const previous = getState().profile;
       if (previous.id !== GUEST_PROFILE_ID) {
         dispatch(readerClosed());
         dispatch(profileChanged(stored));
@@ -29,10 +30,7 @@ export const switchProfile =
         createWriteContext(context),
       );
       dispatch(profileChanged({ ...stored, ...adopted, timers: previous.timers }));
-      // The open reading must not pull back a bookmark that the account has taken further.
-      if (reader.reading?.isReplay === false && planLoad(adopted.data, reader.reading).isReplay) {
-        dispatch(replayStatusChanged(true));
-      }
+      dispatch(protectBookmark(previous.data));
       await writeChangedRecords(context.records, getState());
       await removeProfile(context.records, previous);
     });

@@ -14,6 +14,7 @@ import { recordOpenReading } from '../reader/open-thunks';
 import { shopChanged } from '../shop/slice';
 import { persistState } from '../storage/persist';
 import type { AppThunk } from '../types';
+import { protectBookmark } from './protect-bookmark';
 import { syncChanged } from './slice';
 import { switchProfile } from './switch-profile';
 
@@ -48,6 +49,7 @@ const applySyncReply =
         lastSyncedAt: new Date(clock.getSample().wallMs).toISOString(),
       }),
     );
+    dispatch(protectBookmark(profile.data));
     dispatch(applyEntitlements(reply));
     dispatch(updateUnlocks(reply.timerElapsedMs));
   };

@@ -128,9 +128,11 @@ export function planChapter(data: ReadingData, chapterId: ChapterId): Reading {
   }
 
   const routeId = getRouteId(chapterId);
-  const isNextOnRoute = routeId !== null && getBookmarkedChapterId(data, routeId) === chapterId;
-  const isRereading = data.progress.chapterStates[chapterId] === 'read' && !isNextOnRoute;
-  return planLoad(data, createReading(chapterId, findEntryFlags(data, chapterId), isRereading));
+  // Only the bookmarked chapter continues a route. Looking ahead must not move the bookmark either.
+  const isReplay = routeId
+    ? getBookmarkedChapterId(data, routeId) !== chapterId
+    : data.progress.chapterStates[chapterId] === 'read';
+  return planLoad(data, createReading(chapterId, findEntryFlags(data, chapterId), isReplay));
 }
 
 /** True when starting `chapterId` would pass over an unread chapter, or the prologue. */
