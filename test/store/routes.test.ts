@@ -61,6 +61,14 @@ describe('bookmarks', () => {
     expect(app.getState().reader.recap.chapterId).toBe('a1');
   });
 
+  it('stay where they are when a later chapter is opened', async () => {
+    await app.openChapter('a2');
+    app.readLines(5);
+    const leftRun = app.getRun();
+    await app.readChapters(['a9']);
+    expect(app.getData().bookmarks.A.value.run).toEqual(leftRun);
+  });
+
   it('start a chapter out of order from the nearest earlier entry flags', async () => {
     expect(isOutOfOrder(app.getData(), 'a5')).toBe(true);
     await app.openChapter('a5');

@@ -65,6 +65,16 @@ describe('two devices on one account', () => {
     expect(readings.map(({ run }) => run.chapterId)).toEqual(['prologue', 'prologue', 'b1']);
   });
 
+  it('keep the further bookmark when a stale open reading goes on', async () => {
+    await phone.openChapter('a1');
+    await syncInTurn(phone, tablet);
+    await tablet.readChapters(['a1']);
+    await syncInTurn(tablet, phone);
+    phone.readLines(1);
+    await syncInTurn(phone, tablet);
+    expect(tablet.getData().bookmarks.A.value.run.isFinished).toBe(true);
+  });
+
   it('share a verified purchase', async () => {
     await phone.dispatch(buyProduct('route_b'));
     await syncInTurn(phone, tablet);

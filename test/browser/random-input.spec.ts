@@ -1,0 +1,94 @@
+import { selectContinueReading } from '@tidelock/app/store/profile/selectors';
+import { mergeReadingData } from '@tidelock/shared';
+import { launchHeadlessApp } from '../support/headless-app';
+import { MemoryStorage } from '../support/memory-storage';
+import { createSeededRandom } from '../support/seeded-random';
+import { expect, prepareDevice, test } from './support/fixtures';
+
+const BATCH_SIZE = 50;
+const BATCHES_PER_SEED = 25;
+
+/** Runs in the page. Returns false at a dead end, where no control can be reached for five seconds. */
+async function sendInputs(numbers) {
+  const keys = [' ', 'Enter', 'ArrowLeft', 'ArrowRight', 'Control', 'Escape', '1', '2', '3', '4'];
+  const sleep = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+  const listControls = () => {
+    const layer = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
+    return [
+      ...layer.querySelectorAll('button:enabled, [role=radio], [role=tab], [role=switch]'),
+    ].filter(
+      (element) =>
+        element.checkVisibility() &&
+        element.ariaLabel !== 'Dev panel' &&
+        !element.closest('[aria-hidden=true]'),
+    );
+  };
+  for (const number of numbers) {
+    for (let waitedMs = 0; listControls().length === 0; waitedMs += 50) {
+      if (waitedMs > 5000) return false;
+      await sleep(50);
+    }
+    const pick = (items) => items[Math.floor(number / 4) % items.length];
+    if (number % 4 === 0) {
+      for (const type of ['keydown', 'keyup']) {
+        document.body.dispatchEvent(new KeyboardEvent(type, { key: pick(keys), bubbles: true }));
+        await sleep(pick(keys) === 'Control' ? 40 : 0);
+      }
+    } else {
+      pick(listControls()).click();
+      await sleep(0);
+    }
+  }
+  return true;
+}
+
+async function launchFromBrowserStorage(page) {
+  return launchHeadlessApp({
+    storage: new MemoryStorage(await page.evaluate(() => Object.entries(localStorage))),
+  });
+}
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+for (const [seed, chapterId] of [
+  [1, 'prologue'],
+  [2, 'a1'],
+  [3, 'b1'],
+  [4, 'c1'],
+]) {
+  test(`1,250 random taps, keys, reloads and network changes lose nothing (seed ${seed})`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    const getRandomInt = createSeededRandom(seed * 104_729);
+    let previous = await prepareDevice(chapterId, { skipReadOnly: false });
+    if (seed % 2 === 0) previous.finishChapter();
+    await app.launch(previous);
+
+    for (let batch = 0; batch < BATCHES_PER_SEED; batch += 1) {
+      const event = getRandomInt(6);
+      await context.setOffline(event === 0);
+      if (event === 1) await page.reload();
+      expect(
+        await page.evaluate(
+          sendInputs,
+          Array.from({ length: BATCH_SIZE }, () => getRandomInt(100_000)),
+        ),
+      ).toBe(true);
+
+      const current = await launchFromBrowserStorage(page);
+      const { readLineIds, unlockedCgIds } = mergeReadingData(
+        previous.getData(),
+        current.getData(),
+      ).progress;
+      expect(current.getState()).toMatchObject({
+        notice: null,
+        profile: { data: { progress: { readLineIds, unlockedCgIds } } },
+      });
+      expect(current.getState().profile.slotFaults).toEqual({});
+      expect(selectContinueReading(current.getState())).not.toBeNull();
+      previous = current;
+    }
+  });
+}
