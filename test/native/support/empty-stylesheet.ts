@@ -1,0 +1,2 @@
+// Metro compiles the stylesheet. Under Jest, classes do not become styles.
+export {};
