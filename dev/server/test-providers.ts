@@ -1,11 +1,11 @@
-import type { IdentityProvider } from '@tidelock/api/auth/types';
+import type { SignInProvider } from '@tidelock/api/auth/types';
 import type { GooglePlayClient } from '@tidelock/api/entitlements/types';
 import { RequestError } from '@tidelock/api/errors';
 import type { Providers } from '@tidelock/api/types';
 import { transactionIdSchema } from '@tidelock/shared';
 import { TEST_LOGIN_PREFIX, TEST_RECEIPT_PREFIX } from '../test-credentials';
 
-const testSignIn: IdentityProvider = {
+const testSignIn: SignInProvider = {
   async verifyProof({ identityToken }) {
     if (!identityToken.startsWith(TEST_LOGIN_PREFIX)) throw new RequestError('invalid_identity');
     return { subject: identityToken };

@@ -1,7 +1,7 @@
 -- Up Migration
 
--- The small part of an account's data, which every sync reads. Spare page space and a high TOAST
--- threshold let PostgreSQL update the row in place, without compressing it.
+-- The small part of an account's data, which every sync reads. A high TOAST target keeps the
+-- row inline and uncompressed.
 CREATE TABLE sync_states (
   account_id text PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
   -- Incremented by every write. A write applies only to the revision that it read.
@@ -10,7 +10,7 @@ CREATE TABLE sync_states (
   summary text NOT NULL,
   -- The version of each row of sync_records, by name.
   versions jsonb NOT NULL
-) WITH (fillfactor = 50, toast_tuple_target = 8160);
+) WITH (toast_tuple_target = 8160);
 
 -- Saves, bookmarks, entry flags and chapter results. A sync touches only those that differ.
 CREATE TABLE sync_records (

@@ -1,12 +1,12 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import type { IdentityProvider } from './auth/types';
+import type { SignInProvider } from './auth/types';
 import type { AppStoreClient, GooglePlayClient } from './entitlements/types';
 import type { ServerSettings } from './settings';
 
 /** A provider without credentials is absent. */
 export interface Providers {
-  identity: { apple?: IdentityProvider; google?: IdentityProvider };
+  identity: { apple?: SignInProvider; google?: SignInProvider };
   stores: { apple?: AppStoreClient; google?: GooglePlayClient };
 }
 

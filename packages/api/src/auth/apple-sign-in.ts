@@ -3,7 +3,7 @@ import { signAppleToken } from '../apple-token';
 import { getErrorMessage, RequestError } from '../errors';
 import type { AppleSignInSettings } from '../provider-settings';
 import { createIdentityTokenVerifier } from './identity-token';
-import type { IdentityProvider } from './types';
+import type { SignInProvider } from './types';
 
 const APPLE_ORIGIN = 'https://appleid.apple.com';
 
@@ -13,7 +13,7 @@ const errorReplySchema = z.object({ error: z.string() }).catch({ error: 'unknown
 export function createAppleSignIn(
   settings: AppleSignInSettings,
   sendRequest: typeof fetch,
-): IdentityProvider {
+): SignInProvider {
   const { bundleId, teamId } = settings;
   const clientClaims = { iss: teamId, sub: bundleId, aud: APPLE_ORIGIN };
   const verifyIdentityToken = createIdentityTokenVerifier(

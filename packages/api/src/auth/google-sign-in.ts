@@ -1,11 +1,11 @@
 import type { GoogleSignInSettings } from '../provider-settings';
 import { createIdentityTokenVerifier } from './identity-token';
-import type { IdentityProvider } from './types';
+import type { SignInProvider } from './types';
 
 export function createGoogleSignIn(
   { clientId }: GoogleSignInSettings,
   sendRequest: typeof fetch,
-): IdentityProvider {
+): SignInProvider {
   const verifyIdentityToken = createIdentityTokenVerifier(
     {
       jwksUrl: 'https://www.googleapis.com/oauth2/v3/certs',

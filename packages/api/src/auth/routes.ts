@@ -20,14 +20,14 @@ export function createAuthRoutes(
   sessionGuard: SessionGuard,
 ) {
   const routes = new Hono();
-  const getIdentityProvider = (provider: StoredAccount['provider']) =>
+  const getSignInProvider = (provider: StoredAccount['provider']) =>
     requireProvider(providers.identity[provider], `${provider} sign-in`);
 
   routes.post('/session', async (context) => {
     const proof = validateBody(identityProofSchema, await readJsonBody(context));
     const { provider, nonce } = proof;
     const nowMs = getNowMs();
-    const identity = await getIdentityProvider(provider).verifyProof(proof, nowMs);
+    const identity = await getSignInProvider(provider).verifyProof(proof, nowMs);
 
     const accountId = deriveAccountId(provider, identity.subject);
     const account = { id: accountId, provider, refreshToken: identity.refreshToken ?? null };
@@ -45,8 +45,8 @@ export function createAuthRoutes(
     const account = await findAccount(pool, accountId);
     // Revoke first: if the provider is down, the token is still stored for a retry.
     if (account?.refreshToken) {
-      const identityProvider = getIdentityProvider(account.provider);
-      await identityProvider.revokeRefreshToken?.(account.refreshToken, getNowMs());
+      const signInProvider = getSignInProvider(account.provider);
+      await signInProvider.revokeRefreshToken?.(account.refreshToken, getNowMs());
     }
     await deleteAccount(pool, accountId);
     return context.body(null, 204);

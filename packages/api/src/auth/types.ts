@@ -6,7 +6,7 @@ export interface VerifiedIdentity {
   refreshToken?: string;
 }
 
-export interface IdentityProvider {
+export interface SignInProvider {
   /** Rejects with `invalid_identity` or `provider_unavailable`. */
   verifyProof(proof: IdentityProof, nowMs: number): Promise<VerifiedIdentity>;
   revokeRefreshToken?(refreshToken: string, nowMs: number): Promise<void>;

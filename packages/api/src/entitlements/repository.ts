@@ -1,6 +1,5 @@
 import type { Entitlement, EntitlementsReply } from '@tidelock/shared';
 import type { Queryable } from '../database';
-import type { StoreTransaction } from './types';
 
 /** Returns false if the transaction is bound to another account. */
 export async function claimEntitlement(
@@ -29,24 +28,22 @@ export async function deleteRefund(database: Queryable, transactionId: string) {
   await database.query('DELETE FROM refunds WHERE transaction_id = $1', [transactionId]);
 }
 
-export async function readEntitlements(
-  database: Queryable,
-  accountId: string,
-): Promise<EntitlementsReply> {
-  const { rows } = await database.query<
-    Omit<StoreTransaction, 'purchasedAt'> & { purchasedAt: Date }
-  >({
-    name: 'read-entitlements',
-    text: `SELECT transaction_id AS "transactionId", product_id AS "productId",
-                  purchased_at AS "purchasedAt", refunds.transaction_id IS NOT NULL AS "isRefunded"
-           FROM entitlements LEFT JOIN refunds USING (transaction_id)
-           WHERE account_id = $1 ORDER BY purchased_at`,
-    values: [accountId],
-  });
-  const reply: EntitlementsReply = { entitlements: [], refundedTransactionIds: [] };
-  for (const { isRefunded, purchasedAt, ...ids } of rows) {
-    if (isRefunded) reply.refundedTransactionIds.push(ids.transactionId);
-    else reply.entitlements.push({ ...ids, purchasedAt: purchasedAt.toISOString() });
-  }
-  return reply;
+/** Selects the `EntitlementsReply` of account `$1`. Sync embeds it, which saves a round trip. */
+export const SELECT_ENTITLEMENTS_REPLY = `
+  SELECT json_build_object(
+    'entitlements', coalesce(json_agg(json_build_object(
+      'productId', product_id,
+      'transactionId', transaction_id,
+      'purchasedAt', to_char(purchased_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    ) ORDER BY purchased_at) FILTER (WHERE refunds IS NULL), '[]'),
+    'refundedTransactionIds', coalesce(json_agg(transaction_id) FILTER (WHERE refunds IS NOT NULL), '[]')
+  ) AS reply
+  FROM entitlements LEFT JOIN refunds USING (transaction_id)
+  WHERE account_id = $1`;
+
+export async function readEntitlements(database: Queryable, accountId: string) {
+  const { rows } = await database.query<{ reply: EntitlementsReply }>(SELECT_ENTITLEMENTS_REPLY, [
+    accountId,
+  ]);
+  return rows[0]?.reply;
 }

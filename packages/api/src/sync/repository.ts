@@ -1,40 +1,47 @@
-import { EMPTY_PROGRESS, type RecordVersions } from '@tidelock/shared';
+import { EMPTY_PROGRESS, type EntitlementsReply, type RecordVersions } from '@tidelock/shared';
 import type { Queryable } from '../database';
-import type { RecordBodies, SyncState } from './types';
+import { SELECT_ENTITLEMENTS_REPLY } from '../entitlements/repository';
+import { RequestError } from '../errors';
+import type { SyncState, SyncSummary } from './types';
 
-const EMPTY_SYNC_STATE: SyncState = {
-  revision: 0,
-  summary: { progress: EMPTY_PROGRESS, timerStartMs: {}, totalRecordLength: 0 },
-  versions: {},
-  recordBodies: {},
+const EMPTY_SUMMARY: SyncSummary = {
+  progress: EMPTY_PROGRESS,
+  timerStartMs: {},
+  totalRecordLength: 0,
 };
 
-interface SyncStateRow {
-  revision: number;
-  summary: string;
-  versions: RecordVersions;
-  recordBodies: RecordBodies;
+interface SnapshotRow extends Omit<SyncState, 'summary'> {
+  /** Null before the first write. */
+  summary: string | null;
+  entitlementsReply: EntitlementsReply;
 }
 
-/** Reads one snapshot, with only the records whose version is not the one in `clientVersions`. */
-export async function readSyncState(
+/** Loads only the records whose version is not the one in `clientVersions`. */
+export async function readAccountSnapshot(
   database: Queryable,
   accountId: string,
   clientVersions: RecordVersions,
-): Promise<SyncState> {
-  const { rows } = await database.query<SyncStateRow>({
-    name: 'read-sync-state',
-    text: `SELECT revision, summary, versions, (
-             SELECT coalesce(json_object_agg(name, body), '{}') FROM sync_records
-             WHERE account_id = $1 AND name = ANY (ARRAY(
-               SELECT key FROM jsonb_each_text(versions) WHERE value IS DISTINCT FROM $2::jsonb ->> key
-             ))
-           ) AS "recordBodies"
-           FROM sync_states WHERE account_id = $1`,
+): Promise<{ state: SyncState; entitlementsReply: EntitlementsReply }> {
+  const { rows } = await database.query<SnapshotRow>({
+    name: 'read-account-snapshot',
+    text: `SELECT coalesce(revision, 0) AS revision, summary, coalesce(versions, '{}') AS versions,
+             (
+               SELECT coalesce(json_object_agg(name, body), '{}') FROM sync_records
+               WHERE account_id = $1 AND name = ANY (ARRAY(
+                 SELECT key FROM jsonb_each_text(versions)
+                 WHERE value IS DISTINCT FROM $2::jsonb ->> key
+               ))
+             ) AS "recordBodies",
+             (${SELECT_ENTITLEMENTS_REPLY}) AS "entitlementsReply"
+           FROM accounts LEFT JOIN sync_states ON account_id = id
+           WHERE id = $1`,
     values: [accountId, JSON.stringify(clientVersions)],
   });
-  const [row] = rows;
-  return row ? { ...row, summary: JSON.parse(row.summary) } : EMPTY_SYNC_STATE;
+  // The account was deleted after its session was checked.
+  if (!rows[0]) throw new RequestError('invalid_session');
+  const { revision, versions, recordBodies, entitlementsReply } = rows[0];
+  const summary = rows[0].summary ? JSON.parse(rows[0].summary) : EMPTY_SUMMARY;
+  return { state: { revision, summary, versions, recordBodies }, entitlementsReply };
 }
 
 /**

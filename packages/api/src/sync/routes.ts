@@ -2,19 +2,20 @@ import { FORMAT_VERSION, syncRequestSchema, type SyncRequest } from '@tidelock/s
 import { Hono } from 'hono';
 import { z } from 'zod';
 import type { SessionGuard } from '../auth/session-guard';
-import { readEntitlements } from '../entitlements/repository';
 import { RequestError } from '../errors';
 import { readJsonBody, validateBody } from '../http/request-body';
 import type { ServerContext } from '../types';
 import { downloadAccount, mergeIntoAccount } from './service';
 
 const versionedBodySchema = z.object({ formatVersion: z.int() });
+/** Uncompiled, validation is the largest cost of a sync. */
+const compiledRequestSchema = z.compile(syncRequestSchema);
 
 /** The schema strips unknown keys, so entitlements in `body` are ignored. */
 function validateSyncRequest(body: unknown): SyncRequest {
   if (validateBody(versionedBodySchema, body).formatVersion !== FORMAT_VERSION)
     throw new RequestError('unsupported_format_version');
-  return validateBody(syncRequestSchema, body);
+  return validateBody(compiledRequestSchema, body);
 }
 
 export function createSyncRoutes({ pool, getNowMs }: ServerContext, sessionGuard: SessionGuard) {
@@ -22,15 +23,13 @@ export function createSyncRoutes({ pool, getNowMs }: ServerContext, sessionGuard
 
   routes.get('/', sessionGuard, async (context) => {
     const { accountId } = context.var;
-    const reply = await downloadAccount(pool, accountId, getNowMs());
-    return context.json({ ...reply, ...(await readEntitlements(pool, accountId)) });
+    return context.json(await downloadAccount(pool, accountId, getNowMs()));
   });
 
   routes.put('/', sessionGuard, async (context) => {
     const { accountId } = context.var;
     const request = validateSyncRequest(await readJsonBody(context));
-    const reply = await mergeIntoAccount(pool, accountId, request, getNowMs());
-    return context.json({ ...reply, ...(await readEntitlements(pool, accountId)) });
+    return context.json(await mergeIntoAccount(pool, accountId, request, getNowMs()));
   });
 
   return routes;
