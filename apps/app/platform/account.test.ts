@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { platformAccount as googleAccount } from './account';
+import { platformAccount as googleAccount } from './account.ts';
 import { platformAccount as appleAccount } from './account.ios';
 
 const { apple, google, secureItems } = vi.hoisted(() => ({
