@@ -238,7 +238,7 @@ function createPicture(isNight: boolean, lighting: Lighting): Picture {
 export const PUMP_HOUSE_DAY = createPicture(false, {
   ...ROOM_DAY,
   lit: 0xfff8dc,
-  shade: 0x5868a8,
+  shade: 0x6474b8,
   bounce: 0x987080,
   grade: { ...ROOM_DAY.grade, wash: 0x382810 },
 });

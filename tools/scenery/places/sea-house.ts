@@ -128,7 +128,7 @@ function addKitchen(s: Stage): void {
       paint.plain(CORAL_COLOURS[i % 4], 1.15),
     ),
   );
-  for (const x of [-2.25, 4.85]) {
+  for (const x of [-2.25, 4.65]) {
     times(3, (i) =>
       addKelp(s, [x + s.random.spread(0.35), 0, 1.1 + i * 0.2], s.random.range(1, 2.2), 0x78c058),
     );
@@ -159,7 +159,7 @@ function addSunRays(s: Stage, key: Vec3, hex: number): void {
 const MORNING: Lighting = {
   ...createUnderwaterLighting([0xa8f0e0, 0x68d8dc, 0x1c94cc, 0x1478c4, 0x2498d8], 70),
   key: [-0.45, 0.8, 0.36],
-  lit: 0xffdcb0,
+  lit: 0xffe4c0,
   shade: 0x5868a0,
   bounce: 0x889898,
   rim: 0xfff4d0,
@@ -197,7 +197,7 @@ export const SEA_HOUSE_SHALLOWS: Picture = {
   lighting: MORNING,
   clouds: [],
   mirrors: {},
-  pool: { centre: [0, 3, 3.5], radius: 1 },
+  pool: { centre: [0, 2.5, 1], radius: 1 },
   shadowReach: [6, 30],
   build(s) {
     s.at([-0.1, 0, -4.3], { yaw: 0.1 }, () => {
@@ -215,7 +215,7 @@ const BOTTLE_GREEN: Lighting = {
   ...createUnderwaterLighting([0x68c890, 0x188068, 0x084c4c, 0x063840, 0x0c5848], 32),
   key: [-0.3, 0.9, 0.1],
   lit: 0x3c8060,
-  shade: 0x0c3038,
+  shade: 0x0c3048,
   bounce: 0x184430,
   rim: 0x98f0b0,
   water: { near: 0x0c5050, far: 0x208c70, glitter: 0, swell: 0, mirror: 0 },
@@ -252,7 +252,7 @@ export const SEA_HOUSE_SHELF: Picture = {
   lighting: BOTTLE_GREEN,
   clouds: [],
   mirrors: {},
-  pool: { centre: [0, 6, 7], radius: 1 },
+  pool: { centre: [0, 4.5, 3], radius: 1 },
   shadowReach: [7, 30],
   build(s) {
     s.at([0.25 - PASSAGE_X, 0, -4.5], {}, () => {
@@ -260,7 +260,14 @@ export const SEA_HOUSE_SHELF: Picture = {
       addPassage(s, 13);
       addGlow(s, [PASSAGE_X, 1.3, -22], 4, 0xf0ffb0, 0.9);
       s.at([1.35, 0, 1.55], { yaw: 0.15, scale: 0.9 }, () => addBreakfastTable(s));
-      addFish(s, [1.42, 1.45, 1.25], [1, -0.05, 0.2], 1.85, LANDLORD, paint.litSign(0xf0f0d8));
+      addFish(
+        s,
+        [1.42, 1.45, 1.25],
+        [1, -0.05, 0.2],
+        1.85,
+        LANDLORD,
+        paint.litSign(0xe8e8c8, 0.92),
+      );
       addKitchenLamp(s, [2.05, 2.6, 1.4], 5);
       s.downlight([2.05, 2.5, 1.4], 0xffb868, 2.2, 3.4);
       s.lamp([2.05, 2.55, 1.4], 0xffc060, 0.9, 2.4, 0.25);
@@ -274,6 +281,12 @@ export const SEA_HOUSE_SHELF: Picture = {
           addLabelledBelonging(s),
         ),
       );
+      s.lamp([PASSAGE_X, 1.2, 0.2], 0xffb060, 1.5, 2.2);
+      addShoal(s, { art: SEA_BREAM, count: 7, fishSize: 0.26, spread: 0.3, gain: 0.85 }, (t) => [
+        4.4 - t,
+        1.5 + t * 0.5,
+        1.3,
+      ]);
       addBubbles(s, [2.25, 1.6, 1.25], 2.4, 0.09);
     });
     addWaterSurface(s, 0x80f0a0, 0.2);

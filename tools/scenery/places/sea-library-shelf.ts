@@ -42,7 +42,7 @@ function addBookRings(s: Stage): void {
       [14, ring ? 6 : 11],
       FROSTED_WOOD,
       getPoint,
-      paint.litSign(ring ? 0x90b0e0 : 0x6880b8),
+      paint.litSign(ring ? 0x88a4d8 : 0x4c60a0),
     );
     s.tube(
       times(65, (_, t) => getPoint(t, -0.09, 0.1)),

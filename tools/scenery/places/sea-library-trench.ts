@@ -69,7 +69,7 @@ const WATCH_FACE: Artwork = {
 
 function addWatch(s: Stage): void {
   s.at(WATCH_CENTRE, { roll: 0.1 }, () => {
-    s.sign([0, 0, 0], WATCH_RADIUS * 2, WATCH_FACE, paint.litSign(0xffffff, 1.08));
+    s.sign([0, 0, 0], WATCH_RADIUS * 2, WATCH_FACE, paint.litSign(0xffffff, 1.15));
     addAnnulus(s, [0, 0, 0], [WATCH_RADIUS, WATCH_RADIUS + 0.4], 0.4, POLISHED_BRASS);
     for (const offset of [0, 0.42])
       s.tube(
@@ -112,7 +112,7 @@ function addBowedStacks(s: Stage): void {
         [2, 20 + row * 6],
         paint.plain(0xb0c0f0),
         getPoint,
-        paint.litSign(0x485098, 0.8 + row * 0.2),
+        paint.litSign(0x485098, 0.62 + row * 0.25),
       );
       s.tube(
         times(30, (_, t) => getPoint(-0.02, t * (8.4 + row * 2.5), 0.12)),
@@ -148,7 +148,7 @@ function addBowedStacks(s: Stage): void {
 function addSchoolDesks(s: Stage): void {
   const beech = paint.wood(0xe8b070);
   s.at([0, 0.06, -5.5], { yaw: 0.6 }, () => {
-    s.lathe([0, -0.07, 0], [1.6, 0, 1.52, 0.07, 0, 0.07], paint.plain(0xe8f0ff, 1.3), 9);
+    s.lathe([0, -0.07, 0], [1.6, 0, 1.52, 0.07, 0, 0.07], paint.plain(0xb8d0ff, 1.8), 9);
     for (const [x, z] of CORNER_SIGNS) {
       addTable(s, [x * 0.31, 0, z * 0.225], [0.6, 0.62, 0.43], beech, paint.gloss(0x7890a8));
       s.at([x * 0.32, 0, z * 0.72], { yaw: z > 0 ? Math.PI : 0, scale: 0.8 }, () =>

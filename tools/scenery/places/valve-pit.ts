@@ -256,7 +256,7 @@ function addLights(s: Stage, isStorm: boolean): void {
   s.wire([0.3, 3.18, 1.2], add(HATCH_CENTRE, [0.3, 0.05, 0.3]), 0.2, 0.007, BAKELITE);
   addCageLamp(s, [0.3, 2.72, 1.2], 0xffc070, isStorm ? 0 : 1.4);
   if (isStorm) s.lamp([0.5, 1.3, 1.1], 0x90c8f8, 1.8, 2.8);
-  else s.downlight([0.3, 2.48, 1.2], 0xffc480, 2.3, 4.6);
+  else s.downlight([0.3, 2.48, 1.2], 0xffc480, 2.3, 5.4);
 }
 
 function createPicture(isStorm: boolean, lighting: Lighting): Picture {
@@ -267,7 +267,7 @@ function createPicture(isStorm: boolean, lighting: Lighting): Picture {
     clouds: [],
     mirrors: { water: waterY },
     // A pool well behind the camera throws faint caustics on the walls.
-    pool: { centre: [0, -2, 13], radius: 1 },
+    pool: { centre: [0, -1, 8], radius: 1 },
     shadowReach: [5, 30],
     build(s) {
       s.at([0.05, 0, -3.7], { yaw: -0.06 }, () => {
