@@ -133,6 +133,17 @@ export const FOG = adjustLighting(MOONLESS, {
   fog: 1,
 });
 
+/** A low sun out of frame on the left, for streets whose buildings hide the horizon. */
+export const SIDE_SUNSET = adjustLighting(SUNSET, {
+  sky: {
+    gradient: [0xffb060, 0xffb068, 0xfca474, 0x9884b0, 0x2c4a94],
+    orb: { ...SUNSET.sky.orb, at: [-1.1, 0.45], radius: 0 },
+    cloudLight: [-3, 0.4, 0.3],
+  },
+  shade: 0x585ca0,
+  grade: { flare: 0.5, washAt: [-1.1, 0.3] },
+});
+
 export const DAWN = adjustLighting(SUNSET, {
   sky: {
     gradient: [0xffd49c, 0xfcc0ac, 0xb8b8dc, 0x6c9cd8, 0x3464b4],

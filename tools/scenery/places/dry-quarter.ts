@@ -1,10 +1,10 @@
 import { bank } from '../kit/clouds';
-import { NOON, SUNSET } from '../kit/lighting';
+import { NOON } from '../kit/lighting';
 import { times, type Vec3 } from '../kit/math';
 import { paint } from '../kit/paint';
 import type { Stage } from '../kit/stage';
 import type { Cloud, Lighting, Picture } from '../kit/types';
-import { adjustLighting, moveSun, STORM } from '../kit/weather';
+import { adjustLighting, SIDE_SUNSET, STORM } from '../kit/weather';
 import { buildCrateStack, buildPerchedGull } from '../props/harbour';
 import { grass } from '../props/plants';
 import { busStop, crossingSignal, roadMirror, tram } from '../props/railway';
@@ -175,9 +175,10 @@ export const DRY_QUARTER = {
     CLOUDS,
   ),
   sunset: createDryQuarter(
-    adjustLighting(moveSun(SUNSET, -0.1, 0.2, HORIZON), {
-      key: [-0.05, 0.36, -0.9],
-      shade: 0x6c6098,
+    adjustLighting(SIDE_SUNSET, {
+      key: [-0.78, 0.3, 0.5],
+      sky: { drift: [4.1, 0.6] },
+      lamps: 0.7,
     }),
     [bank(23, -1.5, -0.3, 0.26, 0.4, 0.1), CLOUDS[1]],
   ),

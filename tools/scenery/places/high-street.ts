@@ -1,11 +1,11 @@
 import { label } from '../kit/atlas';
 import { bank } from '../kit/clouds';
-import { NOON, SUNSET } from '../kit/lighting';
+import { NOON } from '../kit/lighting';
 import { times } from '../kit/math';
 import { paint } from '../kit/paint';
 import type { Stage } from '../kit/stage';
 import type { Cloud, Lighting, Picture } from '../kit/types';
-import { adjustLighting, MOONLESS, moveSun, RAIN } from '../kit/weather';
+import { adjustLighting, MOONLESS, RAIN, SIDE_SUNSET } from '../kit/weather';
 import { buildFerry } from '../props/ferry';
 import { buildLanternString } from '../props/festival';
 import { buildCrateStack } from '../props/harbour';
@@ -180,7 +180,7 @@ function buildStreetEnd(s: Stage): void {
   buildRingWall(s, [6, 0, 276], 340);
   s.sign([0, 14.5, -60.6], 5.6, label('▽ 満潮位', '#fff', '#0000'));
   s.unlit(() =>
-    s.at([4, RING_HEIGHT + 1.2, -72], { yaw: Math.PI, scale: 0.72 }, () => buildFerry(s)),
+    s.at([1.5, RING_HEIGHT + 2.2, -71], { yaw: Math.PI, scale: 0.56 }, () => buildFerry(s)),
   );
   for (const x of [-7, 7]) s.lamp([x, 12, -54], 0xffb060, 1.4, 18);
 }
@@ -225,12 +225,12 @@ export const HIGH_STREET = {
     CLOUDS,
   ),
   sunset: createHighStreet(
-    adjustLighting(moveSun(SUNSET, -0.22, 0.39, HORIZON), {
-      key: [-0.2, 0.42, -0.88],
-      shade: 0x6c6098,
-      lamps: 0.75,
+    adjustLighting(SIDE_SUNSET, {
+      key: [-0.42, 0.3, 0.6],
+      sky: { drift: [6.9, 2.3] },
+      lamps: 0.8,
     }),
-    [CLOUDS[0]],
+    CLOUDS,
   ),
   night: createHighStreet(MOONLESS, []),
   rain: createHighStreet(RAIN, []),

@@ -60,7 +60,7 @@ function buildDeck(s: Stage): void {
   times(9, (i) => buildBollard(s, [-1.65, 0, -6.4 - i * 7]));
   buildPerchedGull(s, [-1.68, 0.54, -6.4], 0.2);
   buildRopeCoil(s, [-1.4, 0, -7.7]);
-  for (const z of [-6.4, -13.4]) s.wire([-1.7, 0.25, z], [-5.9, 2.6, -17.6], 0.5, 0.03, ROPE);
+  for (const z of [-6.4, -13.4]) s.wire([-1.7, 0.25, z], [-6.2, 2.95, -16.5], 0.5, 0.03, ROPE);
   times(5, (i) => s.at([5.4, 0, -20 - i * 19], { yaw: Math.PI }, () => streetLamp(s, 5.6)));
   times(40, () => grass(s, [-2.05, 0, -s.random.range(3, 24)], s.random.range(0.05, 0.2), 10));
   times(4, (i) => buildCrateStack(s, [-1 + (i % 2) * 0.85, 0, -22 - (i >> 1)], 2 + ((i * 2) % 3)));
@@ -124,7 +124,7 @@ function buildTicketHut(s: Stage): void {
     });
   });
   for (const z of [-18, -23])
-    s.at([3.9, 0, z], {}, () => banner(s, 'フェリーのりば', '#fff', '#e0503c'));
+    s.at([3.9, 0, z], {}, () => banner(s, '連絡船のりば', '#fff', '#e0503c'));
 }
 
 function buildWelcomeArch(s: Stage): void {

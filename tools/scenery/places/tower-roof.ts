@@ -175,7 +175,11 @@ const NOON_TOWER: Cloud = {
 
 export const TOWER_ROOF = {
   noon: createTowerRoof(
-    adjustLighting(NOON, { water: { near: 0x18a8d0, mirror: 0.15 } }),
+    adjustLighting(NOON, {
+      key: [0.25, 0.75, 0.6],
+      foregroundShade: 0.35,
+      water: { near: 0x18a8d0, mirror: 0.15 },
+    }),
     [...CLOUDS, NOON_TOWER],
     buildBirds,
   ),

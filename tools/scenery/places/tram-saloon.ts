@@ -44,7 +44,7 @@ const POSTERS = [
 ];
 
 function buildSeat(s: Stage): void {
-  const plush = paint.plain(0xc85058, s.random.range(0.92, 1.08));
+  const plush = paint.asphalt(0xa84458, s.random.range(0.92, 1.08));
   s.box([0, 0, 0.24], [BAY, 0.36, 0.48], TEAK);
   times(9, (_, t) => s.box([(t - 0.5) * 0.6, 0.1, 0.48], [0.025, 0.16, 0.01], BRASS));
   s.blob([0, 0.42, 0.31], [BAY / 2, 0.075, 0.28], plush, 0.3, 12);
