@@ -75,7 +75,7 @@ export const WINDOW_CLOUDS: Cloud[] = [
 
 /**
  * The `floor` material draws circular joints around the pool. At this distance a whole room rounds to
- * one 32-bit radius, so no joint is drawn. A pool of radius 0 casts no light.
+ * one 32-bit radius, so no joint is drawn, and none of the pool's light arrives.
  */
 export const NO_FLOOR_JOINTS: Picture['pool'] = { centre: [0, 0, 1e9], radius: 0 };
 

@@ -5,7 +5,7 @@ import type { Picture } from '../kit/types';
 import { addBowl, addKettle } from '../props/indoor/containers';
 import { addChair, addNotes, addTable } from '../props/indoor/furniture';
 import { addGlow } from '../props/indoor/light';
-import { addChain, addGear } from '../props/indoor/machinery';
+import { addChain } from '../props/indoor/machinery';
 import { addCoral, addFish, addJellyfish, addPlankton, addShoal } from '../props/indoor/sea-life';
 import { createGrouperArt, LANTERN_FISH, SARDINE } from '../props/indoor/sea-life-art';
 import { addPanel, FACE_UP, varyPaint } from '../props/indoor/shell';
@@ -40,7 +40,7 @@ function addFloorboards(s: Stage): void {
         pitch: s.random.spread(looseness * 0.8),
         yaw: s.random.spread(looseness * 0.6),
       };
-      s.at(add(TABLE_FOOT, [x, looseness ** 2 * s.random.range(0.2, 1.3), z]), pose, () =>
+      s.at(add(TABLE_FOOT, [x, looseness * s.random.range(0.1, 0.7), z]), pose, () =>
         s.box([0, -0.04, 0], [0.18, 0.04, 0.9], varyPaint(s, paint.plain(0xc89060), 0.14)),
       );
     }),
@@ -62,7 +62,7 @@ function addBicycleRepair(s: Stage): void {
     addToolbox(s, [0.95, 0, 0.55], -0.5);
     s.downlight([0.1, 2.8, 0.6], 0xffc880, 2.3, 4.6);
     s.lamp([0, 1.2, 0.9], 0xffd8a8, 2.4, 2.4);
-    addGlow(s, [0, 1.25, -0.8], 1.9, 0x70c0ff, 0.5);
+    addGlow(s, [0, 1.25, -0.8], 1.9, 0x70c0ff, 0.62);
   });
 }
 
@@ -103,7 +103,6 @@ function addDriftingFurniture(s: Stage): void {
       },
     ),
   );
-  addGear(s, [0, 6, -50], 19, 44, paint.glow(0x0a1450));
   for (const x of [-9, 10.5])
     addChain(s, [x, 0, -16], [x * 0.8, 17, -16], 0.6, paint.glow(0x14246c));
 }

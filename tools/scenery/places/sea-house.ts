@@ -1,11 +1,8 @@
-import { line, rect, type Artwork } from '../kit/atlas';
 import { add, polar, TAU, times, type Vec3 } from '../kit/math';
 import { paint } from '../kit/paint';
 import type { Stage } from '../kit/stage';
 import type { Lighting, Picture } from '../kit/types';
-import { deskFan } from '../props/household';
-import { addKettle, addRadio } from '../props/indoor/containers';
-import { addChair, addDial, createClockFace, POLISHED_BRASS } from '../props/indoor/furniture';
+import { addChair } from '../props/indoor/furniture';
 import { addGlow, addRay } from '../props/indoor/light';
 import {
   addBubbles,
@@ -36,75 +33,13 @@ import {
   KITCHEN_HEIGHT,
   KITCHEN_TIMBER,
 } from './sea-kitchen';
+import { addLabelledBelonging, addPassage, PASSAGE_X } from './sea-passage';
 
-const PASSAGE_X = 2.7;
 const CORAL_COLOURS = [0xff7888, 0xffa858, 0xe088e0, 0xffd868];
-const STOPPED_CLOCK = createClockFace(11, 55);
 const LANDLORD = createGrouperArt(['#683828', '#b86c3c', '#e0a460', '#f0dca0'], '#8c5030', [
   '#b0f8e0',
   '#ffe8b0',
 ]);
-
-const JOB_LABEL: Artwork = {
-  size: [40, 72],
-  draw(pen) {
-    rect(pen, '#f0c078', 0, 0, 40, 72);
-    times(3, (i) =>
-      line(pen, '#684028', 3, [
-        [7, 26 + i * 14],
-        [33 - i * 5, 26 + i * 14],
-      ]),
-    );
-  },
-};
-
-/** The belongings that Koharu means to repair. Each is about 0.35 m tall and stands on the origin. */
-const BELONGINGS: ((s: Stage) => void)[] = [
-  (s) => addRadio(s, [0, 0, 0], paint.gloss(s.random.pick([0xd86848, 0x68a8c8, 0xe8d8b0]))),
-  (s) => addKettle(s, [0, 0, 0], 0.12, s.random.pick([POLISHED_BRASS, paint.gloss(0xe85840)])),
-  (s) => addDial(s, [0, 0.16, 0], 0.14, STOPPED_CLOCK),
-  (s) => s.at([0, 0, 0], { scale: 0.9 }, () => deskFan(s)),
-  (s) => {
-    s.box([0, 0, 0], [0.24, 0.1, 0.24], KITCHEN_TIMBER);
-    s.at([0.05, 0.1, 0], { roll: 0.6, pitch: 0.5 }, () =>
-      s.lathe([0, 0, 0], [0.012, 0, 0.03, 0.13, 0.07, 0.21, 0.15, 0.26], POLISHED_BRASS, 10),
-    );
-  },
-];
-
-function addLabelledBelonging(s: Stage): void {
-  s.random.pick(BELONGINGS)(s);
-  s.at([s.random.spread(0.1), 0.04, 0.2], { roll: s.random.spread(0.5) }, () =>
-    s.sign([0, -0.08, 0], 0.07, JOB_LABEL, paint.litSign(0xffffff, 0.9)),
-  );
-}
-
-/** A passage far longer than the house, lined with racks. */
-function addPassage(s: Stage, rackCount: number): void {
-  s.at([PASSAGE_X, 0, -40], {}, () => addPlanks(s, [-1.2, 1.2], 0, 40, paint.plain(0xd8a068), 0.2));
-  times(rackCount, (rack) => {
-    const z = -0.7 - rack * 1.15 - rack * rack * 0.07;
-    s.box([PASSAGE_X, 2.5, z], [2.2, 0.08, 0.08], KITCHEN_TIMBER);
-    s.blob([PASSAGE_X, 2.4, z], [0.055, 0.07, 0.055], paint.glow(0xffe0a0, 1.5));
-    if (rack % 2 === 0) s.lamp([PASSAGE_X, 1.7, z + 0.3], 0xffb868, 2.1, 2.6);
-    for (const side of [-1, 1]) {
-      s.box([PASSAGE_X + side * 0.98, 0, z], [0.06, 2.5, 0.3], KITCHEN_TIMBER);
-      times(5, (level) =>
-        s.at([PASSAGE_X + side * 0.7, 0.12 + level * 0.47, z], { yaw: -side * 0.2 }, () => {
-          s.box([0, -0.03, 0], [0.55, 0.03, 0.36], KITCHEN_TIMBER);
-          if (rack < 8) addLabelledBelonging(s);
-        }),
-      );
-    }
-  });
-  for (const side of [-1, 1])
-    s.box(
-      [PASSAGE_X + side * 1.1, 0, -rackCount / 2 - 0.2],
-      [0.05, 2.6, rackCount],
-      paint.plain(0x584838),
-    );
-  s.box([PASSAGE_X, 2.58, -rackCount / 2 - 0.2], [2.3, 0.04, rackCount], paint.plain(0x584838));
-}
 
 function addKitchen(s: Stage): void {
   addPlanks(s, [-3.2, 6.5], 0, 3.6, paint.plain(0xe0a468));
@@ -170,15 +105,17 @@ const MORNING: Lighting = {
 function addMorningFish(s: Stage): void {
   const lamp: Vec3 = [0.05, 2.5, 1.4];
   addKitchenLamp(s, lamp, 4);
-  addShoal(s, { art: SARDINE, count: 110, fishSize: 0.17, spread: 0.13, gain: 1 }, (t) =>
-    add(lamp, polar(t * TAU * 2, 0.5 + t * 0.3, t * 0.55 - 0.2 + Math.sin(t * TAU * 2) * 0.13)),
+  addShoal(s, { art: SARDINE, count: 80, fishSize: 0.2, spread: 0.1, gain: 1.1 }, (t) =>
+    add(lamp, polar(t * TAU * 2, 0.48 + t * 0.2, t * 0.5 + Math.sin(t * TAU * 2) * 0.13)),
   );
   addShoal(s, { art: MACKEREL, count: 9, fishSize: 0.36, spread: 0.3, gain: 1 }, (t) => [
     0.75 + t * 1.5,
     1.3 + t * 0.9,
     1.5,
   ]);
-  addFish(s, [-0.62, 1.55, 2], [1, 0.12, 0], 0.42, SEA_BREAM);
+  addFish(s, [-0.48, 1.55, 2], [1, 0.12, 0], 0.42, SEA_BREAM, paint.litSign(0xffffff));
+  addFish(s, [1.25, 1.75, -1], [-1, 0, 0], 2.6, LANDLORD, paint.litSign(0xd8f8f0));
+  times(5, (i) => addKelp(s, [-1.3 + i * 0.22, 0, -2], 2.4 - i * 0.25, 0x78d088));
   addShoal(s, { art: SEA_BREAM, count: 5, fishSize: 0.27, spread: 0.3, gain: 1 }, (t) => [
     -2 + t * 0.9,
     2.2 - t * 0.5,
@@ -215,11 +152,11 @@ const BOTTLE_GREEN: Lighting = {
   ...createUnderwaterLighting([0x68c890, 0x188068, 0x084c4c, 0x063840, 0x0c5848], 32),
   key: [-0.3, 0.9, 0.1],
   lit: 0x3c8060,
-  shade: 0x0c3048,
+  shade: 0x082440,
   bounce: 0x184430,
   rim: 0x98f0b0,
   water: { near: 0x0c5050, far: 0x208c70, glitter: 0, swell: 0, mirror: 0 },
-  grade: { ...ROOM_NIGHT.grade, lift: 0x021014, wash: 0x102808, washAt: [-0.2, 1], vignette: 0.8 },
+  grade: { ...ROOM_NIGHT.grade, lift: 0x021014, wash: 0x081404, washAt: [-0.2, 1], vignette: 0.8 },
 };
 
 /** Belongings that have left the racks and strain upwards on their strings. */
@@ -289,7 +226,9 @@ export const SEA_HOUSE_SHELF: Picture = {
       ]);
       addBubbles(s, [2.25, 1.6, 1.25], 2.4, 0.09);
     });
-    addWaterSurface(s, 0x80f0a0, 0.2);
+    addWaterSurface(s, 0x80f0a0, 0.3);
+    addGlow(s, [-1, 12, -15], 11, 0x78e8a8, 0.75);
+    addSunRays(s, BOTTLE_GREEN.key, 0xe0f8a0);
     addSunRays(s, BOTTLE_GREEN.key, 0xa8f0a0);
   },
 };

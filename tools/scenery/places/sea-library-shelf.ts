@@ -17,7 +17,7 @@ import {
 } from './library-stacks';
 import { createUnderwaterLighting, ROOM_NIGHT } from './room-lighting';
 
-const FROSTED_WOOD = paint.plain(0xd8ecfc);
+const FROSTED_WOOD = paint.plain(0x98b0d8);
 const KEEPSAKE_COLOURS = [0xffc868, 0xff98b8, 0xfff0c0];
 
 /** Circular bookcases that recede along a spiral, like the chambers of a shell. */
@@ -37,13 +37,7 @@ function addBookRings(s: Stage): void {
         out,
       ]);
     };
-    addBookcase(
-      s,
-      [14, ring ? 6 : 11],
-      FROSTED_WOOD,
-      getPoint,
-      paint.litSign(ring ? 0x88a4d8 : 0x4c60a0),
-    );
+    addBookcase(s, [14, ring ? 6 : 11], FROSTED_WOOD, getPoint, paint.sign(0xffffff, 1.5));
     s.tube(
       times(65, (_, t) => getPoint(t, -0.09, 0.1)),
       0.022,
@@ -65,7 +59,7 @@ function addBookRings(s: Stage): void {
       s.at(keepsake, { roll: s.random.spread(1) }, () =>
         s.box([0, -0.06, 0], [0.07, 0.12, 0.004], paint.glow(hex)),
       );
-      addGlow(s, keepsake, 0.3, hex, 0.4);
+      addGlow(s, keepsake, 0.36, hex, 0.55);
     });
   });
 }
@@ -122,7 +116,7 @@ function addDrift(s: Stage): void {
   ];
   for (const [centre, width, hex] of jellyfish) {
     addJellyfish(s, centre, width, hex);
-    s.lamp(centre, hex, 1.5, 3.2);
+    s.lamp(centre, hex, 1.45, 3.6);
   }
   addPageFlock(s, 90, 0.3, paint.litSign(0xe0f0ff), (t) => {
     const [x, , y] = polar(t * 13 + 2, 2.3 - t * 0.6);
@@ -145,10 +139,10 @@ function addDrift(s: Stage): void {
 export const SEA_LIBRARY_SHELF: Picture = {
   camera: { eye: [0, 1.5, 0], focal: 1.25, horizon: -0.12 },
   lighting: {
-    ...createUnderwaterLighting([0x48a8e8, 0x3898e0, 0x70d0f4, 0x1c4ca0, 0x0c2468], 42),
+    ...createUnderwaterLighting([0x48a8e8, 0x3898e0, 0x70d0f4, 0x1c4ca0, 0x0c2468], 58),
     key: [-0.25, 1, -0.1],
     lit: 0x70b0e8,
-    shade: 0x20388c,
+    shade: 0x1c2c74,
     bounce: 0x24509c,
     rim: 0x90d8ff,
     water: { near: 0x081c58, far: 0x1858a8, glitter: 0, swell: 0.02, mirror: 0.85 },
