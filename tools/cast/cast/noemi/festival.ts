@@ -1,8 +1,8 @@
-/** Noemi's goldfish yukata, under the raincoat, with a pinwheel. */
+/** Noemi's goldfish yukata, with a pinwheel. */
 import { SKIN } from '../../face/rig';
 import { cel } from '../../kit/cel';
 import { oval } from '../../kit/curve';
-import { drawGrippingHand, GRIP_X } from '../../kit/hand';
+import { drawGrippingHand, drawRelaxedHand, GRIP_X } from '../../kit/hand';
 import { drawFlowerHairpin } from '../../kit/hairpin';
 import { band, contour, ink } from '../../kit/ink';
 import { fade, fill, place, vertical, type Art } from '../../kit/svg';
@@ -12,7 +12,7 @@ import {
   drawYukataTrunk,
   type YukataDesign,
 } from '../../kit/yukata';
-import { coatBack, coatFarSide, coatNearSide, COAT_PANELS } from './draped-coat';
+
 import { IVORY, PLUM } from './materials';
 
 const drawGoldfish = (colour: string, patchColour: string): Art => [
@@ -47,6 +47,24 @@ const TRUNK_OFFSET = 'translate(14 52)';
 const FORE_SLEEVE =
   '366,736! 310,756 268,790 250,846! 256,960 270,1070 304,1112 362,1106 390,1070! 394,1000 394,940! 374,866 360,790';
 
+const UPPER_SLEEVE = '314,571! 286,590 268,650 256,740! 248,800 250,850! 330,850! 334,760 328,650';
+const HANGING_SLEEVE =
+  '594,563! 626,586 646,656 664,770! 684,890 702,1020! 660,1030 630,1080 620,1180! 594,1176 578,1140! 582,1000 580,860 576,740 582,640';
+const SLEEVE_LINING = { ...PLUM, base: '#b490c8' };
+
+const hangingArm: Art = [
+  cel('702,1020! 626,1016! 618,1180! 662,1150 690,1090', SLEEVE_LINING, { round: 14 }),
+  place('translate(668 1052) rotate(-94) scale(0.9)', drawRelaxedHand(SKIN)),
+  drawYukataPanel(NOEMI_YUKATA, HANGING_SLEEVE, {
+    shadows: ['584,620! 608,740 614,900 610,1040 628,1190! 570,1190!'],
+    folds: [
+      ['664,770 634,792 592,788', 7],
+      ['606,826 634,910 646,1010', -10],
+    ],
+  }),
+  drawCuffPiping(NOEMI_YUKATA, '702,1020 660,1030 630,1080 620,1180'),
+];
+
 const pinwheel = place(
   `translate(${GRIP_X} 0) rotate(-64)`,
   band('0,10 0,-130', 6, '#f0d8a8', '#7a5430'),
@@ -75,14 +93,13 @@ export const hairpin = place('translate(122 -116)', drawFlowerHairpin('#f890b8',
 
 export const festivalBody = place(
   TRUNK_OFFSET,
-  coatBack,
-  drawYukataTrunk(NOEMI_YUKATA, [...COAT_PANELS, FORE_SLEEVE]),
-  coatNearSide,
-  cel(
-    '366,736! 396,772 406,850 394,940! 358,860 346,780',
-    { ...PLUM, base: '#b490c8' },
-    { round: 12 },
-  ),
+  drawYukataTrunk(NOEMI_YUKATA, [HANGING_SLEEVE, UPPER_SLEEVE, FORE_SLEEVE]),
+  hangingArm,
+  drawYukataPanel(NOEMI_YUKATA, UPPER_SLEEVE, {
+    round: 20,
+    folds: [['256,740 286,752 322,738', -7]],
+  }),
+  cel('366,736! 396,772 406,850 394,940! 358,860 346,780', SLEEVE_LINING, { round: 12 }),
   place('translate(408 752) rotate(-36) scale(-0.92 0.92)', drawGrippingHand(SKIN, pinwheel, 110)),
   drawYukataPanel(NOEMI_YUKATA, FORE_SLEEVE, {
     round: 16,
@@ -91,6 +108,6 @@ export const festivalBody = place(
     shadows: ['250,850! 300,866 350,836! 340,960 350,1120! 250,1120!'],
     folds: [['322,870 316,970 326,1090', -10]],
   }),
-  coatFarSide,
+
   drawCuffPiping(NOEMI_YUKATA, '366,736 360,790 374,866 394,940'),
 );
