@@ -91,7 +91,19 @@ export function TitleScreen() {
             )}
             <MoonButton showsNightName />
           </View>
-          <TitleMenu isStacked={isLandscape && !isShort} />
+          <View>
+            {!isLandscape && (
+              <Scrim
+                stops={[
+                  [0, 0],
+                  [0.35, 0.8],
+                  [1, 0.9],
+                ]}
+                style={{ left: -width, right: -width, bottom: -insets.bottom - 8 }}
+              />
+            )}
+            <TitleMenu isStacked={isLandscape && !isShort} />
+          </View>
         </View>
       </ScrollView>
     </View>

@@ -33,7 +33,7 @@ export function ChapterBanner({ chapterId, height, pageColor = 'night' }: Chapte
         color={pageColor}
         stops={[
           [0.3, 0],
-          [0.68, 0.8],
+          [0.62, 0.85],
           [0.98, 1],
         ]}
         style={{ bottom: -1 }}

@@ -2,16 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../ui/AppText';
 
+const ROLE_STYLE = { letterSpacing: 0.8 };
+
 export function CreditRows() {
   const { t } = useTranslation();
   return (
     <View className="gap-2.5 py-3">
       {t('credits.rows', { returnObjects: true }).map(({ role, name }) => (
-        <View key={role} className="flex-row items-baseline gap-4">
-          <AppText variant="overline" color="haze" className="flex-[4] text-right">
+        <View key={role} className="flex-row items-baseline">
+          <AppText
+            variant="overline"
+            color="haze"
+            className="w-1/2 pr-2 text-right"
+            style={ROLE_STYLE}
+          >
             {role}
           </AppText>
-          <AppText variant="list" className="flex-[5]">
+          <AppText variant="list" className="w-1/2 pl-2">
             {name}
           </AppText>
         </View>

@@ -56,8 +56,10 @@ function LockedTile({ picture: { id, chapterId, isFarSide } }: { picture: Pictur
           <Icon name={isFarSide ? 'moon' : 'image'} size={36} color="night" />
         )}
       </View>
-      <View className="w-full flex-row items-center justify-center gap-1 bg-night px-1 py-1.5">
-        <Icon name="lock-closed" size={10} color="haze" />
+      <View className="absolute left-1.5 top-1.5">
+        <Icon name="lock-closed" size={11} color="mist" />
+      </View>
+      <View className="w-full flex-row justify-center bg-night px-0.5 py-1.5">
         <AppText variant="small" color="haze" className="shrink text-center">
           {source}
         </AppText>

@@ -1,5 +1,6 @@
 import { CHOICE_GUARD_MS } from '@tidelock/shared';
 import { selectionAsync } from 'expo-haptics';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { cuePlayer } from '../../audio/cue-player';
@@ -13,7 +14,7 @@ import { Moon } from '../art/Moon';
 import { Announcer } from '../ui/Announcer';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/Entrance';
-import { Pill } from '../ui/Pill';
+import { IconDisc, Pill } from '../ui/Pill';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 const OPTION_SIZES = { S: 15, M: 16, L: 18 };
@@ -66,6 +67,10 @@ export function ChoiceList() {
   const getChapterText = useChapterText();
   const acceptsInput = useInputGuard(CHOICE_GUARD_MS);
 
+  const [contentHeight, setContentHeight] = useState(0);
+  const [visibleBottom, setVisibleBottom] = useState(Infinity);
+  const hasMoreBelow = contentHeight > visibleBottom + 1;
+
   function choose({ serial }: OfferedOption) {
     if (!acceptsInput) return;
     dispatch(pickOption(serial));
@@ -75,22 +80,37 @@ export function ChoiceList() {
   useKeys(Object.fromEntries(options.map((option, index) => [index + 1, () => choose(option)])));
 
   return (
-    <ScrollView className="mt-3 grow-0" bounces={false} persistentScrollbar>
-      <Announcer
-        message={options
-          .map(({ textKey }, index) => `${index + 1}. ${getChapterText(textKey).text}`)
-          .join(' ')}
-      />
-      <Entrance durationMs={CHOICE_GUARD_MS} style={{ gap: 8 }}>
-        {options.map((option) => (
-          <OptionButton
-            key={option.id}
-            option={option}
-            disabled={!acceptsInput}
-            onPress={() => choose(option)}
-          />
-        ))}
-      </Entrance>
-    </ScrollView>
+    <View className="mt-3 min-h-[64px] shrink-[100]">
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={100}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={({ nativeEvent }) => setVisibleBottom(nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) =>
+          setVisibleBottom(nativeEvent.contentOffset.y + nativeEvent.layoutMeasurement.height)
+        }
+      >
+        <Announcer
+          message={options
+            .map(({ textKey }, index) => `${index + 1}. ${getChapterText(textKey).text}`)
+            .join(' ')}
+        />
+        <Entrance durationMs={CHOICE_GUARD_MS} style={{ gap: 8 }}>
+          {options.map((option) => (
+            <OptionButton
+              key={option.id}
+              option={option}
+              disabled={!acceptsInput}
+              onPress={() => choose(option)}
+            />
+          ))}
+        </Entrance>
+      </ScrollView>
+      {hasMoreBelow && (
+        <View className="pointer-events-none absolute inset-x-0 -bottom-3 items-center">
+          <IconDisc icon="chevron-down" color="coralText" size={26} />
+        </View>
+      )}
+    </View>
   );
 }

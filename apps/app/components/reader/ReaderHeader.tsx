@@ -11,6 +11,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
+import { useLayout } from '../../hooks/use-layout';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels, useMenuText } from '../../hooks/use-story-text';
@@ -28,6 +29,7 @@ function ChapterPill({ chapterId }: { chapterId: ChapterId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locale = useLocale();
+  const { isNarrow } = useLayout();
   const date = useAppSelector((state) => selectStage(state).date);
   const { title, full } = useChapterLabels(chapterId);
   const number = getChapterNumber(chapterId);
@@ -47,7 +49,7 @@ function ChapterPill({ chapterId }: { chapterId: ChapterId }) {
         <AppText variant="name" size={14} className="shrink">
           {title}
         </AppText>
-        {date && (
+        {date && !isNarrow && (
           <AppText variant="caption" size={12} color="mist">
             {formatStoryDate(date, locale)}
           </AppText>

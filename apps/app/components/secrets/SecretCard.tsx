@@ -89,20 +89,20 @@ function QuestionCard({ secret }: SecretCardProps) {
   const answerRouteId = getRouteId(secret.revealedIn);
   const name = useHeroineName()(answerRouteId);
   return (
-    <View className="gap-1.5 overflow-hidden rounded-2xl border border-rail bg-hull p-4 pr-24">
+    <View className="gap-1.5 overflow-hidden rounded-2xl border border-rail bg-hull p-4">
       {answerRouteId && (
         <Bust routeId={answerRouteId} width={100} style={{ right: -4, bottom: -8 }} />
       )}
-      <AppText variant="overline" color="haze" className="-mr-20">
+      <AppText variant="overline" color="haze">
         {joinLabels(t('secrets.unanswered'), useChapterLabels(secret.hiddenIn).position)}
       </AppText>
-      <AppText role="heading" aria-level={2} variant="subheading">
+      <AppText role="heading" aria-level={2} variant="subheading" className="pr-20">
         {getMenuText(CATALOG_KEYS.secret(secret.id, 'question'))}
       </AppText>
-      <AppText variant="caption" color="mist">
+      <AppText variant="caption" color="mist" className="pr-20">
         {getMenuText(CATALOG_KEYS.secret(secret.id, 'near'))}
       </AppText>
-      <View className="mt-1 flex-row">
+      <View className="mt-1 flex-row pr-20">
         <Pill
           icon="key-outline"
           color={getRouteColor(answerRouteId)}

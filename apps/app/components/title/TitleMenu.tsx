@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { planLoad, planNewGame } from '@tidelock/shared';
+import { planContinue, planLoad, planNewGame } from '@tidelock/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,7 +44,11 @@ export function TitleMenu({ isStacked }: { isStacked: boolean }) {
         // Another device may have moved the bookmark past this device's position.
         <ContinueButton
           reading={reading}
-          onPress={() => openPlanned((data) => (otherReading ? planLoad(data, reading) : reading))}
+          onPress={() =>
+            openPlanned((data) =>
+              otherReading ? planLoad(data, reading) : (planContinue(data) ?? reading),
+            )
+          }
         />
       ) : (
         <ActionButton

@@ -1,5 +1,5 @@
 import type { Locale } from '@tidelock/story/runtime';
-import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { Dimensions, Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { COLORS, type ColorToken } from '../../constants/theme';
 import { getFontFamilies, TEXT_VARIANTS, type FontFace } from '../../constants/typography';
 import { useLocale } from '../../hooks/use-locale';
@@ -13,6 +13,7 @@ export interface AppTextProps extends TextProps {
   locale?: Locale;
 }
 
+const DESIGN_WIDTH = 390;
 const MAX_FONT_SCALE = 1.6;
 const OVERLINE_STYLE: TextStyle = { letterSpacing: 1.5, textTransform: 'uppercase' };
 
@@ -21,6 +22,13 @@ export function protectWordBreaks(text: string, locale: Locale): string {
   return Platform.OS === 'android' && locale === 'ko'
     ? text.replace(/([가-힣])(?=[가-힣])/g, '$1\u2060')
     : text;
+}
+
+/** Keeps a long word of a large heading within a narrow screen. */
+function limitFontSize(size: number): number {
+  return size <= TEXT_VARIANTS.heading.size
+    ? size
+    : Math.min(size, Math.round((size * Dimensions.get('window').width) / DESIGN_WIDTH));
 }
 
 function getLineBreakProps(locale: Locale): TextProps {
@@ -48,13 +56,14 @@ export function AppText({
   const interfaceLocale = useLocale();
   const textLocale = locale ?? interfaceLocale;
   const preset = TEXT_VARIANTS[variant];
-  const fontSize = size ?? preset.size;
+  const fontSize = limitFontSize(size ?? preset.size);
   const lineBreakProps = getLineBreakProps(textLocale);
   const fontStyle = {
     fontFamily: getFontFamilies(textLocale)[face ?? preset.face],
     fontSize,
     lineHeight: Math.round(fontSize * preset.leading),
     color: COLORS[color],
+    maxWidth: '100%' as const,
   };
   return (
     <Text

@@ -79,7 +79,7 @@ function UnlockOptions({
 /** A chapter's lock state, and the three ways to open it. */
 export function UnlockCard({ chapterId }: { chapterId: ChapterId }) {
   const { t } = useTranslation();
-  const { isNarrow } = useLayout();
+
   const access = useAppSelector((state) => selectChapterAccess(state, chapterId));
   const routeId = getRouteId(chapterId);
   const days = formatChapterDays(getChapterNumber(chapterId), useLocale());
@@ -114,7 +114,7 @@ export function UnlockCard({ chapterId }: { chapterId: ChapterId }) {
               testID="countdown"
               chapterId={chapterId}
               face="monoLight"
-              size={isNarrow ? 32 : 38}
+              size={38}
               maxFontSizeMultiplier={1}
             />
           </View>
