@@ -228,7 +228,7 @@ function addLights(s: Stage, variant: Variant): void {
 
 function createPicture(variant: Variant, lighting: Lighting): Picture {
   return {
-    camera: { eye: [0, 1.42, 0], focal: 1.68, horizon: 0.08 },
+    camera: { eye: [-0.25, 1.42, 0], focal: 1.42, horizon: 0.08 },
     lighting,
     clouds: WINDOW_CLOUDS,
     mirrors: { floor: 0, water: -17 },
