@@ -142,6 +142,7 @@ function buildSalvage(s: Stage): void {
     for (const index of [5, 14]) s.lamp(cord[index], 0xffa850, 1.7, 8, 0.45);
   });
   s.blob([2.5, 2.3, -10.1], [0.08, 0.1, 0.08], paint.lamp(0xffd890, 1.8));
+  s.lamp([-1.6, 3.8, -7.6], 0xffc090, 1.4, 5.5);
   s.lamp([2.5, 2.3, -9.7], 0xffa850, 2, 6, 0.4);
 }
 
@@ -182,5 +183,13 @@ export const DRY_QUARTER = {
     }),
     [bank(23, -1.5, -0.3, 0.26, 0.4, 0.1), CLOUDS[1]],
   ),
-  storm: createDryQuarter(adjustLighting(STORM, { sky: { drift: [7, 3] } }), []),
+  storm: createDryQuarter(
+    adjustLighting(STORM, {
+      key: [-0.5, 0.7, 0.3],
+      lit: 0x547898,
+      shade: 0x2c4870,
+      sky: { drift: [7, 3] },
+    }),
+    [],
+  ),
 };

@@ -191,13 +191,14 @@ function createHighStreet(lighting: Lighting, clouds: Cloud[]): Picture {
     lighting,
     clouds,
     mirrors: lighting.wetness ? { floor: 0 } : {},
-    puddles: lighting.wetness
-      ? [
-          [-1.6, -8.5, 0.9, 1.8],
-          [2.1, -6, 0.7, 1.4],
-          [-0.8, -4.4, 0.9, 0.6],
-        ]
-      : undefined,
+    puddles:
+      lighting === RAIN
+        ? [
+            [-1.6, -8.5, 0.9, 1.8],
+            [2.1, -6, 0.7, 1.4],
+            [-0.8, -4.4, 0.9, 0.6],
+          ]
+        : undefined,
     shadowReach: [26, 110],
     build: (s) => s.parts(buildRoad, buildShopRows, buildStreetLife, buildStreetEnd),
   };
@@ -232,6 +233,8 @@ export const HIGH_STREET = {
     }),
     CLOUDS,
   ),
-  night: createHighStreet(MOONLESS, []),
+  night: createHighStreet(adjustLighting(MOONLESS, { wetness: 0.22, shade: 0x30407c }), [
+    CLOUDS[0],
+  ]),
   rain: createHighStreet(RAIN, []),
 };

@@ -43,7 +43,7 @@ function buildStreets(s: Stage): void {
 }
 
 /** The town in its basin, the Ring and the open sea, for a high camera. `centre` is at street level. */
-export function buildPanorama(s: Stage, centre: Vec3): void {
+export function buildPanorama(s: Stage, centre: Vec3, hasFerry = true): void {
   s.at(centre, {}, () => {
     s.cylinder([0, -1, 0], RADIUS, 1, paint.plaster(0xb4b0a4), 96);
     buildStreets(s);
@@ -62,6 +62,7 @@ export function buildPanorama(s: Stage, centre: Vec3): void {
     s.lathe([-42, 0, -40], [1.1, 0, 0.7, 24], paint.plaster(0xc87858));
     island(s, [-5200, SEA_HEIGHT, -7500], 1900, 330);
     times(6, (i) => windTurbine(s, [210 + i * 60, SEA_HEIGHT, -520 - i * 130], 46));
+    if (!hasFerry) return;
     s.at([-50, SEA_HEIGHT, -262], { yaw: Math.PI - 0.3, scale: 1.2 }, () =>
       s.unlit(() => buildFerry(s)),
     );

@@ -55,7 +55,7 @@ export function buildRegatta(s: Stage): void {
       s.blob(
         [x + i * 0.02 + Math.sin(i * 0.3) * 0.1, HARBOUR_LEVEL, -9 - i * 0.7],
         [0.09, 0.08, 0.13],
-        paint.plain(i % 4 < 2 ? 0xff5838 : 0xffffff),
+        paint.glow(i % 4 < 2 ? 0xf86848 : 0xf8f8f0),
         1,
         4,
       ),
@@ -77,7 +77,7 @@ export function buildRegatta(s: Stage): void {
     }),
   );
   s.at([6.9, 0, -10.6], { yaw: -0.6 }, () => buildStall(s, '大会本部', 0x2c6cb8));
-  s.at([-4, 0, -7], {}, () => banner(s, '海の日', '#fff', '#2f7fd0'));
+  s.at([-3.2, 0, -7], {}, () => banner(s, '海の日', '#fff', '#2f7fd0'));
 }
 
 export function buildFireworks(s: Stage): void {

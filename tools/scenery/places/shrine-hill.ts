@@ -18,11 +18,12 @@ import { THUNDERHEAD } from './sea-wall';
 const HORIZON = -0.14;
 const RING_CENTRE: Vec3 = [-120, -52, -190];
 const TERRACE_HEIGHT = 2.4;
+const LAWN = paint.leaf(0x70a050);
 const STONE = paint.stone(0xd0c8b8);
 
 function buildApproach(s: Stage): void {
-  s.box([0, -2, -5.75], [18, 2, 7.5], paint.asphalt(0xa0b068));
-  s.box([8, -2, -12], [22.6, 2, 5], paint.asphalt(0xa0b068));
+  s.box([0, -2, -5.75], [18, 2, 7.5], LAWN);
+  s.box([8, -2, -12], [22.6, 2, 5], LAWN);
   s.box([0.6, 0, -8], [3.2, 0.05, 12], STONE);
   times(14, (i) => {
     s.box(
@@ -81,13 +82,16 @@ function buildGrove(s: Stage): void {
     [5.5, -8.8],
     [6.5, -9.6],
     [-4.3, -8.6],
+    [-3.4, -5.2],
+    [-4.3, -5.9],
+    [4.2, -5.5],
   ])
     buildHydrangea(s, [x, 0.4, z], 0.6);
-  times(520, () =>
+  times(2600, () =>
     grass(
       s,
       [
-        0.6 + s.random.pick([-1, 1]) * (1.65 + s.random.next() ** 2 * 5),
+        0.6 + s.random.pick([-1, 1]) * (1.65 + s.random.next() ** 1.3 * 6.5),
         0,
         -s.random.range(3.5, 9.3),
       ],
@@ -153,6 +157,7 @@ function buildStarFestival(s: Stage): void {
     buildStreamer(s, [[-5, -1.7, 2.3, 5][i], i % 3 ? 6.9 : 7.3, -8.6], hex),
   );
   for (const x of [-4.5, 0.4, 4.5]) s.lamp([x, 6, -7], 0xffb878, 1.7, 5.5);
+  s.lamp([0.6, 2.6, -14], 0xffa058, 1.6, 6);
   s.at([5.5, 0, -8.2], { yaw: -0.6 }, () => buildStall(s, 'たこ焼き', 0xd84030));
   s.at([-5.4, 0, -8.2], { yaw: 0.6 }, () => buildStall(s, 'わたあめ', 0x4888d8));
 }
@@ -166,7 +171,7 @@ function createShrineHill(
     camera: { eye: [0, 2.7, 0], focal: 1.2, horizon: HORIZON },
     lighting,
     clouds,
-    mirrors: { ...getPanoramaMirrors(RING_CENTRE), floor: lighting.wetness ? 0 : undefined },
+    mirrors: { ...getPanoramaMirrors(RING_CENTRE), floor: lighting.wetness ? 0.05 : undefined },
     shadowReach: [24, 260],
     build: (s) =>
       s.parts(buildApproach, buildGrove, buildCamphorTree, ...parts, () =>

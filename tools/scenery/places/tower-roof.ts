@@ -129,6 +129,19 @@ function buildBirds(s: Stage): void {
   );
 }
 
+function buildLightning(s: Stage): void {
+  const buildBolt = (start: Vec3, stepCount: number, drift: number, radius: number) => {
+    const path = [start];
+    times(stepCount, (i) =>
+      path.push(add(path[i], [drift + s.random.spread(20), -s.random.range(10, 38), 0])),
+    );
+    s.tube(path, radius, paint.glow(0xe0f0ff, 9));
+    return path;
+  };
+  const trunk = buildBolt([190, 720, -1300], 34, -1, 1.7);
+  for (const index of [5, 10, 15, 20]) buildBolt(trunk[index], 9, index % 2 ? 14 : -14, 0.5);
+}
+
 function createTowerRoof(
   lighting: Lighting,
   clouds: Cloud[],
@@ -147,7 +160,7 @@ function createTowerRoof(
       s.parts(
         buildRoofDeck,
         () => buildAerial(s, lighting.water.foam ?? 0.45),
-        () => buildPanorama(s, RING_CENTRE),
+        () => buildPanorama(s, RING_CENTRE, !lighting.water.foam),
         ...parts,
       ),
   };
@@ -173,6 +186,20 @@ const NOON_TOWER: Cloud = {
   ],
 };
 
+/** The town has no power, so the only light is a lightning flash. */
+const POWER_CUT = adjustLighting(STORM, {
+  sky: {
+    orb: { at: [0.14, 0.4], radius: 0, glow: 0x486078, reach: 0.5 },
+    cloudTones: [0x101c38, 0x284064, 0x5878a4, 0xb8d4f0],
+  },
+  key: [0.7, 0.65, -0.1],
+  lit: 0x88acd8,
+  rim: 0xc0e0ff,
+  lamps: 0,
+  fog: 0.45,
+  grade: { wash: 0x182438, washAt: [0.14, 0.6] },
+});
+
 export const TOWER_ROOF = {
   noon: createTowerRoof(
     adjustLighting(NOON, {
@@ -192,8 +219,5 @@ export const TOWER_ROOF = {
     adjustLighting(MOONLESS, { sky: { galaxy: [0, 0.35, 0.45] } }),
     CLOUDS.slice(0, 2),
   ),
-  storm: createTowerRoof(
-    adjustLighting(STORM, { fog: 0.3, sky: { orb: { ...STORM.sky.orb, at: [0.1, 0.35] } } }),
-    [],
-  ),
+  storm: createTowerRoof(POWER_CUT, [], buildLightning),
 };

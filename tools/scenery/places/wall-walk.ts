@@ -6,7 +6,7 @@ import type { Cloud, Lighting, Picture } from '../kit/types';
 import { MOONLESS, STARLIGHT, STORM } from '../kit/weather';
 import { buildBuoy, buildFishingBoat } from '../props/boats';
 import { boat } from '../props/seaside';
-import { buildSpray } from '../props/spray';
+import { buildFoamPlume } from '../props/spray';
 import { buildGulls, buildSeaWall, onWall, SEA_WALL_NOON, SEA_WALL_SUNSET } from './sea-wall';
 
 /** Just under the walk, and 16 m above the streets. */
@@ -24,9 +24,8 @@ function buildMoorings(s: Stage): void {
 
 function buildBreakers(s: Stage): void {
   s.at([-15, HIGH_TIDE, -28], { roll: -0.45 }, () => buildBuoy(s, 0xf05038));
-  buildSpray(s, onWall(9, -3.9, -1.4), 4.4, 0x5c7480);
-  buildSpray(s, onWall(24, -4.4, -1.4), 8.5, 0x5c7078);
-  buildSpray(s, onWall(54, -22, -2), 17, 0x40585c);
+  buildFoamPlume(s, onWall(10.5, -4.6, -1), 3.6);
+  buildFoamPlume(s, onWall(22, -5.4, -1), 10);
 }
 
 function createWallWalk(

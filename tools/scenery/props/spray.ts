@@ -1,5 +1,5 @@
 import { circle, type Artwork } from '../kit/atlas';
-import { Random, times, type Vec3 } from '../kit/math';
+import { add, along, clamp, mix, Random, rgb, times, type Vec3 } from '../kit/math';
 import { paint } from '../kit/paint';
 import type { Stage } from '../kit/stage';
 
@@ -34,4 +34,29 @@ function createSprayArtwork(seed: number): Artwork {
 export function buildSpray(s: Stage, foot: Vec3, size: number, hex: number): void {
   const artwork = createSprayArtwork(Math.floor(s.random.range(0, 1000)));
   s.at(foot, {}, () => s.sign([size * 0.12, size / 2, 0], size, artwork, paint.sign(hex), true));
+}
+
+/** The opaque foam of a wave that bursts from `foot` and blows towards +x, `size` metres tall. */
+export function buildFoamPlume(s: Stage, foot: Vec3, size: number): void {
+  times(26, () => {
+    const lean = s.random.spread(0.5);
+    const height = size * s.random.range(0.35, 0.9) * (1 - Math.abs(lean));
+    times(420, () => {
+      const t = s.random.next();
+      const scatter = s.random.direction();
+      const onJet: Vec3 = [
+        lean * (size * 0.4 + height * t) + t ** 3 * height * 0.5,
+        height * t * (1.4 - 0.4 * t * t),
+        0,
+      ];
+      const centre = along(add(foot, onJet), scatter, size * (0.02 + 0.07 * t) * s.random.next());
+      const radius = size * (0.001 + 0.022 * (1 - t) ** 1.5 * s.random.next());
+      const tone = clamp(0.15 + t * 0.9 + scatter[1] * 0.2);
+      const outline = times(6, (i) =>
+        add(centre, [Math.cos(i * 1.05) * radius, Math.sin(i * 1.05 + 0.5) * radius * 1.4, 0]),
+      );
+      s.poly(outline, { ...paint.glow(0), colour: mix(rgb(0x1c5464), rgb(0xb0d4dc), tone) });
+    });
+  });
+  buildSpray(s, foot, size * 1.2, 0x243438);
 }
