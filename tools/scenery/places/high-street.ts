@@ -180,7 +180,7 @@ function buildStreetEnd(s: Stage): void {
   buildRingWall(s, [6, 0, 276], 340);
   s.sign([0, 14.5, -60.6], 5.6, label('▽ 満潮位', '#fff', '#0000'));
   s.unlit(() =>
-    s.at([1.5, RING_HEIGHT + 2.2, -71], { yaw: Math.PI, scale: 0.56 }, () => buildFerry(s)),
+    s.at([1.5, RING_HEIGHT + 1.9, -71], { yaw: Math.PI, scale: 0.56 }, () => buildFerry(s)),
   );
   for (const x of [-7, 7]) s.lamp([x, 12, -54], 0xffb060, 1.4, 18);
 }
@@ -221,10 +221,7 @@ const STREET_END_CLOUD: Cloud = {
 const CLOUDS = [bank(33, 0.34, 1.3, 0.46, 0.36, 0.15), STREET_END_CLOUD];
 
 export const HIGH_STREET = {
-  noon: createHighStreet(
-    adjustLighting(NOON, { key: [-0.36, 0.75, 0.56], sky: { drift: [2.2, 4] } }),
-    CLOUDS,
-  ),
+  noon: createHighStreet(adjustLighting(NOON, { key: [-0.36, 0.75, 0.56] }), CLOUDS),
   sunset: createHighStreet(
     adjustLighting(SIDE_SUNSET, {
       key: [-0.42, 0.3, 0.6],

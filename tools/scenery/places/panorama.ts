@@ -1,4 +1,4 @@
-import { add, polar, smoothstep, times, type Vec3 } from '../kit/math';
+import { add, polar, times, type Vec3 } from '../kit/math';
 import { paint } from '../kit/paint';
 import type { Stage } from '../kit/stage';
 import type { Picture } from '../kit/types';
@@ -48,13 +48,14 @@ export function buildPanorama(s: Stage, centre: Vec3, hasFerry = true): void {
     s.cylinder([0, -1, 0], RADIUS, 1, paint.plaster(0xb4b0a4), 96);
     buildStreets(s);
     buildRingWall(s, [0, 0, 0], RADIUS);
+    // The view faces away from Gate Nine, where the Low Quarter's water level depends on the date.
     times(7, (i) => {
       const angle = Math.PI - (i - 3) * (Math.PI / 6) - 0.1;
       s.unlit(() =>
         s.at(
           polar(angle, RADIUS - 2, RING_HEIGHT),
           { yaw: (angle - Math.PI) * 0.6, scale: 0.85 },
-          () => gateTower(s, 6 + i),
+          () => gateTower(s, 1 + i),
         ),
       );
     });

@@ -53,7 +53,7 @@ function buildRoofDeck(s: Stage): void {
       0.02,
     );
   });
-  s.at([-1.85, 0, -5.4], { yaw: 0.85, scale: 0.96 }, () => buildSiren(s));
+  s.at([-1.55, 0, -5.5], { yaw: 0.85, scale: 0.96 }, () => buildSiren(s));
   s.at([0.7, 0, -5.7], { yaw: -0.45 }, () => buildSirenLever(s));
   s.tube(
     times(14, (_, t): Vec3 => [0.5 - t * 2, 0.04, -5.6 + Math.sin(t * 7) * 0.2]),

@@ -14,8 +14,8 @@ function buildHorn(s: Stage): void {
   const getProfile = (inset: number) =>
     times(15, (_, t) => [0.1 + 0.08 * t + 0.44 * t ** 3.4 - inset, 0.25 + t * 1.35]).flat();
   s.at([0, 0, 0], { pitch: Math.PI / 2 }, () => {
-    s.lathe([0, 0, 0], getProfile(0), CREAM, 40);
-    s.lathe([0, 0.01, 0], getProfile(0.015), RED, 40);
+    s.lathe([0, 0, 0], getProfile(0), paint.gloss(0xfff4dc), 40);
+    s.lathe([0, 0.01, 0], getProfile(0.015), paint.gloss(0xf05c44), 40);
     s.lathe([0, 0.9, 0], [0.13, 0, 0.12, 0.35, 0.07, 0.48, 0, 0.52], CREAM);
     for (const y of [0.32, 0.62]) s.cylinder([0, y, 0], 0.17, 0.05, IRON);
   });
