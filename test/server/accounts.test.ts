@@ -122,3 +122,9 @@ describe('a receipt', () => {
     expect(reply).toEqual(createErrorReply(503, 'provider_not_configured'));
   });
 });
+
+it('forbids caching the reply that holds a bearer token', async () => {
+  const body = JSON.stringify(createTestProof());
+  const { headers } = await fetch(`${server.url}/session`, { method: 'POST', body });
+  expect(headers.get('Cache-Control')).toBe('no-store');
+});

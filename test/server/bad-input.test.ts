@@ -68,6 +68,18 @@ describe('PUT /sync', () => {
     await expectNoReadLines(client);
   });
 
+  it('logs no server error when a body without a declared length is cut off', async () => {
+    const upload = request(`${server.url}/sync`, {
+      method: 'PUT',
+      headers: { Expect: '100-continue' },
+    });
+    await once(upload, 'continue');
+    await once(upload.destroy(), 'error');
+    // A database round trip lets the server finish with the closed connection.
+    await client.getSync();
+    expect(server.getLog()).not.toContain('internal_error');
+  });
+
   it('accepts a body of exactly 2 MB', async () => {
     expect((await client.putSync(UPLOAD_TEXT.padEnd(MAX_BODY_BYTES))).status).toBe(200);
   });
@@ -132,6 +144,10 @@ describe('rate limits', () => {
     ['ignore X-Forwarded-For without a proxy', '0', ['192.0.2.1', '192.0.2.2'], 429],
     ['separate the clients of a trusted proxy', '1', ['192.0.2.1', '192.0.2.2'], 200],
     ['ignore entries that the client added', '1', ['192.0.2.1', '192.0.2.2, 192.0.2.1'], 429],
+    ['count an IPv6 /64 network as one client', '1', ['2001:db8::1', '2001:db8::2:1'], 429],
+    ['separate IPv6 /64 networks', '1', ['2001:db8::1', '2001:db8:0:1::1'], 200],
+    ['accept an IPv6 zone id', '1', ['fe80::1%eth0', 'fe80::2%eth0'], 429],
+    ['separate IPv4-mapped addresses', '1', ['::ffff:192.0.2.1', '::ffff:192.0.2.2'], 200],
   ])('%s', async (_description, TRUSTED_PROXY_COUNT, headerValues, expectedSecondStatus) => {
     const { url } = await startServer({ ADDRESS_REQUESTS_PER_MINUTE: '1', TRUSTED_PROXY_COUNT });
     const statuses = [];

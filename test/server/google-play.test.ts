@@ -30,7 +30,8 @@ let server: TestServer;
 let client: SignedInClient;
 let playMock: ProviderMock;
 let receipt: Receipt;
-let purchaseState: number;
+/** Google Play's current record of the test's one purchase. */
+let purchase: { purchaseState: number; purchaseTimeMillis: string; productId?: string };
 let voidedTokens: string[];
 
 const playRoutes = new Hono()
@@ -43,7 +44,7 @@ const playRoutes = new Hono()
   .use(`${PURCHASES_PATH}/*`, bearerAuth({ token: 'access-token' }))
   .get(`${PURCHASES_PATH}/products/route_a/tokens/:token`, (context) =>
     context.req.param('token') === receipt.token
-      ? context.json({ purchaseState, purchaseTimeMillis: String(Date.parse(PURCHASED_AT)) })
+      ? context.json(purchase)
       : context.json({ error: { code: 400, message: 'Invalid Value' } }, 400),
   )
   // Serves one voided purchase per page.
@@ -63,7 +64,7 @@ function startPlayServer() {
 
 beforeEach(async () => {
   receipt = { store: 'google', productId: 'route_a', token: randomUUID() };
-  purchaseState = 0;
+  purchase = { purchaseState: 0, purchaseTimeMillis: String(Date.parse(PURCHASED_AT)) };
   voidedTokens = [];
   playMock = await startProviderMock(playRoutes);
   server = await startPlayServer();
@@ -90,14 +91,28 @@ describe('a Google Play receipt', () => {
     expect(reply).toEqual(createErrorReply(422, 'invalid_receipt'));
   });
 
+  it('is refused if Google Play names another product in its reply', async () => {
+    purchase.productId = 'route_b';
+    expect(await client.verifyReceipt(receipt)).toEqual(createErrorReply(422, 'invalid_receipt'));
+  });
+
   it('is refused while its payment is pending', async () => {
-    purchaseState = 2;
+    purchase.purchaseState = 2;
     expect(await client.verifyReceipt(receipt)).toEqual(createErrorReply(422, 'invalid_receipt'));
   });
 
   it('is reported as refunded once it is cancelled', async () => {
-    purchaseState = 1;
+    purchase.purchaseState = 1;
     expect((await client.verifyReceipt(receipt)).body).toEqual(getRefundedReply());
+  });
+
+  it("changes nothing for its owner when another account's claim is refused", async () => {
+    await client.verifyReceipt(receipt);
+    const expected = await client.download();
+    purchase.purchaseState = 1;
+    const otherClient = await signIn(server.url);
+    expect((await otherClient.verifyReceipt(receipt)).status).toBe(409);
+    expect(await client.download()).toEqual(expected);
   });
 
   it('gets 503 during an outage', async () => {

@@ -43,13 +43,17 @@ function createIssuerRoutes(revokedTokens: unknown[]) {
       });
       await next();
     })
-    .post('/appleid.apple.com/auth/token', async (context) =>
-      (await context.req.parseBody()).code === 'valid-code'
-        ? context.json({ refresh_token: 'refresh-token' })
-        : context.json({ error: 'invalid_grant' }, 400),
-    )
+    .post('/appleid.apple.com/auth/token', async (context) => {
+      const { code } = await context.req.parseBody();
+      const sub = String(code).match(/^code-of-(.+)$/)?.[1];
+      if (!sub) return context.json({ error: 'invalid_grant' }, 400);
+      const { identityToken } = await createProof('apple', { sub });
+      return context.json({ refresh_token: 'refresh-token', id_token: identityToken });
+    })
     .post('/appleid.apple.com/auth/revoke', async (context) => {
-      revokedTokens.push((await context.req.parseBody()).token);
+      const { token } = await context.req.parseBody();
+      if (revokedTokens.includes(token)) return context.json({ error: 'invalid_grant' }, 400);
+      revokedTokens.push(token);
       return context.body(null);
     });
 }
@@ -65,10 +69,11 @@ async function createProof(
   { privateKey } = issuerKeys,
 ): Promise<IdentityProof> {
   const nonce = randomUUID();
-  const identityToken = await new SignJWT({ ...createClaims(provider, nonce), ...claims })
+  const payload = { ...createClaims(provider, nonce), ...claims };
+  const identityToken = await new SignJWT(payload)
     .setProtectedHeader({ alg: 'RS256', kid: 'issuer' })
     .sign(privateKey);
-  return { provider, identityToken, nonce, authorizationCode: 'valid-code' };
+  return { provider, identityToken, nonce, authorizationCode: `code-of-${payload.sub}` };
 }
 
 const { startServer } = setUpServerTests();
@@ -149,6 +154,17 @@ describe("Apple's refresh token", () => {
     expect(await postSession(proof)).toEqual(INVALID_IDENTITY);
   });
 
+  it("is not taken from another user's code", async () => {
+    const proof = { ...(await createProof('apple')), authorizationCode: 'code-of-other' };
+    expect(await postSession(proof)).toEqual(INVALID_IDENTITY);
+  });
+
+  it('does not block account deletion once it is invalid', async () => {
+    const client = await signIn(server.url, await createProof('apple'));
+    revokedTokens.push('refresh-token');
+    expect((await client.deleteAccount()).status).toBe(204);
+  });
+
   it('is revoked when the account is deleted', async () => {
     const client = await signIn(server.url, await createProof('apple'));
     await client.deleteAccount();
@@ -173,7 +189,7 @@ describe("Apple's refresh token", () => {
   it('stays out of the log, like every other token', async () => {
     const { proof, client } = await deleteAccountDuringOutage();
     expect(server.getLog()).toContain('provider_unavailable');
-    for (const secret of ['refresh-token', 'valid-code', proof.identityToken, client.token])
+    for (const secret of ['refresh-token', 'code-of-reader', proof.identityToken, client.token])
       expect(server.getLog()).not.toContain(secret);
   });
 });

@@ -1,10 +1,10 @@
-import { Hono, type Context } from 'hono';
+import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { cors } from 'hono/cors';
 import { createSessionGuard } from './auth/session-guard';
 import { createAuthRoutes } from './auth/routes';
 import { createEntitlementRoutes } from './entitlements/routes';
 import { getErrorMessage, RequestError, STATUS_BY_ERROR_CODE, type ErrorCode } from './errors';
-import { createRateLimit, getClientAddress } from './http/rate-limit';
+import { createRateLimit, getAddressKey, getClientAddress } from './http/rate-limit';
 import { limitBodySize } from './http/request-body';
 import { createSyncRoutes } from './sync/routes';
 import type { ServerContext } from './types';
@@ -13,15 +13,22 @@ function sendError(context: Context, code: ErrorCode) {
   return context.json({ error: code }, STATUS_BY_ERROR_CODE[code]);
 }
 
+/** Replies hold bearer tokens and account data, which no HTTP cache may write to disk. */
+const forbidCaching: MiddlewareHandler = (context, next) => {
+  context.header('Cache-Control', 'no-store');
+  return next();
+};
+
 export function createApp(server: ServerContext): Hono {
   const { settings, pool, logger } = server;
   const { CORS_ORIGINS, ADDRESS_REQUESTS_PER_MINUTE, TRUSTED_PROXY_COUNT } = settings;
   const app = new Hono();
 
   app.use(
+    forbidCaching,
     cors({ origin: CORS_ORIGINS.includes('*') ? '*' : CORS_ORIGINS }),
     createRateLimit(ADDRESS_REQUESTS_PER_MINUTE, (context) =>
-      getClientAddress(context, TRUSTED_PROXY_COUNT),
+      getAddressKey(getClientAddress(context, TRUSTED_PROXY_COUNT)),
     ),
     limitBodySize,
   );

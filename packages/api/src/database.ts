@@ -9,7 +9,7 @@ export type Queryable = Pick<Pool, 'query'>;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 /** Below the app's 10 s limit, so that it receives an error instead of timing out. */
-export const DATABASE_TIMEOUT_MS = 5000;
+const DATABASE_TIMEOUT_MS = 5000;
 
 export function createPool(settings: ServerSettings, logger: Logger): Pool {
   const pool = new Pool({

@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops listening, finishes the requests in progress, then closes the database pool. */
   stop(): Promise<void>;

@@ -1,3 +1,4 @@
+import { decodeJwt } from 'jose';
 import { z } from 'zod';
 import { signAppleToken } from '../apple-token';
 import { getErrorMessage, RequestError } from '../errors';
@@ -7,7 +8,7 @@ import type { SignInProvider } from './types';
 
 const APPLE_ORIGIN = 'https://appleid.apple.com';
 
-const tokenReplySchema = z.object({ refresh_token: z.string() });
+const tokenReplySchema = z.object({ refresh_token: z.string(), id_token: z.string() });
 const errorReplySchema = z.object({ error: z.string() }).catch({ error: 'unknown' });
 
 export function createAppleSignIn(
@@ -21,6 +22,7 @@ export function createAppleSignIn(
     sendRequest,
   );
 
+  /** Resolves to null if Apple reports that the code or token in `fields` is invalid. */
   async function postForm(path: string, fields: Record<string, string>, nowMs: number) {
     const url = APPLE_ORIGIN + path;
     const body = new URLSearchParams({
@@ -33,7 +35,7 @@ export function createAppleSignIn(
     });
     if (response.ok) return response;
     const { error } = errorReplySchema.parse(await response.json().catch(() => null));
-    if (error === 'invalid_grant') throw new RequestError('invalid_identity');
+    if (error === 'invalid_grant') return null;
     throw new RequestError('provider_unavailable', `${url}: status ${response.status}, ${error}`);
   }
 
@@ -44,7 +46,11 @@ export function createAppleSignIn(
       if (!proof.authorizationCode) throw new RequestError('invalid_identity');
       const fields = { grant_type: 'authorization_code', code: proof.authorizationCode };
       const response = await postForm('/auth/token', fields, nowMs);
-      return { subject, refreshToken: tokenReplySchema.parse(await response.json()).refresh_token };
+      if (!response) throw new RequestError('invalid_identity');
+      const tokens = tokenReplySchema.parse(await response.json());
+      // The code must be the same user's. `id_token` came from Apple over TLS, so it is only decoded.
+      if (decodeJwt(tokens.id_token).sub !== subject) throw new RequestError('invalid_identity');
+      return { subject, refreshToken: tokens.refresh_token };
     },
     async revokeRefreshToken(token, nowMs) {
       await postForm('/auth/revoke', { token, token_type_hint: 'refresh_token' }, nowMs);

@@ -1,6 +1,6 @@
 import type { IdentityProof } from '@tidelock/shared';
 
-export interface VerifiedIdentity {
+interface VerifiedIdentity {
   /** The provider's permanent id for the user. Never an email address. */
   subject: string;
   refreshToken?: string;
@@ -9,6 +9,7 @@ export interface VerifiedIdentity {
 export interface SignInProvider {
   /** Rejects with `invalid_identity` or `provider_unavailable`. */
   verifyProof(proof: IdentityProof, nowMs: number): Promise<VerifiedIdentity>;
+  /** Also resolves if `refreshToken` is already invalid. */
   revokeRefreshToken?(refreshToken: string, nowMs: number): Promise<void>;
 }
 

@@ -15,6 +15,7 @@ const purchaseTokenSchema = transactionIdSchema.regex(/[^.]/);
 const productPurchaseSchema = z.object({
   purchaseState: z.enum(PURCHASE_STATE),
   purchaseTimeMillis: z.coerce.number(),
+  productId: z.string().optional(),
 });
 const voidedPurchasesSchema = z.object({
   voidedPurchases: z.array(z.object({ purchaseToken: z.string() })).default([]),
@@ -59,7 +60,8 @@ export function createGooglePlay(
       if (INVALID_TOKEN_STATUSES.includes(response.status))
         throw new RequestError('invalid_receipt');
       const purchase = await parseReply(response, productPurchaseSchema);
-      if (purchase.purchaseState === PURCHASE_STATE.pending)
+      const isOtherProduct = purchase.productId !== undefined && purchase.productId !== productId;
+      if (isOtherProduct || purchase.purchaseState === PURCHASE_STATE.pending)
         throw new RequestError('invalid_receipt');
       return {
         productId,

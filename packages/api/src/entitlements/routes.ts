@@ -2,6 +2,7 @@ import { receiptSchema } from '@tidelock/shared';
 import { Hono } from 'hono';
 import { z } from 'zod';
 import type { SessionGuard } from '../auth/session-guard';
+import { runTransaction } from '../database';
 import { RequestError, requireProvider } from '../errors';
 import { readJsonBody, validateBody } from '../http/request-body';
 import type { ServerContext } from '../types';
@@ -23,9 +24,11 @@ export function createEntitlementRoutes(
     if (transaction.productId !== receipt.productId) throw new RequestError('invalid_receipt');
 
     // A refunded transaction is claimed too, so that the account's devices learn of the refund.
-    if (transaction.isRefunded) await recordRefunds(pool, [transaction.transactionId]);
-    if (!(await claimEntitlement(pool, accountId, transaction)))
-      throw new RequestError('receipt_owned_by_another_account');
+    await runTransaction(pool, async (client) => {
+      if (!(await claimEntitlement(client, accountId, transaction)))
+        throw new RequestError('receipt_owned_by_another_account');
+      if (transaction.isRefunded) await recordRefunds(client, [transaction.transactionId]);
+    });
     return context.json(await readEntitlements(pool, accountId));
   });
 

@@ -1,5 +1,7 @@
+import { isIPv6 } from 'node:net';
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context, MiddlewareHandler } from 'hono';
+import { convertIPv6ToBinary, isIPv4MappedIPv6 } from 'hono/utils/ipaddr';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { RequestError } from '../errors';
 
@@ -23,4 +25,11 @@ export function getClientAddress(context: Context, trustedProxyCount: number): s
   const peerAddress = getConnInfo(context).remote.address ?? '';
   const forwardedAddresses = context.req.header('X-Forwarded-For')?.split(',') ?? [];
   return [...forwardedAddresses, peerAddress].at(-1 - trustedProxyCount)?.trim() ?? peerAddress;
+}
+
+/** An IPv6 client can use any address of its /64 network, so the network is the rate limit's key. */
+export function getAddressKey(address: string): string {
+  if (!isIPv6(address)) return address;
+  const addressBits = convertIPv6ToBinary(address);
+  return isIPv4MappedIPv6(addressBits) ? address : `${(addressBits >> 64n).toString(16)}/64`;
 }
