@@ -1,5 +1,5 @@
 import './global.css';
-import './locales/i18n';
+
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type PropsWithChildren } from 'react';
@@ -13,12 +13,15 @@ import { NoticeToast } from './components/ui/NoticeToast';
 import { useLaunch } from './hooks/use-launch';
 import { LocaleContext } from './hooks/use-locale';
 import { useReminders } from './hooks/use-reminders';
+import { loadFonts } from './locales/load-fonts';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorScreen } from './screens/ErrorScreen';
 import type { Services } from './services';
 import { createAppStore } from './store/create-store';
 
 void preventAutoHideAsync();
+// Every locale needs these, so they load while the store starts. `useLaunch` handles a failure.
+loadFonts('en').catch(() => undefined);
 
 function RunningApp({ children }: PropsWithChildren) {
   const [soundScene, setSoundScene] = useState<SoundScene>('menu');

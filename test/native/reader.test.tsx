@@ -3,9 +3,10 @@ import { SettingsScreen } from '@tidelock/app/screens/SettingsScreen';
 import { rewindLine } from '@tidelock/app/store/reader/step-thunks';
 import { settingsChanged } from '@tidelock/app/store/settings/slice';
 import { getTypingMsPerCharacter } from '@tidelock/shared';
-import { getI18n } from 'react-i18next';
+
 import { AccessibilityInfo, Platform } from 'react-native';
 import { builtStory } from '../support/built-story';
+import { readInterfaceStrings } from '../support/interface-strings';
 import {
   advanceTime,
   createDeviceInPrologue,
@@ -46,7 +47,7 @@ test('Korean words get word joiners on Android, and a line break strategy on iOS
   device.dispatch(settingsChanged({ locale: 'ko' }));
   await renderApp(device, { story: { ...builtStory, readFile } });
 
-  await pressButton(getI18n().t('title.continue'));
+  await pressButton(readInterfaceStrings('ko').title.continue);
 
   expect(getStoryLine()).toHaveTextContent(
     Platform.select({ android: '바\u2060다 소\u2060리', ios: '바다 소리' }),

@@ -42,9 +42,9 @@ export const SCENE_TINTS: Record<SceneLight, { color: string; opacity: number }>
   grey: { color: '#39445E', opacity: 0.16 },
   sunset: { color: '#D2503C', opacity: 0.14 },
   lamp: { color: '#8A4318', opacity: 0.12 },
-  night: { color: '#1A2270', opacity: 0.24 },
+  night: { color: '#101650', opacity: 0.24 },
   dark: { color: '#0C1448', opacity: 0.4 },
-  water: { color: '#0E5C9C', opacity: 0.14 },
+  water: { color: '#06345E', opacity: 0.14 },
   alarm: { color: '#7A1020', opacity: 0.24 },
 };
 

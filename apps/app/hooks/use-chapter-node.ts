@@ -1,6 +1,5 @@
 import { getBookmark } from '@tidelock/shared';
 import { getRouteId, type ChapterId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import {
   selectBookmarkedChapterId,
   selectChapterAccess,
@@ -8,6 +7,7 @@ import {
 } from '../store/profile/selectors';
 import { useAppSelector } from './use-store';
 import { joinLabels, useChapterLabels } from './use-story-text';
+import { useTranslation } from './use-translation';
 
 /** What the map shows of a chapter, with the same facts as one label for screen readers. */
 export function useChapterNode(chapterId: ChapterId) {

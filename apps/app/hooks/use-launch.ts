@@ -1,7 +1,7 @@
 import type { Locale } from '@tidelock/story/runtime';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { changeInterfaceLanguage } from '../locales/i18n';
+
 import { loadFonts } from '../locales/load-fonts';
 import { launchApp, startBackgroundWork } from '../store/lifecycle';
 import { loadStoryText } from '../store/story/thunks';
@@ -24,10 +24,8 @@ export function useLaunch(): Locale | null {
     if (!isLaunched) return;
     let isCurrent = true;
     // A font or text file that fails to load must not keep the reader from Settings.
-    void Promise.allSettled([loadFonts(locale), dispatch(loadStoryText())]).then(async () => {
-      if (!isCurrent) return;
-      await changeInterfaceLanguage(locale);
-      setReadyLocale(locale);
+    void Promise.allSettled([loadFonts(locale), dispatch(loadStoryText())]).then(() => {
+      if (isCurrent) setReadyLocale(locale);
     });
     return () => {
       isCurrent = false;

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { selectKnownSecrets } from '../store/profile/selectors';
 import { useAppSelector } from './use-store';
+import { useTranslation } from './use-translation';
 
 /** How far the moon has waxed: one night for each known secret. */
 export function useMoon() {

@@ -1,11 +1,11 @@
 import { getChapterNumber, getRouteId } from '@tidelock/story/runtime';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { PRODUCT_NAME } from '../constants/product';
 import { selectRemindedChapterIds, scheduleReminders } from '../store/settings/reminder-thunks';
 import { useAppDispatch, useAppSelector } from './use-store';
 import { joinLabels, useHeroineName } from './use-story-text';
+import { useTranslation } from './use-translation';
 
 /** Keeps one local notification for each waiting chapter, once the reader has asked for them. */
 export function useReminders(): void {

@@ -6,10 +6,10 @@ import {
   type ChapterId,
   type RouteId,
 } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { selectHasOpenedChapter } from '../store/profile/selectors';
 import { lookUpText } from '../store/story/localized-text';
 import { useAppSelector } from './use-store';
+import { useTranslation } from './use-translation';
 
 export function useChapterText() {
   const table = useAppSelector((state) => state.story.chapterText);

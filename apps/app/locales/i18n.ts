@@ -1,8 +1,9 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Locale } from '@tidelock/story/runtime';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+
 import english from './en.json';
 
 declare module 'i18next' {
@@ -25,7 +26,7 @@ const STRING_LOADERS: Record<Locale, () => object> = {
 };
 
 const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: english } },
@@ -33,8 +34,7 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export async function changeInterfaceLanguage(locale: Locale): Promise<void> {
-  if (!i18n.hasResourceBundle(locale, 'translation'))
-    i18n.addResourceBundle(locale, 'translation', STRING_LOADERS[locale]());
-  await i18n.changeLanguage(locale);
-}
+export const getTranslator = weakMapMemoize((locale: Locale) => {
+  i18n.addResourceBundle(locale, 'translation', STRING_LOADERS[locale]());
+  return i18n.getFixedT(locale);
+});

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { LOCALES, type Locale } from '@tidelock/story/runtime';
 import { loadAsync } from 'expo-font';
 import { getFontFamilies, getLanguageNameFamily } from '../constants/typography';
@@ -28,14 +29,13 @@ const FONT_FILES: Record<string, number> = {
   'tc-name': require('../assets/fonts/tc-name.ttf'),
 };
 
-/** Loads the fonts of `locale`, of English for untranslated lines, and of the language picker. */
+/** Loads the icons, and the fonts of `locale`, of untranslated lines and of the language picker. */
 export function loadFonts(locale: Locale): Promise<void> {
   const families = [
     ...Object.values(getFontFamilies(locale)),
     ...Object.values(getFontFamilies('en')),
     ...LOCALES.map(getLanguageNameFamily),
   ];
-  return loadAsync(
-    Object.fromEntries(Object.entries(FONT_FILES).filter(([family]) => families.includes(family))),
-  );
+  const files = Object.entries(FONT_FILES).filter(([family]) => families.includes(family));
+  return loadAsync({ ...Object.fromEntries(files), ...Ionicons.font });
 }

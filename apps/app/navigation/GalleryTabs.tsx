@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { useAppSelector } from '../hooks/use-store';
+import { useTranslation } from '../hooks/use-translation';
 import { CreditsScreen } from '../screens/CreditsScreen';
 import { MusicScreen } from '../screens/MusicScreen';
 import { PicturesScreen } from '../screens/PicturesScreen';

@@ -7,7 +7,6 @@ import {
   getRunFlags,
 } from '@tidelock/story/runtime';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
@@ -18,6 +17,7 @@ import { EndingHint } from '../components/unlock/EndingHint';
 import { useOpenReading } from '../hooks/use-open-reading';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
 import { useChapterLabels } from '../hooks/use-story-text';
+import { useTranslation } from '../hooks/use-translation';
 import { selectHasOpenedChapter } from '../store/profile/selectors';
 import { adoptReplay } from '../store/reader/open-thunks';
 

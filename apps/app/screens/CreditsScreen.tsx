@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { CATALOG_KEYS } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { CreditRows } from '../components/gallery/CreditRows';
 import { ActionButton } from '../components/ui/ActionButton';
 import { EmptyCard } from '../components/ui/EmptyCard';
 import { MenuScreen } from '../components/ui/MenuScreen';
 import { useAppSelector } from '../hooks/use-store';
 import { joinLabels, useMenuText } from '../hooks/use-story-text';
+import { useTranslation } from '../hooks/use-translation';
 import { selectEndingsReached, selectStoryIndex } from '../store/profile/selectors';
 
 export function CreditsScreen() {

@@ -1,5 +1,4 @@
 import { CATALOG_KEYS, type EndingSummary } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Artwork } from '../components/art/Artwork';
 import { EndingDiamond } from '../components/art/EndingDiamond';
@@ -15,6 +14,7 @@ import { useLayout } from '../hooks/use-layout';
 import { useLocale } from '../hooks/use-locale';
 import { useAppSelector } from '../hooks/use-store';
 import { joinLabels, useHeroineName, useMenuText } from '../hooks/use-story-text';
+import { useTranslation } from '../hooks/use-translation';
 import { formatSyncRate } from '../locales/formats';
 import type { ScreenProps } from '../navigation/routes';
 import { selectEndingsReached, selectStoryIndex } from '../store/profile/selectors';

@@ -1,7 +1,6 @@
 import { getSecretStatus, type SecretStatus } from '@tidelock/shared';
 import { NIGHT_SECRET_ID } from '@tidelock/story/runtime';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoonDial } from '../components/art/Moon';
 import { NightCount } from '../components/secrets/NightCount';
@@ -14,6 +13,7 @@ import { MenuScreen } from '../components/ui/MenuScreen';
 import { useMoon } from '../hooks/use-moon';
 import { useOpenReading } from '../hooks/use-open-reading';
 import { useAppSelector } from '../hooks/use-store';
+import { useTranslation } from '../hooks/use-translation';
 import type { ScreenProps } from '../navigation/routes';
 import { selectReadLineIds, selectStoryIndex } from '../store/profile/selectors';
 

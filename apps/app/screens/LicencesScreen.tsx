@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { MenuScreen } from '../components/ui/MenuScreen';
 import { Touchable } from '../components/ui/Touchable';
+import { useTranslation } from '../hooks/use-translation';
 
 interface Licence {
   name: string;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useAlbumPlayer } from '../audio/use-album-player';
 import { Artwork } from '../components/art/Artwork';
@@ -8,6 +7,7 @@ import { TrackRow } from '../components/gallery/TrackRow';
 import { MenuScreen } from '../components/ui/MenuScreen';
 import { Pill } from '../components/ui/Pill';
 import { useLayout } from '../hooks/use-layout';
+import { useTranslation } from '../hooks/use-translation';
 
 export function MusicScreen() {
   const { t } = useTranslation();

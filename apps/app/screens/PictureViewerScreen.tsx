@@ -1,6 +1,5 @@
 import { CATALOG_KEYS } from '@tidelock/story/runtime';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pager } from '../components/gallery/Pager';
 import { ZoomablePicture } from '../components/gallery/ZoomablePicture';
@@ -12,6 +11,7 @@ import { useKeys } from '../hooks/use-keys';
 import { useLayout } from '../hooks/use-layout';
 import { useAppSelector } from '../hooks/use-store';
 import { useMenuText } from '../hooks/use-story-text';
+import { useTranslation } from '../hooks/use-translation';
 import type { ScreenProps } from '../navigation/routes';
 import { selectUnlockedPictures } from '../store/profile/selectors';
 

@@ -1,9 +1,9 @@
 import { ROUTE_IDS } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { PictureSection } from '../components/gallery/PictureSection';
 import { AppText } from '../components/ui/AppText';
 import { MenuScreen } from '../components/ui/MenuScreen';
 import { useAppSelector } from '../hooks/use-store';
+import { useTranslation } from '../hooks/use-translation';
 import { selectStoryIndex, selectUnlockedPictures } from '../store/profile/selectors';
 
 export function PicturesScreen() {

@@ -1,7 +1,6 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, Pressable, View } from 'react-native';
 import { Backlog } from '../components/reader/Backlog';
 import { LiveStage } from '../components/reader/LiveStage';
@@ -15,6 +14,7 @@ import { useKeys } from '../hooks/use-keys';
 import { useLayout } from '../hooks/use-layout';
 import { usePlayback } from '../hooks/use-playback';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
+import { useTranslation } from '../hooks/use-translation';
 import { selectOpenChapterId, selectRun, selectStop } from '../store/reader/selectors';
 import { modeChanged } from '../store/reader/slice';
 import { rewindLine, tapStage } from '../store/reader/step-thunks';

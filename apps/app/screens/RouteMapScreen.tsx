@@ -1,10 +1,10 @@
 import type { ChapterId } from '@tidelock/story/runtime';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChapterSheet } from '../components/map/ChapterSheet';
 import { RouteTree } from '../components/map/RouteTree';
 import { MoonButton } from '../components/secrets/MoonButton';
 import { MenuScreen } from '../components/ui/MenuScreen';
+import { useTranslation } from '../hooks/use-translation';
 
 export function RouteMapScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { AUTOSAVE_SLOT, planLoad, SAVE_SLOTS } from '@tidelock/shared';
 import { useLayoutEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SlotCard } from '../components/saves/SlotCard';
 import { SLOT_DIALOGS, StoredSaveRow } from '../components/saves/SlotDialogs';
@@ -11,6 +10,7 @@ import { Touchable } from '../components/ui/Touchable';
 import { useLayout } from '../hooks/use-layout';
 import { useOpenReading } from '../hooks/use-open-reading';
 import { useAppSelector, useAppStore } from '../hooks/use-store';
+import { useTranslation } from '../hooks/use-translation';
 import type { ScreenProps } from '../navigation/routes';
 import { recordOpenReading } from '../store/reader/open-thunks';
 import { selectHasUnsavedProgress, selectSave, selectSlotFault } from '../store/saves/selectors';

@@ -1,5 +1,4 @@
 import { TEXT_SIZES, type Settings } from '@tidelock/shared';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WaveTrack } from '../components/art/WaveTrack';
 import { AccountButton } from '../components/settings/AccountButton';
@@ -13,6 +12,7 @@ import { SectionHeading } from '../components/ui/SectionHeading';
 import { Segmented } from '../components/ui/Segmented';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../hooks/use-store';
+import { useTranslation } from '../hooks/use-translation';
 import { settingsChanged } from '../store/settings/slice';
 
 const SIZE_OPTIONS = TEXT_SIZES.map((value) => ({ value, label: value }));

@@ -1,6 +1,5 @@
 import { ROUTE_IDS } from '@tidelock/story/runtime';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Artwork } from '../components/art/Artwork';
 import { Braid } from '../components/art/Braid';
@@ -12,6 +11,7 @@ import { AppText } from '../components/ui/AppText';
 import { MenuScreen } from '../components/ui/MenuScreen';
 import { useLayout } from '../hooks/use-layout';
 import { useAppDispatch } from '../hooks/use-store';
+import { useTranslation } from '../hooks/use-translation';
 import { refreshShop } from '../store/shop/thunks';
 
 export function ShopScreen() {

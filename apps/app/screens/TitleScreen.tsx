@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Artwork } from '../components/art/Artwork';
 import { Scrim } from '../components/art/Scrim';
@@ -8,6 +7,7 @@ import { TitleMenu } from '../components/title/TitleMenu';
 import { AppText } from '../components/ui/AppText';
 import { PRODUCT_NAME } from '../constants/product';
 import { useLayout } from '../hooks/use-layout';
+import { useTranslation } from '../hooks/use-translation';
 
 const WORDMARK_ASPECT_RATIO = 711 / 214;
 

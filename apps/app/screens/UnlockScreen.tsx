@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/ui/AppText';
 import { ChapterPage } from '../components/unlock/ChapterPage';
 import { useOpenReading } from '../hooks/use-open-reading';
 import { useChapterLabels } from '../hooks/use-story-text';
+import { useTranslation } from '../hooks/use-translation';
 import type { ScreenProps } from '../navigation/routes';
 
 export function UnlockScreen({

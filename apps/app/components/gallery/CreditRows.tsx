@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/use-translation';
 import { AppText } from '../ui/AppText';
 
 const ROLE_STYLE = { letterSpacing: 0.8 };

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useTranslation } from '../../hooks/use-translation';
 import { ActionButton } from '../ui/ActionButton';
 import { CreditRows } from './CreditRows';
 

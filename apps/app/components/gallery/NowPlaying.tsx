@@ -1,9 +1,9 @@
 import { CATALOG_KEYS, type TrackSummary } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AlbumPlayer } from '../../audio/use-album-player';
 import { createHalo } from '../../constants/theme';
 import { joinLabels, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatTrackTime } from '../../locales/formats';
 import { WaveTrack } from '../art/WaveTrack';
 import { AppText } from '../ui/AppText';

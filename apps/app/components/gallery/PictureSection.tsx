@@ -5,7 +5,6 @@ import {
   type PictureSummary,
   type RouteId,
 } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useLayout } from '../../hooks/use-layout';
@@ -16,6 +15,7 @@ import {
   useHeroineName,
   useMenuText,
 } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectStoryIndex, selectUnlockedCgIds } from '../../store/profile/selectors';
 import { Artwork } from '../art/Artwork';
 import { Bust } from '../art/Bust';

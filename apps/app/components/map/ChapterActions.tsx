@@ -1,10 +1,10 @@
 import { isOutOfOrder, planChapter, planReplay } from '@tidelock/shared';
 import { getChapterNumber, type ChapterId } from '@tidelock/story/runtime';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenReading } from '../../hooks/use-open-reading';
 import { useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectHasUnreadFarSide, selectReadingData } from '../../store/profile/selectors';
 import { ActionButton } from '../ui/ActionButton';
 import { DialogContent } from '../ui/Dialog';

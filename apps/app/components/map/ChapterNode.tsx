@@ -1,8 +1,8 @@
 import { getRouteId, type ChapterId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useChapterNode } from '../../hooks/use-chapter-node';
+import { useTranslation } from '../../hooks/use-translation';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { Countdown } from '../unlock/Countdown';

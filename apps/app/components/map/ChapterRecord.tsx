@@ -1,10 +1,10 @@
 import { isLineRead } from '@tidelock/shared';
 import { expandRanges, formatLineId, type ChapterId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLORS, getRouteColor } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/use-store';
 import { joinLabels, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectChapterAccess, selectReadLineIds } from '../../store/profile/selectors';
 import { selectRecordedPicks } from '../../store/reader/selectors';
 import { DEPTH_BANDS } from '../reader/ClosenessBar';

@@ -5,10 +5,10 @@ import {
   type ChapterId,
   type SecretSummary,
 } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels, useHeroineName, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import {
   selectReadLineIds,
   selectSecretStatus,

@@ -1,11 +1,11 @@
 import { isReadable } from '@tidelock/shared';
 import { getChapterNumber, getRouteId, type ChapterId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useChapterNode } from '../../hooks/use-chapter-node';
 import { useLocale } from '../../hooks/use-locale';
 import { joinLabels, useChapterLabels } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatChapterDays } from '../../locales/formats';
 import { ChapterBanner } from '../art/ChapterBanner';
 import { AppText } from '../ui/AppText';

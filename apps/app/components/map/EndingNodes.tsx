@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { CATALOG_KEYS } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/use-store';
 import { joinLabels, useHeroineName, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectEndingsReached, selectStoryIndex } from '../../store/profile/selectors';
 import { EndingDiamond } from '../art/EndingDiamond';
 import { Icon } from '../ui/Icon';

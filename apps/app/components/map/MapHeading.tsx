@@ -1,10 +1,10 @@
 import { ROUTE_IDS } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addAlpha, COLORS, getRouteColor } from '../../constants/theme';
 import { useChapterNode } from '../../hooks/use-chapter-node';
 import { useLocale } from '../../hooks/use-locale';
 import { joinLabels, useHeroineName } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatChapterDays } from '../../locales/formats';
 import { Braid } from '../art/Braid';
 import { Bust } from '../art/Bust';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/use-translation';
 import { AppText } from '../ui/AppText';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';

@@ -5,11 +5,11 @@ import {
   type ChapterId,
 } from '@tidelock/story/runtime';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/use-layout';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatChapterDays } from '../../locales/formats';
 import { selectChapterAccess } from '../../store/profile/selectors';
 import type { RootState } from '../../store/types';

@@ -1,12 +1,12 @@
 import { CATALOG_KEYS, type ChapterId } from '@tidelock/story/runtime';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { cuePlayer } from '../../audio/cue-player';
 import { getMedia } from '../../constants/media';
 import { getSpeakerColor } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels, useChapterText, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectBacklog, selectStop, type BacklogEntry } from '../../store/reader/selectors';
 import { rewindTo } from '../../store/reader/step-thunks';
 import { Avatar } from '../art/Avatar';

@@ -1,13 +1,13 @@
 import { CHOICE_GUARD_MS } from '@tidelock/shared';
 import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { cuePlayer } from '../../audio/cue-player';
 import { useInputGuard } from '../../hooks/use-input-guard';
 import { useKeys } from '../../hooks/use-keys';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectOptions, type OfferedOption } from '../../store/reader/selectors';
 import { pickOption } from '../../store/reader/step-thunks';
 import { Moon } from '../art/Moon';

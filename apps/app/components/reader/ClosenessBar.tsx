@@ -4,9 +4,9 @@ import {
   SHELF_AFFINITY,
   TRENCH_AFFINITY,
 } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLORS, type ColorToken } from '../../constants/theme';
+import { useTranslation } from '../../hooks/use-translation';
 import { AppText } from '../ui/AppText';
 
 export const DEPTH_BANDS = [

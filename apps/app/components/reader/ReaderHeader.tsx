@@ -8,13 +8,13 @@ import {
   type ChapterId,
 } from '@tidelock/story/runtime';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useLayout } from '../../hooks/use-layout';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatStoryDate } from '../../locales/formats';
 import { selectStage, selectSynchroAffinity } from '../../store/reader/selectors';
 import { modeChanged } from '../../store/reader/slice';

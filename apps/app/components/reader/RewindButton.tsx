@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectCanRewind } from '../../store/reader/selectors';
 import { rewindLine } from '../../store/reader/step-thunks';
 import { IconButton } from '../ui/IconButton';

@@ -1,12 +1,12 @@
 import { getSynchroDepth, MAX_AFFINITY } from '@tidelock/story/runtime';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle as ProgressCircle } from 'react-native-progress';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { PROTAGONIST_SYNC_RATE } from '../../constants/product';
 import { addAlpha, COLORS, createHalo, DURATIONS_MS, type ColorToken } from '../../constants/theme';
 import { useLocale } from '../../hooks/use-locale';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatSyncRate } from '../../locales/formats';
 import { Water } from '../art/Water';
 import { AppText } from '../ui/AppText';
@@ -128,7 +128,7 @@ export const SyncGauge = memo(function SyncGauge({
   return isCompact ? (
     <View
       testID="sync-gauge"
-      className="max-w-[420px] flex-row items-center gap-3 rounded-2xl border bg-night/95 px-3 py-2"
+      className="max-w-[296px] flex-row items-center gap-3 rounded-2xl border bg-night/95 px-3 py-2"
       style={{ borderColor }}
     >
       <View>

@@ -1,11 +1,11 @@
 import { CATALOG_KEYS } from '@tidelock/story/runtime';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getSpeakerColor, type ColorToken } from '../../constants/theme';
 import { useLayout } from '../../hooks/use-layout';
 import { useAppSelector } from '../../hooks/use-store';
 import { useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectIsAtChoice, selectStop, selectWindowLine } from '../../store/reader/selectors';
 import { Ripples } from '../art/Ripples';
 import { Announcer } from '../ui/Announcer';

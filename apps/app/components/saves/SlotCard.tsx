@@ -1,12 +1,12 @@
 import type { SaveSlot } from '@tidelock/shared';
 import { getAffinity, getRouteId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLORS, getRouteColor } from '../../constants/theme';
 import { useLocale } from '../../hooks/use-locale';
 import { useSnippet } from '../../hooks/use-snippet';
 import { useAppSelector } from '../../hooks/use-store';
 import { joinLabels, useChapterLabels } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatTimestamp, padTwoDigits } from '../../locales/formats';
 import type { SlotFault } from '../../store/profile/slice';
 import {

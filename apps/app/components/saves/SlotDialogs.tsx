@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { displacedSaveDropped } from '../../store/profile/slice';
 import { createCurrentSave } from '../../store/reader/selectors';
 import { selectSave, selectSavedAt } from '../../store/saves/selectors';

@@ -1,6 +1,5 @@
 import { isLineRead } from '@tidelock/shared';
 import { CATALOG_KEYS, getRouteId, type SecretSummary } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useOpenReading } from '../../hooks/use-open-reading';
@@ -11,6 +10,7 @@ import {
   useHeroineName,
   useMenuText,
 } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectReadLineIds, selectSecretStatus } from '../../store/profile/selectors';
 import { Artwork } from '../art/Artwork';
 import { Bust } from '../art/Bust';

@@ -5,12 +5,12 @@ import {
   ROUTE_IDS,
   type SecretSummary,
 } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLORS, createHalo, getRouteColor } from '../../constants/theme';
 import { useLayout } from '../../hooks/use-layout';
 import { useAppSelector } from '../../hooks/use-store';
 import { useHeroineName, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectSecretStatus, selectStoryIndex } from '../../store/profile/selectors';
 import { Avatar } from '../art/Avatar';
 import { AppText } from '../ui/AppText';

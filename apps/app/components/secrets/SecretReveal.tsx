@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { CATALOG_KEYS, getRouteId, type SecretSummary } from '@tidelock/story/runtime';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { cuePlayer } from '../../audio/cue-player';
@@ -11,6 +10,7 @@ import { useLayout } from '../../hooks/use-layout';
 import { useMoon } from '../../hooks/use-moon';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { useTween } from '../../hooks/use-tween';
 import { selectStop } from '../../store/reader/selectors';
 import { revealDismissed } from '../../store/reader/slice';

@@ -1,8 +1,8 @@
 import { CATALOG_KEYS, getRouteId, type SecretSummary } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useChapterLabels, useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { AppText } from '../ui/AppText';
 
 /** One side of a known secret: where it is, and what it says. */

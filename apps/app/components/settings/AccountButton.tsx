@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { deleteAccount, signOut } from '../../store/sync/account-thunks';
 import { ActionButton } from '../ui/ActionButton';
 import { Dialog } from '../ui/Dialog';

@@ -1,10 +1,10 @@
 import { LOCALES } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LANGUAGE_NAMES } from '../../constants/product';
 import { getLanguageNameFamily } from '../../constants/typography';
 import { useLayout } from '../../hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { settingsChanged } from '../../store/settings/slice';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';

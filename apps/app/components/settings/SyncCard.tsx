@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatTimestamp } from '../../locales/formats';
 import { signIn, syncNow } from '../../store/sync/account-thunks';
 import type { RootState } from '../../store/types';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppSelector } from '../../hooks/use-store';
 import { useHeroineName } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { Artwork } from '../art/Artwork';
 import { Bust } from '../art/Bust';
 import { TypedText } from '../reader/TypedText';

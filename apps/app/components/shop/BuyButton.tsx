@@ -1,7 +1,7 @@
 import { ownsProduct, type ProductId } from '@tidelock/shared';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { buyProduct } from '../../store/shop/thunks';
 import { ActionButton, type ActionButtonProps } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { restorePurchases } from '../../store/shop/thunks';
 import { ActionButton, type ActionButtonProps } from '../ui/ActionButton';
 

@@ -1,10 +1,10 @@
 import { PRODUCT_BY_ROUTE } from '@tidelock/shared';
 import type { RouteId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ROUTE_BACKGROUNDS } from '../../constants/product';
 import { addAlpha, getRouteColor } from '../../constants/theme';
 import { useHeroineName } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { Artwork } from '../art/Artwork';
 import { Bust } from '../art/Bust';
 import { Scrim } from '../art/Scrim';

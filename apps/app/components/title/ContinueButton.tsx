@@ -1,9 +1,9 @@
 import type { Reading } from '@tidelock/shared';
 import { getRouteId, HEROINE_BY_ROUTE } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createHalo } from '../../constants/theme';
 import { joinLabels, useChapterLabels } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { Avatar } from '../art/Avatar';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { planContinue, planLoad, planNewGame } from '@tidelock/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenReading } from '../../hooks/use-open-reading';
 import { useAppSelector } from '../../hooks/use-store';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectContinueReading, selectOtherDeviceReading } from '../../store/profile/selectors';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';

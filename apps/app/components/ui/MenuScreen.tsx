@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GUTTER } from '../../constants/theme';
 import { useKeys } from '../../hooks/use-keys';
 import { useLayout } from '../../hooks/use-layout';
+import { useTranslation } from '../../hooks/use-translation';
 import { NightSky } from '../art/NightSky';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { cuePlayer } from '../../audio/cue-player';
@@ -7,6 +6,7 @@ import { SHADOWS } from '../../constants/theme';
 import { useLayout } from '../../hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import type { Notice } from '../../store/notice-slice';
 import { restoreSave } from '../../store/saves/thunks';
 import { AppText } from './AppText';

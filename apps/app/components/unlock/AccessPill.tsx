@@ -1,5 +1,5 @@
 import type { ChapterState } from '@tidelock/shared';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/use-translation';
 import { Pill } from '../ui/Pill';
 
 export const ACCESS_MARKS = {

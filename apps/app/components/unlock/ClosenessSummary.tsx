@@ -1,9 +1,9 @@
 import type { ChapterResult } from '@tidelock/shared';
 import { getAffinity, getRunFlags, type RouteId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useHeroineName } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { ClosenessBar } from '../reader/ClosenessBar';
 import { AppText } from '../ui/AppText';
 import { Pill } from '../ui/Pill';

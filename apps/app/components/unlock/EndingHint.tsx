@@ -1,9 +1,9 @@
 import { CATALOG_KEYS, type RouteId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getRouteColor } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/use-store';
 import { useMenuText } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectHintedEndingId } from '../../store/profile/selectors';
 import { AppText } from '../ui/AppText';
 

@@ -1,6 +1,5 @@
 import { isReadable, planChapter } from '@tidelock/shared';
 import type { RouteId } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ROUTE_BACKGROUNDS } from '../../constants/product';
 import { getRouteColor } from '../../constants/theme';
@@ -8,6 +7,7 @@ import { useLayout } from '../../hooks/use-layout';
 import { useOpenReading } from '../../hooks/use-open-reading';
 import { useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { selectBookmarkedChapterId, selectChapterAccess } from '../../store/profile/selectors';
 import { Artwork } from '../art/Artwork';
 import { Bust } from '../art/Bust';

@@ -5,13 +5,13 @@ import {
   type ChapterId,
   type RouteId,
 } from '@tidelock/story/runtime';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addAlpha } from '../../constants/theme';
 import { useLayout } from '../../hooks/use-layout';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useChapterLabels } from '../../hooks/use-story-text';
+import { useTranslation } from '../../hooks/use-translation';
 import { formatChapterDays } from '../../locales/formats';
 import { selectChapterAccess } from '../../store/profile/selectors';
 import { watchVideo } from '../../store/profile/unlock-thunks';
