@@ -63,6 +63,7 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['apps/app/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   typescriptEslint.configs.recommended,
   {
     rules: {

@@ -8,15 +8,12 @@ test('a purchase held for approval is pending until it is approved', async ({ ap
   await expect(page.getByTestId('product-route_c')).toContainText('Owned');
 });
 
-test('buying offline shows the offline notice', async ({ app, page, context }) => {
+test('buying offline shows the offline notice', async ({ app, page }) => {
   await app.launch();
   await app.press('Shop');
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
-  await expect(async () => {
-    await app.press('Restore purchases');
-    await expect(page.getByRole('alert')).toContainText('You are offline', { timeout: 500 });
-  }).toPass();
+  await app.setOnline(false);
+  await app.press('Buy all routes');
+  await expect(page.getByRole('alert')).toContainText('You are offline');
 });
 
 test('Settings says that sync is off without an account', async ({ app }) => {

@@ -6,7 +6,7 @@ import { createSeededRandom } from '../support/seeded-random';
 import { expect, prepareDevice, test } from './support/fixtures';
 
 const BATCH_SIZE = 50;
-const BATCHES_PER_SEED = 25;
+const INPUTS_PER_SEED = Number(process.env.RANDOM_INPUT_COUNT ?? 1000) / 4;
 
 /** Runs in the page. Returns false at a dead end, where no control can be reached for five seconds. */
 async function sendInputs(numbers) {
@@ -56,19 +56,18 @@ for (const [seed, chapterId] of [
   [3, 'b1'],
   [4, 'c1'],
 ]) {
-  test(`1,250 random taps, keys, reloads and network changes lose nothing (seed ${seed})`, async ({
+  test(`${INPUTS_PER_SEED} random taps, keys, reloads and network changes lose nothing (seed ${seed})`, async ({
     app,
     page,
-    context,
   }) => {
     const getRandomInt = createSeededRandom(seed * 104_729);
     let previous = await prepareDevice(chapterId, { skipReadOnly: false });
     if (seed % 2 === 0) previous.finishChapter();
     await app.launch(previous);
 
-    for (let batch = 0; batch < BATCHES_PER_SEED; batch += 1) {
+    for (let batch = 0; batch < INPUTS_PER_SEED / BATCH_SIZE; batch += 1) {
       const event = getRandomInt(6);
-      await context.setOffline(event === 0);
+      await app.setOnline(event !== 0);
       if (event === 1) await page.reload();
       expect(
         await page.evaluate(

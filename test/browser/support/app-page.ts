@@ -1,13 +1,11 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import type { HeadlessApp } from '../../support/headless-app';
-
-/** The web build fetches its assets, so it logs this while a test has it offline. */
-const OFFLINE_ERROR = 'ERR_INTERNET_DISCONNECTED';
 
 /** Drives the built app as a reader would. */
 export class AppPage {
   /** Console errors, uncaught errors and requests to other hosts. */
   readonly faults: string[] = [];
+  private readonly storyRequests = new Set<Request>();
 
   constructor(
     readonly page: Page,
@@ -15,14 +13,11 @@ export class AppPage {
     private readonly apiUrl: string | null = null,
   ) {
     page.on('pageerror', (error) => this.faults.push(String(error)));
-    page.on(
-      'console',
-      (message) =>
-        message.type() === 'error' &&
-        !message.text().includes(OFFLINE_ERROR) &&
-        this.faults.push(message.text()),
-    );
+    page.on('console', (message) => message.type() === 'error' && this.faults.push(message.text()));
+    page.on('requestfinished', (request) => this.storyRequests.delete(request));
+    page.on('requestfailed', (request) => this.storyRequests.delete(request));
     page.on('request', (request) => {
+      if (request.url().includes('/story/')) this.storyRequests.add(request);
       const isOwnHost = ['data:', 'blob:', webUrl, apiUrl].some(
         (prefix) => prefix && request.url().startsWith(prefix),
       );
@@ -43,7 +38,10 @@ export class AppPage {
     await device?.persist();
     const items = [
       ...(device?.storage.items ?? []),
-      ['tidelock-dev/state', JSON.stringify({ apiUrl: this.apiUrl })],
+      [
+        'tidelock-dev/state',
+        JSON.stringify({ apiUrl: this.apiUrl, backend: this.apiUrl ? 'server' : 'none' }),
+      ],
     ];
     await this.page.addInitScript((entries) => {
       if (location.protocol === 'http:' && localStorage.length === 0)
@@ -62,7 +60,10 @@ export class AppPage {
 
   /** Presses each button in turn. Of two with one name, the one in the top layer is last. */
   async press(...names: (string | RegExp)[]) {
-    for (const name of names) await this.getButton(name).last().click();
+    for (const [index, name] of names.entries()) {
+      if (index > 0) await this.waitForStoryFiles();
+      await this.getButton(name).last().click();
+    }
   }
 
   async longPress(name: string) {
@@ -107,6 +108,21 @@ export class AppPage {
     await this.page.evaluate(
       () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
     );
+  }
+
+  /** The screen changes only once a chapter has loaded. */
+  async waitForStoryFiles() {
+    do await this.waitForFrames();
+    while (this.storyRequests.size > 0);
+    await this.waitForFrames();
+  }
+
+  /** As on a phone, whose assets are in the build, this leaves the app's own files in reach. */
+  async setOnline(isOnline: boolean) {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+      navigator.connection.dispatchEvent(new Event('change'));
+    }, isOnline);
   }
 
   async setForeground(isForeground: boolean) {
