@@ -1,9 +1,10 @@
 /** Checks scores without rendering them: `npx tsx tools/music/check.ts [id ...]`. */
+import { selectIds } from '../arguments.ts';
 import { findScoreFaults } from './harmony.ts';
 import { buildTimeline } from './score.ts';
-import { getRequestedIds, listTrackIds, loadScore } from './tracks.ts';
+import { listTrackIds, loadScore } from './tracks.ts';
 
-for (const trackId of getRequestedIds(listTrackIds())) {
+for (const trackId of selectIds(process.argv.slice(2), listTrackIds())) {
   const score = await loadScore(trackId);
   const faults = findScoreFaults(score);
   const { durationSec } = buildTimeline(score);

@@ -85,7 +85,7 @@ const INSTRUMENTS = {
   },
 } satisfies Record<string, Instrument>;
 
-export type InstrumentName = keyof typeof INSTRUMENTS;
+type InstrumentName = keyof typeof INSTRUMENTS;
 
 export const createPart = (
   name: InstrumentName,

@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { ASSETS_DIRECTORY } from '@tidelock/story/content';
 
 export interface Measurement {
   durationSec: number;
@@ -8,7 +9,6 @@ export interface Measurement {
   seamStep: number;
 }
 
-export const ASSETS_DIRECTORY = join(import.meta.dirname, '../../apps/app/assets');
 const MEASUREMENTS_PATH = join(ASSETS_DIRECTORY, 'music/measurements.json');
 
 export const getTrackPath = (trackId: string) => join(ASSETS_DIRECTORY, `music/${trackId}.m4a`);

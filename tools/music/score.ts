@@ -25,7 +25,7 @@ export interface Part extends Instrument {
   pedal?: boolean;
 }
 
-export interface Section<PartName extends string = string> {
+interface Section<PartName extends string = string> {
   name: string;
   /** Quarter notes a minute, in every metre. */
   bpm: number;

@@ -13,7 +13,7 @@ const BROWSER_FLAGS = [
   '--no-first-run',
 ];
 
-export interface Renderer {
+interface Renderer {
   /** Renders the picture `name` as a square PNG, `size` pixels wide. */
   renderPng(name: string, size: number): Promise<Buffer>;
   close(): Promise<void>;

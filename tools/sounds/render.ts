@@ -1,10 +1,10 @@
 /** Renders sounds into the app's assets: `npm run sounds -w tools -- [id ...]`. */
 import { join } from 'node:path';
+import { ASSETS_DIRECTORY } from '@tidelock/story/content';
+import { selectIds } from '../arguments.ts';
 import { countFrames, fadeEdges, type Stereo } from '../music/audio.ts';
 import { writeMaster } from '../music/master.ts';
-import { ASSETS_DIRECTORY } from '../music/measurements.ts';
 import { addReverb } from '../music/reverb.ts';
-import { getRequestedIds } from '../music/tracks.ts';
 import { AMBIENCE_LOOPS, STORY_CUES } from './catalogue.ts';
 import { INTERFACE_CUES } from './interface.ts';
 import { LOOP_FRAMES } from './loop.ts';
@@ -46,7 +46,7 @@ function writeSound(directory: string, id: string, audio: Stereo, lufs: number):
 }
 
 const sounds = { ...AMBIENCE_LOOPS, ...STORY_CUES, ...INTERFACE_CUES };
-for (const id of getRequestedIds(Object.keys(sounds))) {
+for (const id of selectIds(process.argv.slice(2), Object.keys(sounds))) {
   const { lufs } = sounds[id];
   if (id in AMBIENCE_LOOPS) writeSound('ambience', id, renderAmbience(AMBIENCE_LOOPS[id]), lufs);
   else if (id in STORY_CUES) writeSound('sounds', id, renderCue(STORY_CUES[id]), lufs);

@@ -53,7 +53,7 @@ export const renderSignal = (durationSec: number, getSample: Curve): Signal =>
 export const applyEnvelope = (signal: Signal, getGain: Curve): Signal =>
   signal.map((sample, i) => sample * getGain(i / SAMPLE_RATE));
 
-export const createNoise = (seed: string, durationSec: number) =>
+const createNoise = (seed: string, durationSec: number) =>
   renderSignal(durationSec, createRandom(seed));
 
 /** Additive oscillator; `harmonics` holds the amplitude of each partial from the fundamental up. */

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import type { Pt } from '../../cast/kit/curve';
 import type { Art } from '../../cast/kit/svg';
-import { BACKGROUNDS_DIRECTORY } from '../../scenery/paths';
+import { BACKGROUNDS_DIRECTORY } from '../../paths';
 import { decode, draw, over, screen, soften, type Layer } from './layer';
 import { photograph, type Lens } from './lens';
 import { castShadow, layIn, type SceneLight } from './relight';

@@ -31,7 +31,7 @@ import {
 import { BAKELITE, CHROME } from '../props/instruments';
 
 export const KITCHEN_WINDOW: WallBounds = [-0.75, 1.15, 0.75, 2.3];
-export const KITCHEN_DOORWAY: WallBounds = [1.95, 0, 3.45, 2.5];
+const KITCHEN_DOORWAY: WallBounds = [1.95, 0, 3.45, 2.5];
 export const KITCHEN_HEIGHT = 3;
 export const KITCHEN_TIMBER = paint.wood(0xc88c54);
 const CROCKERY_COLOURS = [0xfcf8ec, 0x5890d0, 0xfcf8ec, 0xe87858, 0xf8d068];

@@ -3,7 +3,7 @@ import { add, polar, Random, TAU, times, type Vec2, type Vec3 } from '../kit/mat
 import { paint } from '../kit/paint';
 import type { Stage } from '../kit/stage';
 import type { Picture } from '../kit/types';
-import { createGradient, fillPath } from '../props/indoor/drawing';
+import { createGradient, fillPath, getDialPoint } from '../props/indoor/drawing';
 import { addChair, addTable, CORNER_SIGNS, POLISHED_BRASS } from '../props/indoor/furniture';
 import { addGlow } from '../props/indoor/light';
 import { addAnnulus, addGear } from '../props/indoor/machinery';
@@ -27,10 +27,8 @@ const WATCH_FACE: Artwork = {
   draw(pen) {
     const random = new Random(6);
     const ink = '#282868';
-    const getPoint = (turns: number, radius: number): Vec2 => [
-      500 + Math.sin(turns * TAU) * radius,
-      500 - Math.cos(turns * TAU) * radius,
-    ];
+    const getPoint = (turns: number, radius: number): Vec2 =>
+      getDialPoint(500, turns * TAU, radius);
     fillPath(
       pen,
       createGradient(pen, 0, 1000, ['#7078d8', '#90b8f0', '#c8f4fc']),

@@ -5,7 +5,7 @@ import { house } from '../props/houses';
 import { tree } from '../props/plants';
 import { gateTower } from './gate-tower';
 
-export interface TownView {
+interface TownView {
   groundY: number;
   /** Distance from the camera to the Ring, and its height above the ground. */
   ringDistance: number;

@@ -8,7 +8,7 @@ import { CABLE } from './street';
 const WHITE = paint.steel(0xf6f6ee);
 const MAST = paint.plain(0xe4e6e0);
 
-export interface HullShape {
+interface HullShape {
   length: number;
   beam: number;
   /** Height of the gunwale above the waterline at the stern. */

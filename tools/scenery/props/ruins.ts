@@ -20,7 +20,7 @@ const HALLWAY: Artwork = {
   },
 };
 
-export interface Ruin {
+interface Ruin {
   width: number;
   storeys: number;
   wall: Paint;

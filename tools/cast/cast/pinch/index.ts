@@ -6,7 +6,7 @@ import type { SpriteSet } from '../../sprite-set';
 import { body } from './body';
 import { drawPinchFace } from './face';
 
-export const drawPinchBody = (rim = DEFAULT_RIM): Art => finish(rim, body);
+const drawPinchBody = (rim = DEFAULT_RIM): Art => finish(rim, body);
 
 export const pinch: SpriteSet = {
   id: 'pinch',

@@ -73,7 +73,7 @@ const drawClaw = (gape: number): Art => [
 ];
 
 /** Bowl up, centred on its neck. */
-export const spoon: Art = [
+const spoon: Art = [
   cel('-6,0! -28,-22 -33,-60 0,-100 33,-60 28,-22 6,0! 7,60 14,120 0,138 -14,120 -7,60', CHROME, {
     lineWidth: 2.4,
     trim: [

@@ -4,7 +4,7 @@ import { CUT, flyaways, hair, lock, shapesOf, type HairStyle } from '../../kit/h
 import { airbrush, fade, fill, vertical, type Art } from '../../kit/svg';
 import { GAUZE } from './materials';
 
-export const SLATE_BLACK: HairStyle = {
+const SLATE_BLACK: HairStyle = {
   paint: vertical(-220, 600, '#41445f', '#464b6a', '#383c5a', '#444b6c', '#66739a'),
   shade: '#1d1d34',
   light: '#8088ac',
@@ -13,7 +13,7 @@ export const SLATE_BLACK: HairStyle = {
   shadows: [{ y: () => 130, toward: 'tip' }],
   inkFrom: 0.06,
 };
-export const GREY_STREAK: HairStyle = {
+const GREY_STREAK: HairStyle = {
   paint: vertical(
     -200,
     600,

@@ -31,7 +31,7 @@ const drawMorningGlory = (colour: string): Art => [
   fill(oval(0, 0, 3), '#f0d078'),
 ];
 
-export const SAYO_YUKATA: YukataDesign = {
+const SAYO_YUKATA: YukataDesign = {
   skin: SKIN,
   cloth: COAT,
   print: {

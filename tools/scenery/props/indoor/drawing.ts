@@ -3,6 +3,12 @@ import { cross, lerp, sub, times, unit, type Vec2, type Vec3 } from '../../kit/m
 import type { Paint } from '../../kit/paint';
 import type { Stage, Vertex } from '../../kit/stage';
 
+/** A point on a dial at (`centre`, `centre`). `angle` is in radians, clockwise from the top. */
+export const getDialPoint = (centre: number, angle: number, radius: number): Vec2 => [
+  centre + Math.sin(angle) * radius,
+  centre - Math.cos(angle) * radius,
+];
+
 /** Fills an outline given as SVG path data. */
 export function fillPath(pen: Pen, fill: string | CanvasGradient, pathData: string): void {
   pen.fillStyle = fill;

@@ -3,6 +3,7 @@ import { add, polar, TAU, times, type Vec2, type Vec3 } from '../../kit/math';
 import { paint, type Paint } from '../../kit/paint';
 import type { Stage } from '../../kit/stage';
 import { note } from '../instruments';
+import { getDialPoint } from './drawing';
 import { AXIS_Z, varyPaint, type WallBounds } from './shell';
 
 export const POLISHED_BRASS = paint.brass(0xe8b458);
@@ -154,10 +155,7 @@ export function addNotes(
 }
 
 export function createClockFace(hour: number, minute: number): Artwork {
-  const getPoint = (turns: number, radius: number): Vec2 => [
-    128 + Math.sin(turns * TAU) * radius,
-    128 - Math.cos(turns * TAU) * radius,
-  ];
+  const getPoint = (turns: number, radius: number): Vec2 => getDialPoint(128, turns * TAU, radius);
   return {
     size: [256, 256],
     draw(pen) {

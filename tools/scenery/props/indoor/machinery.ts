@@ -13,6 +13,7 @@ import {
 } from '../../kit/math';
 import { paint, type Paint } from '../../kit/paint';
 import type { Stage } from '../../kit/stage';
+import { getDialPoint } from './drawing';
 import { POLISHED_BRASS } from './furniture';
 import { AXIS_Z } from './shell';
 
@@ -23,10 +24,7 @@ export const VALVE_RED = paint.gloss(0xdc4c38);
 export const GAUGE_FACE: Artwork = {
   size: [160, 160],
   draw(pen) {
-    const getPoint = (angle: number, radius: number): Vec2 => [
-      80 + Math.sin(angle) * radius,
-      80 - Math.cos(angle) * radius,
-    ];
+    const getPoint = (angle: number, radius: number): Vec2 => getDialPoint(80, angle, radius);
     circle(pen, '#fbf4e0', 80, 80, 79);
     line(
       pen,

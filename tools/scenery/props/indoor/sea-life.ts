@@ -35,7 +35,7 @@ export function addFish(
   );
 }
 
-export interface Shoal {
+interface Shoal {
   art: Artwork;
   count: number;
   fishSize: number;
