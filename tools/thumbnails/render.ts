@@ -43,7 +43,9 @@ const DERIVATIVES: {
   {
     from: 'backgrounds/',
     to: 'moonlit/background-',
-    transform: (image) => applyMoonlight(image.resize(800), SCENERY_EXPOSURE),
+    // Without normalising, a night scene would fall entirely into the matrix's darkest tone.
+    transform: (image) =>
+      applyMoonlight(image.resize(800).normalise({ upper: 96 }), SCENERY_EXPOSURE),
   },
   { from: 'sprites/', to: 'moonlit/', transform: (image) => applyMoonlight(image, 1) },
 ];

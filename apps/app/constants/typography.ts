@@ -25,7 +25,7 @@ function createCjkFamilies(prefix: string): Record<FontFace, string> {
   };
 }
 
-export const CJK_FONT_PREFIXES: Partial<Record<Locale, string>> = {
+const CJK_FONT_PREFIXES: Partial<Record<Locale, string>> = {
   ja: 'jp',
   ko: 'kr',
   'zh-Hans': 'sc',

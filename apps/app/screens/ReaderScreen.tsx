@@ -9,7 +9,6 @@ import { ReadingPanel, useHasTallGauge } from '../components/reader/ReadingPanel
 import { GAUGE_WIDTH } from '../components/reader/SyncGauge';
 import { Toolbar } from '../components/reader/Toolbar';
 import { SecretReveal } from '../components/secrets/SecretReveal';
-import { useImagePrefetch } from '../hooks/use-image-prefetch';
 import { useKeys } from '../hooks/use-keys';
 import { useLayout } from '../hooks/use-layout';
 import { usePlayback } from '../hooks/use-playback';
@@ -59,7 +58,6 @@ export function ReaderScreen() {
   const isArtOnly = layer === 'artOnly';
 
   usePlayback();
-  useImagePrefetch();
   useReaderExit();
   useFocusEffect(useCallback(() => () => void dispatch(modeChanged('manual')), [dispatch]));
   useEffect(() => {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { WaveTrack } from '../components/art/WaveTrack';
 import { AccountButton } from '../components/settings/AccountButton';
 import { LanguagePicker } from '../components/settings/LanguagePicker';
-import { SettingRow, SettingSlider } from '../components/settings/SettingSlider';
+import { LabelledControl, SettingSlider } from '../components/settings/SettingSlider';
 import { SyncCard } from '../components/settings/SyncCard';
 import { TextPreview } from '../components/settings/TextPreview';
 import { RestoreButton } from '../components/shop/RestoreButton';
@@ -33,14 +33,14 @@ export function SettingsScreen() {
     <MenuScreen title={t('settings.title')}>
       <TextPreview />
       <View>
-        <SettingRow label={t('settings.textSize')}>
+        <LabelledControl label={t('settings.textSize')}>
           <Segmented
             label={t('settings.textSize')}
             options={SIZE_OPTIONS}
             value={textSize}
             onChange={(value) => changeSettings({ textSize: value })}
           />
-        </SettingRow>
+        </LabelledControl>
         <SettingSlider name="textSpeed" label={t('settings.textSpeed')} formatValue={String} />
         <SettingSlider
           name="autoDelayMs"

@@ -32,8 +32,8 @@ export function ChapterBanner({ chapterId, height, pageColor = 'night' }: Chapte
       <Scrim
         color={pageColor}
         stops={[
-          [0.3, 0],
-          [0.62, 0.85],
+          [1 - 150 / height, 0],
+          [1 - 76 / height, 0.85],
           [0.98, 1],
         ]}
         style={{ bottom: -1 }}

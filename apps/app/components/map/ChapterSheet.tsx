@@ -1,8 +1,10 @@
 import { isReadable } from '@tidelock/shared';
 import { getChapterNumber, getRouteId, type ChapterId } from '@tidelock/story/runtime';
 import { ScrollView, View } from 'react-native';
+import { PRODUCT_NAME } from '../../constants/product';
 import { getRouteColor } from '../../constants/theme';
 import { useChapterNode } from '../../hooks/use-chapter-node';
+import { useLayout } from '../../hooks/use-layout';
 import { useLocale } from '../../hooks/use-locale';
 import { joinLabels, useChapterLabels } from '../../hooks/use-story-text';
 import { useTranslation } from '../../hooks/use-translation';
@@ -27,10 +29,14 @@ export function ChapterSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const { title, ordinal, position, heroineName, full } = useChapterLabels(chapterId);
+  const { title, position, heroineName, full } = useChapterLabels(chapterId);
   const { access, hasUnreadFarSide } = useChapterNode(chapterId);
   const routeId = getRouteId(chapterId);
   const days = formatChapterDays(getChapterNumber(chapterId), useLocale()).join(' – ');
+
+  const { isShort } = useLayout();
+  // An unopened chapter has little to list, so its art takes the room.
+  const bannerHeight = title || isShort ? 200 : 360;
 
   return (
     <Sheet label={full} onClose={onClose}>
@@ -40,15 +46,17 @@ export function ChapterSheet({
         className="absolute left-4 top-3 z-10"
         onPress={onClose}
       />
-      <ScrollView tabIndex={0} contentContainerClassName="gap-5 px-5 pb-5 pt-[132px]">
-        <ChapterBanner chapterId={chapterId} height={200} pageColor="cabin" />
-        <View>
+      <ScrollView tabIndex={0} contentContainerClassName="gap-5 px-5 pb-5">
+        <ChapterBanner chapterId={chapterId} height={bannerHeight} pageColor="cabin" />
+        <View style={{ marginTop: bannerHeight - 68 }}>
           <AppText variant="overline" color={getRouteColor(routeId)}>
-            {joinLabels(title ? position : heroineName, days)}
+            {title
+              ? joinLabels(position, days)
+              : t(routeId ? `shop.pitch${routeId}` : 'title.tagline')}
           </AppText>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <AppText role="heading" variant="title" size={30} className="max-w-full">
-              {title ?? ordinal}
+              {title ?? (heroineName || PRODUCT_NAME)}
             </AppText>
             {title && <AccessPill access={access} />}
           </View>

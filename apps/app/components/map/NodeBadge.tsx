@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { COLORS, type ColorToken } from '../../constants/theme';
 import { Icon, type IconName } from '../ui/Icon';
 
-export const BADGES = {
+const BADGES = {
   read: { icon: 'checkmark', color: 'kelp', fill: 'kelpPool' },
   unlocked: { icon: 'play', color: 'night', fill: 'coral' },
   waiting: { icon: 'hourglass', color: 'night', fill: 'urchinText' },

@@ -4,21 +4,11 @@ import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { DURATIONS_MS, SCENE_TINTS } from '../../constants/theme';
 import { Artwork } from '../art/Artwork';
-import {
-  getBodyFrame,
-  getFaceFrame,
-  SPRITE_CANVAS,
-  type SpritePlacement,
-} from '../art/sprite-layout';
+import { SPRITE_CANVAS, type SpritePlacement } from '../art/sprite-layout';
 import { Entrance } from '../ui/Entrance';
+import { BASE_SCALE, BODY_FRAME, FACE_FRAME } from './stage-frames';
 
-/** Sprites are laid out once at this scale and moved by transforms, which need no layout pass. */
-const BASE_SCALE = 0.5;
-const BODY_FRAME = {
-  ...getBodyFrame({ x: 0, eyeY: 0, scale: BASE_SCALE }),
-  transformOrigin: `50% ${(100 * SPRITE_CANVAS.eyeY) / SPRITE_CANVAS.height}%`,
-};
-const FACE_FRAME = getFaceFrame(BASE_SCALE);
+const EYES_ORIGIN = `50% ${(100 * SPRITE_CANVAS.eyeY) / SPRITE_CANVAS.height}%`;
 const FILL = { flex: 1 };
 const LISTENER_DIMMING = 0.12;
 const BLINK_KEYFRAMES = {
@@ -58,6 +48,7 @@ export const LiveSprite = memo(function LiveSprite({
       style={[
         BODY_FRAME,
         {
+          transformOrigin: EYES_ORIGIN,
           zIndex: isListener ? 0 : 1,
           transform: [{ translateX: x }, { translateY: eyeY }, { scale: scale / BASE_SCALE }],
           transitionProperty: 'transform',

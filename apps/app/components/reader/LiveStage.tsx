@@ -11,17 +11,10 @@ import { Scrim } from '../art/Scrim';
 import { layOutSprites } from '../art/sprite-layout';
 import { LiveSprite } from './LiveSprite';
 import { Rain } from './Rain';
+import { PAN_DISTANCE, SCENERY_FRAME } from './stage-frames';
 import { StageEffects } from './StageEffects';
+import { StagePreloader } from './StagePreloader';
 
-const PAN_DISTANCE = 18;
-/** Wider than the screen by the pan and the shake. */
-const SCENERY_FRAME = {
-  position: 'absolute',
-  top: 0,
-  bottom: 0,
-  left: -PAN_DISTANCE - 10,
-  right: -PAN_DISTANCE - 10,
-} as const;
 const PAN_STYLE = {
   animationName: {
     from: { transform: [{ translateX: -PAN_DISTANCE }] },
@@ -95,6 +88,7 @@ export const LiveStage = memo(function LiveStage({ insetLeft, hasScrim }: LiveSt
   const weather = useAppSelector((state) => selectStage(state).weather);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      <StagePreloader />
       {isFarSide && <NightSky height={height * 0.9} />}
       <StageEffects>
         <Scenery />

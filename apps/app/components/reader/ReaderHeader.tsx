@@ -71,7 +71,7 @@ function FarSideHeading({ secretId }: { secretId: string }) {
         label={t('reader.openMap')}
         onPress={() => navigation.navigate('RouteMap')}
       />
-      <View className="pointer-events-none flex-1 items-center">
+      <View className="pointer-events-none shrink items-center rounded-2xl bg-sky/90 px-4 py-1">
         <AppText variant="overline" color="moon">
           {t('secrets.title')}
         </AppText>

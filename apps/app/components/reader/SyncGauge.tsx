@@ -1,7 +1,7 @@
 import { getSynchroDepth, MAX_AFFINITY } from '@tidelock/story/runtime';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Circle as ProgressCircle } from 'react-native-progress';
+import { ProgressCircle } from 'react-native-progress/Circle';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { PROTAGONIST_SYNC_RATE } from '../../constants/product';
 import { addAlpha, COLORS, createHalo, DURATIONS_MS, type ColorToken } from '../../constants/theme';

@@ -7,7 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Slider, type SliderProps } from '../ui/Slider';
 
 /** A label beside its control, or above it when the two do not fit. */
-export function SettingRow({ label, children }: { label: string; children: ReactNode }) {
+export function LabelledControl({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <AppText aria-hidden variant="list" className="min-w-[38%] max-w-full">
@@ -27,7 +27,7 @@ export function SettingSlider({ name, formatValue, ...props }: SettingSliderProp
   const dispatch = useAppDispatch();
   const value = useAppSelector((state) => state.settings[name]);
   return (
-    <SettingRow label={props.label}>
+    <LabelledControl label={props.label}>
       <View className="flex-row items-center">
         <View className="flex-1">
           <Slider
@@ -42,6 +42,6 @@ export function SettingSlider({ name, formatValue, ...props }: SettingSliderProp
           {formatValue(value)}
         </AppText>
       </View>
-    </SettingRow>
+    </LabelledControl>
   );
 }

@@ -2,7 +2,7 @@ import type { ChapterState } from '@tidelock/shared';
 import { useTranslation } from '../../hooks/use-translation';
 import { Pill } from '../ui/Pill';
 
-export const ACCESS_MARKS = {
+const ACCESS_MARKS = {
   locked: { icon: 'lock-closed', color: 'urchinText' },
   waiting: { icon: 'hourglass', color: 'urchinText' },
   unlocked: { icon: 'play', color: 'coralText' },

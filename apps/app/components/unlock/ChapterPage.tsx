@@ -48,7 +48,9 @@ export function ChapterPage({
     (state) => next !== null && isReadable(selectChapterAccess(state, next.chapterId)),
   );
   const routeId = getRouteId(next?.chapterId ?? chapterId);
-  const bannerHeight = isShort ? 200 : 260;
+  // Without the unlock buttons, the art takes their room.
+  const tallBannerHeight = isNextReadable ? 380 : 260;
+  const bannerHeight = isShort ? 200 : tallBannerHeight;
 
   return (
     <MenuScreen

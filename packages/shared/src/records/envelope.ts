@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 /** Raise this with any change to a record's shape, and migrate the older shape in `decodeRecord`. */
 export const FORMAT_VERSION = 1;
-export const MAX_RECORD_LENGTH = 500_000;
+const MAX_RECORD_LENGTH = 500_000;
 
 export type DecodedRecord<Value> = { status: 'ok'; value: Value } | { status: 'damaged' | 'newer' };
 

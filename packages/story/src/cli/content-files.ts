@@ -7,7 +7,7 @@ import { CATALOG_SCHEMAS, compileStory, type Catalog, type CompiledStory } from 
 import { CHAPTER_IDS, LOCALES, type ChapterId } from '../runtime';
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, '../../../..');
-export const CONTENT_DIRECTORY = join(ROOT_DIRECTORY, 'content');
+const CONTENT_DIRECTORY = join(ROOT_DIRECTORY, 'content');
 export const ASSETS_DIRECTORY = join(ROOT_DIRECTORY, 'apps/app/assets');
 export const RELEASED_IDS_PATH = join(ROOT_DIRECTORY, 'test/fixtures/released/line-ids.json');
 export const TARGET_LOCALES = LOCALES.filter((locale) => locale !== 'en');

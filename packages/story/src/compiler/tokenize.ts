@@ -8,7 +8,7 @@ export interface SourceLine {
 }
 
 /** The keywords whose lines carry a permanent id. */
-export const IDENTIFIED_KEYWORDS = ['text', 'option', 'choice', 'cg', 'ending', 'title', 'recap'];
+const IDENTIFIED_KEYWORDS = ['text', 'option', 'choice', 'cg', 'ending', 'title', 'recap'];
 
 export function needsSerial({ keyword, body }: SourceLine): boolean {
   return IDENTIFIED_KEYWORDS.includes(keyword) && !(keyword === 'cg' && body === 'off');

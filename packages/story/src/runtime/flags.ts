@@ -27,7 +27,6 @@ export const getAffinityFlag = (routeId: RouteId) => `affinity${routeId}`;
 export const getKeelFlag = (routeId: RouteId) => `keel${routeId}`;
 export const getSecretFlag = (secretId: string) => `secret_${secretId}`;
 export const isAffinityFlag = (name: string) => /^affinity[ABC]$/.test(name);
-export const isSecretFlag = (name: string) => name.startsWith('secret_');
 
 export function getAffinity(flags: Flags, routeId: RouteId | null): number {
   return routeId ? (flags[getAffinityFlag(routeId)] ?? 0) : 0;
