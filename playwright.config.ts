@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 150_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -40,7 +40,8 @@ describe('records of format 1', () => {
       'locked',
       'unlocked',
     ]);
-    expect(app.dispatch(readRemainingMs('a2'))).toBe(14 * 3_600_000);
+    // The stored timer had run for 320 ms, and the clock is 6 hours later.
+    expect(app.dispatch(readRemainingMs('a2'))).toBe(14 * 3_600_000 - 320);
   });
 
   it('keep the known secrets', () => {
