@@ -1,4 +1,4 @@
-@ids 529
+@ids 551
 @title Slack Water #1
 @recap Noemi made Itsuki the producer of her midnight show, at a wage of three lies a night. He saw her tie an unsigned wish for him to go home, and has not told her so. #2
 
@@ -306,14 +306,31 @@ The breathing had come closer. I had the feeling that there was an eye at the ed
 Itsuki: Good morning. #231
 Something slid slowly down the inside of the door, and sat on the mat. #232
 Noemi (smile): You've made a hit. He doesn't slide for everybody. #233
-Itsuki: Is it me, or is everyone on this island about to burst into tears? #234
-Noemi (neutral): It's the pressure. We're below sea level, it's all nearer the surface. Up in the mountains they can go to a funeral and not spill a drop. #235
-Itsuki: Is that one of tonight's? #236
-Noemi (neutral): That's science. You get that free. #237
-The last stop was the post office, where the rest of the bag was waiting, in order of interest. #238
+The last stop was the post office, where I had business of my own. I had finally finished my father's card, the one with the library on the front. #530
 Postmistress: Two from Bad Knee, he's low. One from the Widow. There's a lovely Decimal Point, I had to sit down. #239
 Itsuki: Do you read all of them? #240
-Postmistress: It's called sorting. Now, you'll want your strips for tomorrow. One each. Pink, green, yellow or blue? #241
+Postmistress: It's called sorting. What's this one? "Came top in shelving." That's not our library, dear. #531
+Itsuki: No, it's inland. It's where I am. I was wondering if the postmark has to say where it's from. #532
+It said OKINOSE, in a ring, with a wave underneath. She had it in her hand. Noemi, who had been asleep against the parcel scales, woke up all over. #533
+Noemi (surprised): He doesn't know you're here? What would he do? #534
+Itsuki: Get off at the next port, and come and fetch me. #535
+Noemi (smile): That pad looks dry to me. Have some of mine. #536
+She had a bottle of ink in the coat. She poured until it stood in a dome. #537
+Postmistress: It has to be legible. That's regulations. I've never had one queried in thirty-four years. #538
+Itsuki: Please. It's the only thing I've ever done without asking him. #539
+Postmistress: He ought to be told. I'd want to be, if it was my boy. #540
+She inked it, and lined it up. But she had started reading the address again. #541
+Postmistress: Care of the cable company. Is he keeping well, your father? I ask everybody. #542
+Itsuki: I think so. He's gone grey. #543
+Postmistress: Has he? Not all over? And who have you got at home, while he's away? #544
+Itsuki: Nobody. It's all right. I do a big rice on Sundays, and it lasts until Thursday. #545
+Postmistress: And what happens on Friday? #546
+Itsuki: Crackers. #547
+@sfx knock
+The stamp came down. At the last moment she gave it a quarter turn, with her shoulder behind it. It could have been posted in a coal mine. #548
+Postmistress: Too much ink. I'm surprised at you, Noemi. #549
+Noemi (angry): You twisted. I saw you. You of all people, you know perfectly well he ought to— #550
+Postmistress: Crackers, dear. I'll do the next one properly. Now, you'll want your strips for tomorrow. Pink, green, yellow or blue? #551
 They were for the Star Festival: slips of paper with a loop of thread, to write a wish on and hang on the shrine's bamboo. #242
 Noemi (neutral): Not for me. I had a wish once and it went septic. #243
 Postmistress: You say that every year. #244

@@ -1,4 +1,4 @@
-@ids 521
+@ids 541
 @title Decimal Point #1
 @recap A voice on a dead channel gives Noemi the true tides, and her best correspondent turned out to be Sayo. When the town went dark, Itsuki pedalled the show on to the air and saw every torch go looking for him. #2
 
@@ -225,21 +225,29 @@ Itsuki: This must have taken you ages. #401
 Noemi (neutral): It's a wonderful opening. They've got a second microphone. #402
 We had dived that morning. She'd come up with her hands cupped, as if there were something swimming in them, and hadn't spoken to me since. #403
 Itsuki: I think it's only fair to see how the new man shapes. #404
-Noemi (neutral): He's a natural. Sit on the cormorant and watch. #405
+I said it because I was sure that he'd be terrible. I sat down in the cormorant's chair to enjoy it. #522
 @sfx radio-tune
-Noemi (smile): This is Slack Water. It's midnight, and all over the island, a hush— #406
-Daigo (laugh): And WHAT a hush it is, Noemi. #407
-Noemi (neutral): A hush is stealing over the rooftops. The moon— #408
-Daigo (neutral): Not much of a moon, to be fair. It's had a disappointing week. #409
-Noemi (neutral): Widow of the Parish writes to say that she found one of his hairs on the cardigan. #410
-Daigo (surprised): Oh, she'll be gutted with that. #411
-I've never seen anybody try harder. He put the fish through to the studio, and filed a caller. In the ghost story he shouted, "Behind you!" #412
-At half past twelve she went to the window to count, and stayed there longer than usual. #413
-Noemi (sad): Thirty-eight. Two of them have gone to sleep, Manabe. Mr Hirano hasn't been asleep since the spring before last. #414
-Daigo (sad): Is that not the idea? #415
-Noemi (surprised): I suppose it is. I'd never thought what I would do if it worked. #416
-Daigo (neutral): The lad senses that it's not his night. He's also got to be at Gate Nine at six, and holding a ruler at seven. He's going to walk before he's pushed. #417
-He gave me back the headphones, warm, and shook my hand, and said that there was more to it than people thought. #418
+He was superb. He found every record first go. He got Bad Knee off the line in a minute and a half, with a stretch for the hamstring. #523
+Daigo (neutral): He's loving it here, to be honest. It's indoors, and nobody's timed him. He's rung his mum, and she's going to try and get it on the car radio. #524
+By twenty past I had read the letter again, and was wondering what goats like to listen to. #525
+Noemi (smile): Isn't he a treasure, listeners? You'll hardly notice the join. Manabe, I've got to hunt for the ghost story. Fill. Just tell them what you can see. #526
+Daigo (laugh): Thanks, Noemi! Well, it's a small ground, but it's packed. Lot of egg boxes. Amagai's on the bench, and he looks sick, he's taken it very hard. #527
+Itsuki: I'm fine. #528
+Daigo (neutral): Says he's fine. And here's Urabe, looking for her book. It's in her hand. She's had a glance at the bench. That's her fourteenth tonight. #529
+Noemi (surprised): Do the view. There's a window. #530
+Daigo (neutral): Fifteen. She's made two teas, and you'd expect one to go to the new signing, but no, it's gone out wide. She's turned the handle round for a left-hander. #531
+Noemi (angry): It's a mug, it has to point somewhere. #532
+Daigo (sad): And you have to ask about the selection. Because she's got what she wanted, and I was here at eleven, and she was sat under that desk with her hood— #533
+@sfx tape-click
+The dredger came in at the fourth verse, very loud. #534
+@music off
+Noemi (neutral): Manabe, what was that? #535
+Daigo (surprised): It's only what was going on. #536
+Noemi (angry): On the wireless? With people listening? We've never had anything of the kind. You're sacked. #537
+Daigo (sad): Was it the hamstring? #538
+Noemi (sad): No. You were much the best we've had. Take a fish. #539
+He chose a small one. He hung the headphones round my neck on his way past, and we heard him on the stairs, saying that it was a cruel game. #540
+I drank the tea. I was careful not to look at the handle, or under the desk. #541
 @hide daigo
 @music slack-water
 We finished the show. At one the grey set gave us Wednesday and Thursday, with tongs, and said that that was all, and lingered, and went. #419

@@ -1,4 +1,4 @@
-@ids 535
+@ids 553
 @title The Crossing #1
 @recap An inspector made Noemi sign a form to say that her grandfather is dead, and a minute later the drowned crossing bell rang. She and Itsuki rowed out in the fog and found nobody there. #2
 
@@ -29,12 +29,27 @@ Noemi (neutral): I could have you beat the ray. I could have you beat it quite b
 Koharu gave her a long look, and went back behind the curtain. The brush started up again, more slowly. #17
 Noemi (sad): That's the first thing she's asked me for since the juniors. It would have to be that. #535
 @hide koharu
-Oda (neutral): You. Sit. You've a button hanging. #18
-She sewed it on with me inside the shirt. She had been doing a lot of that kind of thing since Friday. I'd been given a hat, and a whistle on a string. #19
+Oda (neutral): You. Chin up. #536
+She dropped a loop of string over my head. There was a tin whistle on the end. Since Friday she'd had a croak for a voice, and had been walking without knees. #537
+Oda (neutral): That's for if you fall in anything. I tried all nine in the shop. This one's flat, so I shan't mix it up with Mr Goto's. #538
+Itsuki: I'm not in the race, Mrs Oda. I'm only holding a cable. #539
+Oda (angry): Did I ask? I've got to learn it from a distance. I'm going to the end of the yard. Count twenty and blow, and I'll stay there and see how it carries. #540
 @hide oda
-Noemi (angry): What's that round your neck? #20
-Itsuki: It's for if I fall in anything. #21
-Noemi (angry): It's cheating, is what it is. It's got a pea in it. Give it here. You'll lose the incentive. #22
+It took her nearer forty. I heard the back door, and the slow scuff of her sandals, and a bucket being turned over to sit on. #541
+I blew. It was a nasty, wet, rattling note, and I hadn't finished it when the bucket went flying. #542
+@sfx door
+She came through the back door with the clothes prop held out in front of her, for me to catch hold of. #543
+I was standing on the mat, next to the milk. #544
+Oda (sad): Yes. Well. It carries. #545
+Itsuki: You said you were going to stay there. Your knee's come through the bandage. #546
+Oda (angry): I wanted the prop indoors. Don't you ever blow that for fun. #547
+@hide oda
+She went to see to her knee. She left the door open, and every time a gull cried, the tap stopped running. #548
+Noemi (neutral): Hand it over. It's got a pea in it, it's cheating. You'll lose the incentive. #549
+Itsuki: She's only just given it to me. #550
+Noemi (sad): And you'll roll on it in bed, and she'll come down those stairs head first. Wear a bootlace in your collar. She'll never know. #551
+Itsuki: What if I do fall in something? #552
+Noemi (neutral): Then I'll have to be there, won't I, and scream. It's going to be a great tie. #553
 It went into the raincoat. I never heard it land. #23
 I had been keeping a list of things that I'd seen come out of that coat. It stood at fifty-three, and included a boiled egg, a tuning fork and a smaller coat. #24
 Itsuki: What do I need for tomorrow? I thought we'd set up on the harbour office roof. You can see all three buoys. #25

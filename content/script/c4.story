@@ -1,4 +1,4 @@
-@ids 513
+@ids 534
 @title Requests #1
 @recap The song requests are a code: the Low Quarter's families saw Koharu open the gate, and secretly buy the parts for her pump. At the drill, Itsuki found that Noemi's siren is a tape, because she cannot touch the lever. #2
 
@@ -9,27 +9,28 @@
 @ambience hum
 @sfx paper
 Postcard: Dear Slack Water. Please play number eighteen, Hold Me Tight, six times. It is for a friend. Yours, Music Lover. #3
-Itsuki: Six times. #4
-Noemi (neutral): It's a grower. #5
-Itsuki: It's two and a half minutes long and it's mostly accordion. #6
-Noemi (neutral): We only need play the beginning. They just like to hear it start. #7
-So we heard it start six times. The fog had lifted on a heat wave. The records were going wavy at the edges, and the egg boxes gave off a faint smell of hen. #8
-I hadn't said a word about the crate. Noemi's position was that she had been asleep, and that I had too. #9
-But a producer has to keep a list of what's been played, for the royalties, which we didn't pay. I had been reading mine in bed. #10
-Most requests on Slack Water were what you'd expect. People wanted the song from their wedding, or the one that annoyed their neighbour. #11
-Then there were the ones for a friend. #12
-They came two or three a week. They gave the number first, and the title as an afterthought. They always said how many times, and they were all terrible songs. #13
-Noemi (smile): That was Hold Me Tight, and so were those. Now here's one from A Different Music Lover, who'd like two hundred and four, Don't Let It Come Between Us. #14
-Noemi (neutral): Just the once, but he says could it be the thick version. #15
-Itsuki: Is there a thick version? #16
-Noemi (neutral): I'll play it slower. #17
-While it dragged itself round, I took a glass of water to the window and pretended to want some air. #18
-Down in the high street, over the ironmonger's, a light came on. It stayed on for about as long as it takes to find a pencil. #19
-Itsuki: The ironmonger's fond of music. #20
-Noemi (neutral): He lives for it. #21
-Itsuki: He goes to sleep again straight after, though. #22
-Noemi (neutral): It takes it out of him. Caller, you've got your list face on. #23
-Itsuki: This is my hot face. #24
+The fog had lifted on a heat wave, and number eighteen had spent the afternoon on the windowsill. It came out of its sleeve the shape of a sun hat. #514
+Noemi (neutral): It'll do. We only need the beginning, they just like to hear it start. #515
+It started four times. On the fifth the needle climbed the brim and was thrown clear, and a piece of the accordion fell on the floor. #516
+Itsuki: Well, four's plenty. I'll cue up the dredger. #517
+I said it to see what would happen. Her position on the crate was that we had both been asleep, and I'd been reading old running orders in bed ever since. #518
+@sfx telephone
+Listener: That was four. #519
+Itsuki: I'm afraid the record's broken. We could do your friend the other two next week. #520
+Listener: Next week's no good. Four's no good. It'll leak. #521
+Itsuki: What will? #522
+Listener: The, oh dear. The feeling. #523
+Itsuki: How about number nineteen, twice? It's the same band. #524
+Listener: No! Don't play nineteen! Have you any idea what nineteen costs? #525
+Noemi took the receiver out of my hand, and laid it in the fish. She looked at the pieces. Then she shut her eyes and brought up the fader. #526
+Noemi (sad): Still number eighteen, everybody. This counts. #527
+She sang it. She has a small, flat, dutiful singing voice, and she did the accordion through her nose. She got as far as "tight", and stopped. #528
+Noemi (blush): And again. #529
+I had seen her decline to reach for a biscuit because it was uphill. She wouldn't have done that for any music lover alive. #530
+Noemi (neutral): That makes six. Six in all. Next, two hundred and four, Don't Let It Come Between Us, just the once. The thick version, so I'll play it slower. #531
+I had got to the window by then. There was a light on over the ironmonger's, and a man in a vest was writing something down. He underlined it, and went to bed. #532
+Itsuki: It's only the ones for a friend, isn't it? They always give the number first. They always say how many. #533
+Noemi (neutral): Come away from there, Caller. You've got your list face on. #534
 Noemi (sad): It's not mine, this one. I'd like you to know that. If it was mine you could have it, I'd leave it out on the step. I'm only the pipe. #25
 Itsuki: So there is something. #26
 Noemi (neutral): I said pipe. I meant presenter. #27

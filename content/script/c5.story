@@ -1,4 +1,4 @@
-@ids 497
+@ids 515
 @title The Folded Edge #1
 @recap Every photograph in Okinose has one side folded back, and Itsuki has seen whose elbow is in the crease. On fireworks night he and Noemi took a snapped tape and a book of 2,300 signatures from the archive. #2
 
@@ -17,21 +17,28 @@ They had all been folded, carefully, against a ruler, and put back in the frame 
 Tamura: That? That's just the day I got the new machine. That's the three girls, having the first ones out of it. #9
 Itsuki: There are four bowls. #10
 Tamura: The Isobe child was a big eater. #11
-Itsuki: Why's it folded? #12
-Tamura: It's the frame. They come up small, island frames. It's the salt. #13
 Itsuki: Could I see the other bit? #14
 He looked at me with his chin going. Then he took the picture down off its hook, put it in the ice machine's drawer, and sat on the lid. #15
-Tamura: What other bit? #16
 @sfx tram-bell
-Word went up the street faster than I could. #17
-By the time I got to the fishmonger's there was a clean oblong on the wall, and Mrs Nagi was standing very straight. #428
-Nagi: I've never had a photograph! I don't believe in them! #18
-Itsuki: There's a corner sticking out of your apron. #19
-Nagi: That's a flatfish! #20
-I tried the school. It was the holidays, and Mr Goto was alone in the corridor, up a ladder, taking down six years of sports days. #21
-Examiner: Redecorating. #22
-Itsuki: Only those six? #23
-Examiner: It's a phased programme. #24
+After that, word went up the street ahead of me, and I got nothing but clean oblongs. So I went round by the back lanes to the school, which has no telephone. #498
+@music low-quarter
+Mr Goto was alone in the corridor, touching up the honours board with gold paint. I'd come for the sports days, but I never got as far as them. #499
+It said UNDER TENS, 25 METRES, 17.9 SECONDS. Where the name should have been there was a strip of sticking plaster. It was a fresh one. #500
+Examiner: School's shut. Outdoor shoes, Amagai. #501
+Itsuki: Who holds that one, sir? #502
+Examiner: Nobody. #503
+Itsuki: Then it's a mistake. It's much too fast for a nine-year-old, anyway. I expect somebody was late with the watch. #504
+It was a low thing to do. I had watched him measure a sandpit twice. The back of his neck went slowly dark. #505
+Examiner: Two watches. Mine and the priest's. Slack water, no wind, and a clean touch. #506
+Itsuki: Whose touch? #507
+Examiner: I've said. Nobody's. #508
+Itsuki: If nobody did it, you ought to paint it out. It isn't fair on the others. #509
+He had the black there too, for the background. He looked at me, and wiped his brush, and dipped it. He got it right up to the seven. #510
+I had thought he would tell me sooner than do that. I was waiting with my pencil out. #511
+He did it in three strokes, very neatly. #512
+Examiner: There. Quite right. That makes it the Ueda girl, twenty-one dead. She'll be pleased. #513
+Itsuki: Sir, I didn't mean you to— #514
+Examiner: Wet paint. Go on, out. Don't run in the corridor. #515
 On the way out I passed the railings. Two of them, near the gate, had been bent a little apart at about the height of my belt. #25
 I stood and looked at them. They meant nothing to me at all. But I'd got it written down somewhere, with butter. #26
 Noemi (neutral): You're frightening the shops. #27

@@ -1,4 +1,4 @@
-@ids 511
+@ids 533
 @title A Lantern That Stays #1
 @recap Noemi told Itsuki that she pulled the siren while the Ring was holding, and sent her grandfather down. Her lantern for him would not leave the shore, and she has given up the whistling lessons. #2
 
@@ -406,18 +406,28 @@ Noemi (smile): You're coming on, you know. That was very nearly invisible. #480
 Sunday evening was so still that the harbour looked as if it had been poured and left to set. #249
 Mr Hirano was minding the coat again. Noemi carried the lantern in front of her in both hands, with the written side turned in against her sash. #250
 She had been shy with me since the melon, and very polite. She had twice asked me if I'd had a pleasant journey, meaning the stairs. #251
-Noemi (neutral): There's a lot of people. #252
-Itsuki: There's a lot of dead. #253
-Noemi (neutral): They do mount up. #254
-Tamura: Oh, she's brought one. Oh, look, everybody, don't look. She's brought one. #484
-Noemi (neutral): It's a meat safe, Mr Tamura. #485
-Tamura: It's a lovely one. He'd have kept his meat in that with pleasure. #486
-Postmistress: Is there a message on it, dear? Only you've got it turned in, and I can't sort it. #487
-Noemi (neutral): It's going by private carrier. #488
-They had made a lane for her, without seeming to, all the way to the best steps. She took one look down it, and went round behind the bins. #489
-Noemi (sad): If anybody else is gentle with me, I shall scream. Say something unpleasant. #490
-Itsuki: Your key's coming out, and you've got a melon pip on your neck. #491
-Noemi (smile): Since yesterday? Thank you. That's bracing. #492
+She wanted to get to the water without being seen. But the crowd had spotted the lantern, and was making a lane for it, so she went round behind the bins. #512
+Somebody was there already. He was about six, in a stiff new sash, and was sitting on a crate with a lantern of his own, kicking it. #513
+Boy: This is my place. #514
+Noemi (neutral): We're from the council. We're inspecting the lids. #515
+Boy: You're not, you're the wireless. Is that one for your grandad? Then do I still have to? #516
+He turned his round. It said TATSUO, in crayon. #517
+Boy: It's my name as well. I was in Mum when he knocked. Every year I've got to write it on and watch it go in the sea. #518
+She knew every cat on that island. It came to me that I had never heard her mention this child, or seen her go down his row of prefabs. #519
+Noemi (sad): No, I shouldn't care for that. #520
+Boy: And I've got to say thank you for the siren. Mum says it went off all by itself, specially, so I could be born. #521
+Noemi (sad): Does she? #522
+Boy: Was he asleep? #523
+Noemi (sad): Yes. He'd just gone off. #524
+Boy: Was he cross? #525
+Itsuki: I think I can hear your mother calling. #526
+Boy: No, you can't. My dad's cross if you get him up for nothing. #527
+I waited for the cormorants. The bamboo creaked a little, where she was holding it. #528
+Noemi (sad): I don't know. I'm writing to him about it. #529
+Boy: Yours is better than mine. Swap? #530
+Noemi (neutral): You wouldn't like what it says. Give me your crayon. There, I've put "Old" in front, and now it's nothing to do with you. #531
+He checked her spelling, and went off with it under his arm, without saying thank you for anything. #532
+Noemi (sad): What a horrible child. I wish I'd met him sooner. #533
 We were working our way along by the ice house, at about twenty to eight, when there was a crack from the direction of the harbour steps. #255
 @sfx slap
 Over the heads I saw Sayo Tokiwa, with her face turned sideways, and Koharu walking away from her very fast. It was too far to hear anything else. #256

@@ -1,4 +1,4 @@
-@ids 530
+@ids 547
 @title The Quiet #1
 @recap Itsuki collapsed, and woke to learn that the town had sworn never to speak of him, to keep him alive. The mended tape gave Noemi her reason, and showed that only the dives ever did him harm. #2
 
@@ -611,21 +611,30 @@ The umbrellas had gone home. There were lights on all over town, and not a sound
 @elif c7_left_leaf
   I kept seeing Mrs Oda's fingers, hunting for the folds. I could pick out the bathhouse chimney from there. It wasn't smoking. #447
 @end
-Noemi (neutral): The Spanner doesn't know. About the promise. #449
-Itsuki: She'll have the handle, and the half hour, and nothing else. #450
+One lamp was by itself, down at the pump house. Something small kept crossing in front of it, carrying a hose. #531
+I had the trapdoor half up before I knew that I was going. Noemi sat on it. #532
+Itsuki: Get off. It's three minutes. I'll take the recorder. #533
 Noemi (sad): We can't play it to her. Not the squid. I wouldn't play that to a dog. #451
-Itsuki: No. But somebody's got to tell her what it was for. And Sayo. #452
-Noemi (neutral): That's for the man who wrote the plaque, I think. It ought to come on headed paper. #453
+Itsuki: Then I'll just tell her. She's got the handle and the half hour, Noemi. She thinks she stood there because she felt like it. #534
+Noemi (sad): She's been up three nights, with her arm in a pump. And some boy she's known since July comes out of the dark, and says, "It was me, I made you." #535
+Noemi (neutral): She'd think you were being kind. It has to be the man who wrote the plaque. She'll believe it from somebody who hates saying it. #536
+Itsuki: That's what they all said. Not now, not you, it's for her own good. #537
+Noemi (sad): I know. I heard it go by. Give him a week, and if he hasn't, I'll carry the recorder. #538
+I let go of the ring. I couldn't have lifted her anyway; I'd had one wafer since Thursday. #539
+Itsuki: She kept asking me to say it. It was only one word. #540
+Noemi (sad): Say it from here, for now. It's what I do. #541
+I went to the rail. The small figure had put down the hose, and was standing with its hands in the small of its back. #542
+Itsuki: Over. #543
+She picked up the hose again. Noemi left me alone for a bit, and when she did come, she pointed the other way. #544
 Away to the south a long, low bar of cloud lay across the stars, quite straight. It was the edge of the lid. #454
 Noemi (neutral): They've ordered the sandbags. You did get that. It came through on Friday, with a note to say that there's no cause for concern. #455
 Itsuki: They'll need the hour, though. And the height. It'll keep changing, right up to the day. #456
 Noemi (angry): No. #457
 Itsuki: Four minutes at a time. #458
 Noemi (angry): You heard her. "Never." It's the only part that they got right, and they didn't even get it. #459
-Itsuki: How many have you got left out there? At the stops? #460
-Noemi (sad): None that I can see. I've got them all. But they haven't quite left you, either. #461
-Noemi (sad): Each one's still got a thread on him, going back to you. It's what's holding you up. #514
-Noemi (sad): Dr Kuroda says that it's why your number hasn't dropped. If I ever really pulled, they'd come away, and she doesn't know what would come with them. #462
+Itsuki: You've had all the boys. What is there left to lose? #545
+She found a loose end on my cuff, and drew it out a few centimetres. Right up at the shoulder, the sleeve puckered. #546
+Noemi (sad): They've each still got one of those, going back to you. Dr Kuroda rang. It's what's holding you up, and it's why your number hasn't dropped. #547
 Itsuki: Then don't pull. #463
 Noemi (sad): It's me, Caller. I kept a man's wages for seven years. I've never let go of anything in my life. #464
 Itsuki: I know what it costs now, and I know what it's for. It's the first time that I've had both. I'd like to be asked. #465

@@ -1,4 +1,4 @@
-@ids 482
+@ids 502
 @title Open Lines #1
 @recap Itsuki asked the town to break the Quiet, and the telephone rang until dawn. The Director has taken the blame for everything, Koharu brought Noemi something in a towel, and the last ferry has gone. #2
 
@@ -251,12 +251,27 @@ On Thursday the frogs fell silent, one after another, all seven. The Low Quarter
 It looked like a plaster cast of a town. #182
 Everything up to the eaves had been dipped in the same fine grey, the doorknobs and the bicycles and the fig tree. #434
 We had done a four-minute dive that morning, with the doctor holding the watch, and I hadn't lost a thing. #183
-The Board had had the ticket by lunch, and had announced that the surge would come at noon on the first, and be moderate. #435
-So there were five days. Everybody had gone down with barrows and shovels to save what they could, in case the place should be needed. #184
-No one had said what for. But the surge would have to go somewhere, and here was a great empty basin. Koharu hadn't been seen to eat since she heard. #185
-Nagi: Morning, Itsuki! #186
-Tamura: Itsuki! Mind the mud, Itsuki! #187
+The storm had slowed, it seemed. The Board took the ticket, rounded it, and announced that the surge would come at noon on Tuesday the first, and be moderate. #483
+It would have to go somewhere, and here was a great empty basin. So they had five days to save what they could, and I'd expected to meet barrows coming up. #484
+The first one that we met was going down. It had a mattress on it. #485
+Fisherman: Morning, Itsuki. Get the other end, Itsuki, would you? #486
 They couldn't leave it alone. They had seven years of it to use up. #188
+Itsuki: You're not going to sleep down here? #487
+Fisherman: Till Tuesday. #488
+Itsuki: Could you make it Sunday? The first ticket said Monday. I know it's changed, but it might change back. #489
+Fisherman: Paper says Tuesday. #490
+Itsuki: You lost a van by the paper. #491
+Fisherman: I know what I lost. #492
+I had paid a third of my childhood for that Monday, and I thought that somebody might use it. I looked at Noemi. #493
+Noemi (neutral): Virgo should beware of low-lying bedrooms. #494
+Fisherman: Is that off your usual stars? With a number? #495
+Noemi (sad): No. They don't go that far ahead. It's only me. #496
+Fisherman: Then no offence. Wife's not slept a night through since we left. She sat down on our stairs an hour ago, in all that muck, and went straight off. #497
+Fisherman: So it's five nights, or it's three. You go and wake her and tell her three. #498
+We could see her from there, through the doorway, with her mouth open and a shovel across her knees. #499
+I got the other end of the mattress. We took it in very quietly. #500
+Fisherman: Anyhow, there's the siren. She's never let us down yet, have you, love? #501
+Noemi was studying a doorknob. She didn't speak until the corner, where two more people called me by my name. #502
 Noemi (neutral): I think it's vulgar. I shan't be taking it up. #189
 Her voice had come back about a tone lower, with a burr on it. I was hoping it would stay. #190
 Itsuki: You said it on the tape. #191

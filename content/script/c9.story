@@ -1,4 +1,4 @@
-@ids 604
+@ids 623
 @title Siren #1
 @recap The surge came twelve hours early, with the Low Quarter full of people and the power out. Itsuki went down to knock on the doors, and left Noemi alone with the lever. #2
 
@@ -23,15 +23,29 @@ Hatori (sad): I served my apprenticeship under that cough. #13
 He unlocked a cupboard, and took out something like a lunch box, with two beads on it and no cord. #14
 Hatori (neutral): The field set. It puts a keel and a diver in touch at up to two kilometres, awake and on their feet. The walkie-talkies will be useless once it starts. #15
 Hatori (neutral): Regulations oblige me to issue it. I have also put a label on, to say that it is not to be used. #16
-Kuroda: And I'm here to read out the label. Sit down, both of you. Amagai, you're a house with one wall held on by string. She's got the other end. #17
-Kuroda: In the pool I can pull you out after four minutes. With that thing there's nobody to do it. It stays open for as long as she keeps it open. #18
-Noemi (sad): What happens if I pull? #19
-Kuroda: That depends how. Let those memories slide across gently, and I think that they might simply go. #20
-Kuroda: You'd have them for good, and he'd stand or fall on what he's put up since. He might stand. He's been busy. #541
+Kuroda: And I've brought a mallet. In the pool I can pull him out after four minutes. That thing stays open for as long as she keeps it open. Put it on the floor. #605
+Noemi (neutral): I'd like to have it, please. Only to hold. If he got blown off somewhere, I'd know where. #606
+Kuroda: You've still got a string on every memory you took. Let them slide across gently, and they might simply go. He might stand without them. He's been busy. #607
 Kuroda: If you snatch, it'll come out like a weed, with whatever's grown round it. #21
 Itsuki: What's grown round it? #22
-She looked at me, and at Noemi, over her glasses. She had a radio like everybody else. #23
 Kuroda: This summer. He'd lose everything since the first of July, and you with it. #24
+Noemi (sad): Then I won't snatch. #608
+Kuroda: Won't you? Director, have you finished with that tea? #609
+She took his cup, and stood it on the edge of the desk, next to Noemi's sleeve. #610
+Kuroda: It's Institute property, and it's cracked. Nobody wants it. I'm going to push it off, and you're going to let it fall. Then you can have your box. #611
+Noemi (smile): Is that all? I'm known for dropping cups. #612
+The doctor moved one finger. I didn't see the sleeve go. There was just no crash, and Noemi looking at what she had in her hand. #613
+Noemi (surprised): I wasn't ready. #614
+The second time she put her hands in her pockets, and caught it between her knees. The third time she shut her eyes, and got it with the hem of the coat. #615
+Noemi (tearful): Do it again. It's only because I've got to know it. #616
+Kuroda: No. That's three out of three. I'm sorry, Urabe. It's not a fault, in most people. #617
+She had picked up the mallet. #618
+Itsuki: Doctor, it's my summer. Am I being asked? #619
+Kuroda: You saw that. #620
+Itsuki: Yes. If I'm in the water tomorrow, that's who I want on the other end. #621
+She looked at me for about as long as it takes to count a pulse. Then she hit the cup. #622
+@sfx cup-break
+Kuroda: I had to hit something. Sign for it. #623
 Noemi put the lunch box in the coat, a long way down, on the side away from the square thing. #25
 Noemi (neutral): It won't come up. He's going to be standing next to me the whole time. He said so on the first of August, I've got it in the log. #26
 Kuroda: See that he is. I've started that heart once, and I'm too old to do it again. #597
