@@ -1,4 +1,4 @@
-@ids 524
+@ids 542
 @title Hold This #1
 @recap Koharu took Itsuki on as a clamp, and mended his bicycle instead of apologising. After their first dive he followed her to a shed on the embankment, where she means to drain the Low Quarter by herself. #2
 
@@ -237,9 +237,24 @@ The prefabs stand in rows behind the high street. They were put up for the Low Q
 Koharu (neutral): Row A, Tamura, dripping tap. Row B, Nagi, freezer door. Old Hirano's wireless. Then gutters. #183
 Itsuki: Did they ring you? #184
 Koharu (neutral): They never ring. You have to go round and listen. #185
-She went in at each door without knocking. People lifted their feet for her and went on with their breakfast. #186
-Tamura: Oh, Koharu, not on your Sunday. It's only a little drip. Do take something this time. Oh, I wish you would. I'd feel so much better. #187
-Koharu (neutral): Had it lying about. Mainland, hold the ballcock. #188
+She went in at Mr Tamura's without knocking. He was standing in front of his sink in a clean shirt, with a plaster on each thumb. #525
+Tamura: It's done, Koharu. I did it myself. I got a book out. #526
+Koharu (surprised): You did what? #527
+Tamura: So that's twenty minutes you've got spare. I've cut a melon. I've put the chair where there's a breeze. #528
+She moved him aside and watched the tap. It didn't drip. She gave it a full minute, and then got into the cupboard and felt all round the joint. #529
+Koharu (sad): That's a good job. You've even taped the thread. #530
+Tamura: It took me three evenings. Do sit down. #531
+Koharu (sad): Was it not lasting, how I did it? #532
+Tamura: Oh, no. Oh, it isn't that. I only thought, a young girl, on a Sunday... #533
+Koharu (neutral): No, it's handy. I'll take you off the round. You'll not want me traipsing through. #534
+@hide koharu
+She walked out past the melon. Through the window I could see her standing by her bicycle, twenty minutes early, with nowhere to be. #535
+Tamura: Oh, dear. I've done it wrong. Young man, is that a spanner? Which way is undo? #536
+I'd known since Thursday, so I showed him. He got down on his knees in the clean shirt, and three evenings began to patter into the cupboard. #537
+Tamura: Koharu! It's gone again! Oh, it's all over the floor! #538
+Koharu (smile): Well, what did you expect, out of a book? Shift. Mainland, bucket. #539
+It took her twenty minutes. He stood behind her the whole time, holding the plate. #540
+The rest of the round had more sense. People lifted their feet for her and went on with their breakfast. #542
 Nagi: Get out of my freezer! You did it last week! Go and lie in the sun! Go and chase a boy! #189
 Koharu (angry): It was humming flat. #190
 Nagi: Take a bream, you wretched child! #191
@@ -249,7 +264,7 @@ At old Hirano's there was nothing wrong with the wireless, so Koharu went over i
 Hirano: Eh? Done, is it? Sit down a minute, then. She's gone. Has she gone? She always goes. #523
 I kept a tally. By noon we had been in twenty-two homes and she'd refused two bream, a melon, eight cups of tea and a kitten. #193
 The rest of the town she charged. I saw her take three hundred off the postmistress for looking at a hinge. #194
-Itsuki: Why are the prefabs free? #195
+Itsuki: Why are the prefabs free? Why can't he even give you a slice of melon? #541
 Koharu (neutral): Bulk discount. Last one. Wipe your feet, and don't be interesting, or we'll never get out. #196
 @sfx door
 @music bathhouse-rules

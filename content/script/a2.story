@@ -1,4 +1,4 @@
-@ids 600
+@ids 621
 @title Nineteen Minutes #1
 @recap Blackmailed into night work, Itsuki cut the gasket that let Pump One start, and the whole town went dark. Koharu sat still for nineteen minutes under the stars, and means to own up to a welder. #2
 
@@ -93,28 +93,31 @@ Koharu (neutral): He knows there used to be two trams. #75
 Itsuki: And the rest? #76
 Koharu (smile): Gearbox is off the Lucky Gull, that sank. Pipe's from the old ice works. The switch is out of the school, they never used that side of the hall. #77
 Koharu (neutral): Impeller's the weak bit. That's the fan inside, that does the actual throwing. It ought to be bronze. I made it out of woks. #78
-She went on, and I let my head roll round toward the map. By lamplight you could see how often it had been rubbed out and got righter. #79
-Each house had a little column of notes beside it. Step loose. Key under frog. Dog buried by plum tree, mind when digging. #80
-Itsuki: You remember all this from when you were eleven? #81
-Koharu (neutral): Some. The rest I get from under sinks. People'll say anything to a pair of legs. #82
-Itsuki: Here's Mrs Oda. I didn't know she lived down there. #83
-Koharu (neutral): Eighteen, Net Lane. Two doors from us. She only went up to the bathhouse to work, then. Now she sleeps behind the towels. #84
-Itsuki: Who's in between? You haven't put a name on sixteen. #85
+Koharu (neutral): Here, you've been to a proper school. Can you do letters? It's under term three. #601
+She reached behind the map and brought out a writing pad. It was down to its last few sheets, and the top one said DEAR SIR, YOUR HOUSE. #602
+Koharu (neutral): When it's dry, I can tell the rest by shouting. But there's one went off the island. We're fourteen, Net Lane, Mrs Oda's eighteen, and he's in between. #603
 @music low-quarter
-She came and stood in front of it, blowing on her tea, which was cold. #86
-Koharu (sad): Don't know. #87
-Itsuki: It's next door to you. #88
-Koharu (angry): I can see where it is. I drew it. #89
-Koharu (neutral): There was a man who was away a lot. He moved off the island after. Nobody mentions it, and I've been under every sink they've got. #90
-Itsuki: Maybe it was mostly empty. #91
-Koharu (sad): Maybe. Only I know the back window sticks, and you've to lift it and push. And there's a way on to the wash-house roof from our landing. #92
-Koharu (neutral): Why would I know how to get into some man's house? #93
-Itsuki: Were you a burglar? #94
-Koharu (neutral): I've wondered. I don't remember a lot about being a kid. I've got school, and having my hair washed. All the playing out's gone. #95
+Every other house on the map had a name and a column of notes, overheard from under sinks. Sixteen was a clean white square. #604
+Itsuki: You don't know who lived next door to you? #605
+Koharu (angry): A man. He was away a lot. Nobody ever brings him up. I'll find out where to send it when I've got something fit to send. #606
+Itsuki: All right. What can we tell him about the property? #607
+Koharu (neutral): Back window sticks. You've to lift it and push. From outside, that is, off the wash-house roof. #608
+Itsuki: I don't think we should tell him that you know that. #609
+Koharu (sad): No. I don't know why I do. I've got school, and having my hair washed, but all the playing out's gone. #610
 Itsuki: I remember heaps. I just seem to have spent all of it alone, showing off. #96
 Koharu (smile): Who to? #97
 Itsuki: That's never been clear. #98
-She laughed through her nose. I was tired enough to feel that this was going well, and that I should build on it. #99
+Koharu (neutral): Well, show off now. Put that he can come home. #621
+I put it nicely. I said that we had pleasure in informing him, and that he would find everything just as he had left it. She had me read that part twice. #611
+Koharu (smile): That's got him. He'll be on the next boat. Wouldn't you? Say it was your dad opened that. #612
+Itsuki: Mine? He'd put it in the stove. #613
+Koharu (surprised): What for? #614
+Itsuki: He doesn't keep things. We haven't a photograph in the house. Perhaps your man's the same, Koharu. Everyone else stayed. Perhaps he's glad it's under there. #615
+I'd only been answering the question. She looked at the gearbox, and I saw that in four years it had never crossed her mind that anyone might not want it. #616
+Koharu (sad): He left his washing out. You can see the pegs, on a clear day. You don't leave washing if you're glad. #617
+Itsuki: No. I expect it's only my father. #618
+Koharu (angry): Well, he's getting drained. I can't go round him. Cross out the pleasure, and put, "It's there if you want it." #619
+She put the pad back behind the map. Then she stood looking at the white square, not drinking her tea, and I thought that I had better cheer her up. #620
 Itsuki: Do you want to hear a joke? There's an octopus, and somebody hands him a set of bagpipes— #100
 Koharu (neutral): Heard it. #101
 Itsuki: Where? #102

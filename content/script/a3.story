@@ -1,4 +1,4 @@
-@ids 548
+@ids 571
 @title Salvage Rights #1
 @recap They won the tub race for a trophy that turned out to be plaster, and then the very parts they needed began washing up in fish crates. Koharu woke the drowned bell by accident, and has decided to keep it ringing. #2
 
@@ -34,23 +34,33 @@ Itsuki: That's never. #24
 Koharu (smile): The Harbourmaster's Cup. Came out of the first pump they ever had here. Six-inch. I've been to the prize-giving with callipers up my sleeve. #25
 Itsuki: You want to steal it. #26
 Koharu (angry): I want to WIN it. What do you take me for? Winner keeps it a year. I'll have it back on the plinth by next July, with a bit of a polish. #27
-Itsuki: Win it at what? #28
-Koharu (neutral): Just a local thing. Monday. Sea Day. There's bunting. #29
-Itsuki: Koharu, why are those men wet? #30
-Koharu (neutral): It's four hundred metres, round three buoys. In a tub. #31
-Itsuki: When you say tub. #32
-She rapped on something with her brush. It was leaning against the wall behind us: cedar, round, about a metre across. Mrs Oda kept the lost property in it. #33
-Koharu (angry): Four years I've come second. Four! To the Nagi brothers, who've got one neck between them. And do you know why? #34
-Itsuki: Were they faster? #35
-Koharu (angry): They've got a bailer! It comes in over the side, see, and if you stop to bail you go round in circles. I've always had a sandbag in the other seat. #36
-Itsuki: Why didn't you ask somebody? #37
-Koharu (neutral): I hadn't got anything on anybody. #38
-Oda (neutral): Last year she threw the runner-up's ham in the harbour. #39
-Koharu (angry): It slipped! #40
-Oda (neutral): It cleared the ferry. If that's my tub you're whispering about, it's to come back with the same number of holes. And it has to have a name, for the programme. #41
+Koharu (neutral): Sea Day tub race, Monday. Four years I've come second to the Nagi brothers, who've one neck between them, and all for want of a bailer. #549
+She rapped on the big cedar tub where the lost property lived, and raised her voice. #550
+Koharu (smile): Mrs Oda! All right if I have this, same as usual? #551
+Oda (neutral): If you'll behave. Last year you threw the runner-up's ham over the ferry. Your sandbag's in the coal hole. #552
+Koharu (neutral): Shan't need the sandbag. #553
+@music off
+Mrs Oda had begun lifting out umbrellas. She looked at Koharu, and then at my rolled-up trousers, and began putting them back. #554
+Oda (neutral): It's in use. #555
+Koharu (surprised): You just said! #556
+Oda (angry): It's got worm. Take the Manabe boy, and it might not have. #557
+Koharu (angry): Manabe weighs as much as the tub! What rule is it? Go on, what number? #558
+Oda (sad): It hasn't a number. I stood on that quay a fortnight ago and watched them get him out with a hook. He's not going in again in anything of mine. #559
+Koharu had nothing to say to that. She picked up her brush. I had been let off, without even having to be a coward, and I waited to enjoy it. #560
+But my gasket was in that pump. It had been on duty for eight seconds in its life. #561
+Itsuki: Does anyone else have a tub, Mrs Oda? #562
+Oda (angry): Nobody who'd lend it you. I'll see to that by dinner time. #563
+Itsuki: There's half an oil drum behind the tram shed. #564
+Oda (angry): That would go down like a stone! It's all edges! You'd be cut to ribbons! #565
+Itsuki: I'd much rather have the cedar. #566
+Oda (sad): Is she making you? #567
+Itsuki: Not this bit. #568
+She looked at me for so long that an umbrella slid off the heap and opened. Then she took the tub by the rim and emptied the lot on the floor. #569
+Oda (angry): You'll wear a vest. And it has to have a name, for the programme, so I'll know what to tell the coroner. #570
 @hide oda
+@music three-burglars
 Koharu (neutral): You do it. I'd only call it Tub One. #42
-I noticed that I hadn't been asked whether I was coming. I think she was afraid that I'd be nice about it. #43
+She said it without looking at me. She had been scrubbing the same tile since the oil drum. #571
 @choice #44
 * [set a3_tub_welder] "The Welder." #45
   Koharu (surprised): They'll boo us. There's people lost a whole episode of something last night. #46

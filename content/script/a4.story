@@ -1,4 +1,4 @@
-@ids 570
+@ids 589
 @title A Hand's Breadth #1
 @recap Worn out, Koharu ticked a check that she had not made, and Gate Nine ran loose and stopped a hand's breadth from her. They had their first real fight, and now the water has stopped going down. #2
 
@@ -254,16 +254,27 @@ We still had five fans to deliver. She went back in first and stood one by the t
 @music okinose-morning
 @ambience sea
 Once a month, at the full moon, they open every gate in the Ring at dead low water and shut it again, to prove that they can. #143
-July's had been put off for my swimming test. So on Thursday Koharu took me to the parapet to be introduced to Gate Nine, after a month of working on top of it. #144
-Koharu (neutral): That's the leaf. Forty tonnes. It slides, like a cupboard. Motor winds it up the slope into the wall, and its own weight brings it home. #145
-Itsuki: And the trench it runs in? #146
-Koharu (neutral): Track. And that flat bit at the end's the sill, where it shuts against the post. When she's open, somebody goes down and scrapes the sill. #147
-Itsuki: In front of it. #148
-Koharu (neutral): It's where they keep the sill. #149
-Itsuki: With it up the slope, wanting to come home. #150
-Koharu (smile): With the power off, too. That's the drill, it's meant to be a power cut. Don't make that face, there's a brake on it the size of a pig. #151
-Itsuki: How do you get down there? #152
-Koharu (neutral): Along to Eight, down the stairs, back along the footing. Six minutes. There's no other way, I've looked, it'd save me hours. #153
+July's had been put off for my swimming test. August's was on Saturday, and since I couldn't get her to bed by fraud, I had decided to try taking her job. #571
+Itsuki: Who goes down and scrapes the sill, while Nine's open? #572
+Koharu (neutral): Me. #573
+Itsuki: I can scrape. You could stay up here and lean on something. #574
+I had three arguments ready. She was so tired that she just looked at the scraper, and then held it out. #575
+Koharu (neutral): Go on, then. Tide's off the footing. If you can stand where you'd have to stand, it's yours. #576
+We went along to Gate Eight, down the stairs, and back along the foot of the wall. It takes six minutes, and she said there was no other way. She'd looked. #577
+The gate was shut, under a stone lintel hung with weed. A trench ran under it, with a rail in the bottom. #578
+Koharu (neutral): That's the leaf, forty tonnes. That's its track. Motor winds it up the slope, power goes off, and it hangs on the brake while you do the sill. #579
+Itsuki: And if it comes off the brake? #580
+Koharu (neutral): It comes home. In you go. Put your hand on the post and count ten. #581
+It was four steps. I'd floated, and I had won a tub race, and I honestly thought that I was cured. #582
+@music off
+On the second step a drip fell down my neck, and I looked up. There were mussels growing on the ceiling. #583
+@sfx heartbeat
+The next thing I knew, I was out in the sun with my back against the wall, and she was undoing my fingers from the scraper. #584
+Itsuki: Let me have another go. #585
+Koharu (sad): No. That was two steps, that's not bad. It's only that I'd started thinking what I'd lean on. #586
+Itsuki: Koharu, I could practise. #587
+Koharu (neutral): You'll stop up top on Saturday, by the pipe. I like it better. Whatever happens down here, that's one person I know won't be in it. #588
+It was nine minutes going back. She had to rest on the stairs, and pretended that it was for me. #589
 @bg crank-room day
 @music hold-this
 @ambience cicadas

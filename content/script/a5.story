@@ -1,4 +1,4 @@
-@ids 528
+@ids 546
 @title Small Repairs #1
 @recap On fireworks night they stole Gate Nine's log, which had fused into a brick, and found Sayo's watch on the archive floor. Koharu took off a glove to mend it, and at dawn the first roof broke the surface. #2
 
@@ -8,24 +8,32 @@
 @music significant-figures
 @ambience hum
 We needed the drain plans, and they were in the Institute's archive. I said that before we took up crime we might try asking. #3
-Koharu said that was how people got caught. But she had already rehung every door in Row A, so on Monday she came along on her crutch to watch me fail. #4
+Koharu said that was how people got caught. But I had spent Sunday with the Institute's by-laws, and on Monday she came along on her crutch to watch me fail. #529
 Hatori (neutral): Amagai. Isobe. If it is about the boot, there is a form. #5
-Itsuki: It's about Gate Nine's old log, sir. We'd like to borrow it. It's for my education. #6
-Hatori (surprised): Which volume? #7
-Itsuki: The last one. It's really only the drains at the back that I'm keen on. #8
+Itsuki: It's about Gate Nine's old log, sir. We'd like to see the drains at the back. #530
 Hatori (neutral): The papers of the inquiry are sealed for fifty years. They are behind that door. You may apply when you are sixty-one. #9
-Koharu (angry): It's a drawing of some pipes. You could tear it out and pass it under. #10
-Hatori (neutral): It is bound in with the automatic record. Every touch on every control, to the minute, up to the time when the room flooded. It is extremely dull. #11
-Koharu (surprised): Every touch? #12
-Hatori (sad): It was a very thorough system. I installed it myself. I have often wished that I had been slapdash. #13
-Koharu (sad): And you've read it. #14
-Hatori (neutral): I wrote the findings, Isobe. The gate failed. If you have come across any other view, I should like to know where. #15
-Koharu (neutral): No. That's the one I've heard. #16
-Hatori (neutral): Good. How is the ankle? #17
+Itsuki: Or today, under by-law ninety. Any person who lost a home may have a paper unsealed. I've brought one. I've filled it in, she only has to sign. #531
+@sfx paper
+He read it through, and turned it over in the hope of a mistake. #532
+Hatori (sad): This is correct. Nobody has ever read as far as ninety. #533
+Koharu (laugh): He's got you! My Lamp's got you! Give us your pen. #534
+Hatori (neutral): You will have seen ninety-one. A paper is unsealed whole, by being read aloud in the school hall. The drains are bound in with the automatic record. #535
+Koharu (smile): Read what you like. What record? #536
+Hatori (neutral): Every touch on every control, to the minute, on the night of the storm. It is extremely dull. I expect that the whole town would come. #537
+@music off
+She had done the K. The nib stayed at the foot of it, and a blot began to spread. #538
+Itsuki: That's all right, isn't it? We can sit through that. #539
+Koharu (sad): This pen's no good. #540
+Itsuki: I've got a pencil. #541
+Koharu (angry): It's a stupid form! Who asked you to go reading things? I'm not dragging everybody out on a weeknight for some pipes! #542
+I had won, and she was looking at me as she'd looked at the gate. I put the pencil away. #543
+The Director drew the paper gently out from under her hand. #544
+Hatori (neutral): Spoiled, I am afraid. It is a very bad pen. The findings say that the gate failed, Isobe, and they are a good deal shorter. How is the ankle? #545
 Koharu (neutral): Attached. #18
 Hatori (sad): Good. That is very good. Keep it so. #19
 @hide hatori
-He went out. She stood looking at the door that he'd pointed to, a grey steel one behind the chart tables, with a strip of paper pasted over the crack. #20
+@music significant-figures
+He took the form away with him, in an inside pocket. The door that he'd pointed to was of grey steel, with a strip of paper pasted over the crack. #546
 Itsuki: Do you still want it? #21
 Koharu (neutral): I want the back of it. I don't have to read the front. #22
 Koharu (neutral): Five-lever lock. Go and stand in front of me and look as if you like charts. #23

@@ -1,4 +1,4 @@
-@ids 546
+@ids 565
 @title What the Water Kept #1
 @recap On her own roof, Koharu told Itsuki that she opened Gate Nine and has never known why. On lantern night Sayo confessed to forging his invitation, though she had read that diving would harm him. #2
 
@@ -101,20 +101,30 @@ Koharu (neutral): He's a good Weight, you know. He's got a real gift. I've had t
 She had a whistle now, and a plank across two barrels for an office. The water was going down by the height of a step every night. #74
 As it went, it started handing things back. They came nosing up out of windows and drifted to the strainers, and my job was to get them off with a rake. #75
 We laid them out along the rails to dry. Beyond the rope, the prefabs had brought folding chairs. #76
-Itsuki: One doll, bald! One sign saying BACK IN TEN MINUTES! #77
-Man: That's mine! #78
-Itsuki: One set of teeth, upper! #79
-Hirano: Try them on the dog, I've got used to these! #80
 Koharu never came to these occasions. She'd find something to do underneath Pump Four, where she could hear. #81
 Itsuki: One plank, with notches! #82
 Nagi: That's my boys! That's how tall they were! Look, that's where the big one stopped having a neck! #83
-She carried it off in her arms, bawling. I went and crouched by the pair of legs. #84
-Itsuki: That was on one of your labels. Nagi, height chart. #85
-Koharu (sad): It's all split. #86
-Itsuki: She didn't seem to mind. #87
-Koharu (sad): She's crying. #88
-Itsuki: She's showing it to a policeman. #89
-Koharu (neutral): I had it down as ruined. I'd got it all planned, how she'd look when she saw it. I don't know what to do when they won't look right. #90
+She carried it off in her arms, bawling. That left one woman from Row D, who had been there since five and hadn't unfolded her chair. #547
+Woman: You've not had a biscuit tin? Blue, with a castle. It'd be taped round. I always kept it taped. #548
+It came at eleven, into the strainer of Pump Two. The tape was still on. I was so pleased that I ran with it. #549
+Woman: That's it. That's my mum's letters. She wrote every week when I was first married. I said they'd be all right, didn't I? I've always said. #550
+@music off
+She picked the tape off with her nail, and wound it up, and lifted the lid. It was full to the top with grey porridge. #551
+Woman: Oh. #552
+There was a scramble under Pump Four. #553
+Koharu (surprised): Don't stir it! Give it here. You can freeze paper, I'm doing some now. I'll get them apart. I'll do it with a needle, I don't care how long. #554
+Woman: There's no apart, love. Look at it. #555
+Koharu (sad): There might be a word or two. In the middle. #556
+Woman: I used to think of them down there, nice and dry. I used to go through them when I couldn't sleep. I wish it had stopped where it was. #557
+Koharu put her hands behind her and lifted her chin. She had been expecting this from somebody for years, and she was almost eager. #558
+Koharu (sad): Go on. #559
+Woman: Go on what? That's all. I'm just upset. #560
+Koharu (sad): I could do the hinge. #561
+Woman: I don't want the hinge done. I want my mum. Stand there a minute, would you? I don't like people seeing. #562
+So Koharu stood between her and the folding chairs for five minutes, being a screen. Then the woman put the lid back on, and said something, and went home. #563
+@music hold-this
+Koharu (neutral): She's coming back tomorrow. There's a sewing machine. What's she want to come back for, after that? #564
+Itsuki: The sewing machine, I think. #565
 @sfx door
 @music bathhouse-rules
 At noon, somebody knocked on the shed, which no one had ever done. He'd ducked under the rope, and he had his cap in his hands. #91

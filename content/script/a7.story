@@ -1,4 +1,4 @@
-@ids 515
+@ids 531
 @title Four Heights #1
 @recap Itsuki slept for three days, and woke to find his own name on Koharu's doorpost. The log says that she opened the gate to save him, but waited thirty minutes first, and she has taken back her spanner. #2
 
@@ -336,22 +336,34 @@ Koharu (neutral): Find out. There's two things I've got to show you, and the Dir
 @bg clinic rain
 @music the-quiet
 @ambience rain
-He had it on a card. He looked at the card, and put it away, and addressed the drip stand. #246
+He had it on a card, and he addressed it to the drip stand. #516
 Hatori (sad): To Amagai. Isobe has arrived at most of this with a crowbar, so I do not think that I can now make it worse. #247
 Hatori (neutral): Item one. You were born on this island, in a fish van. You lived at sixteen, Net Lane, until you were eleven. #248
 Itsuki: The back window sticks. #249
-Hatori (neutral): I dare say. Item two. On the night of the storm you were drowned. Dr Kuroda restarted your heart, but you had been too long about it, and you did not come back. #250
-Hatori (sad): Item three. You had three friends: Isobe, Tokiwa and Urabe. The Sounder could fetch you back, at the cost of everything that they remembered of you. #251
+Hatori (neutral): I dare say. Kindly do not interrupt, I can do it if I am not interrupted. Item two. On the night of the storm, you were... #517
+Hatori (sad): Item two. #518
+The card had begun to rattle. He took hold of it with the other hand as well. #519
+Hatori (sad): You had one sandal on. I kept thinking that somebody ought to go back for the other. #520
+Itsuki: Shall I, sir? #521
+He didn't give it to me, but he let it be taken. It was typed, and had gone as soft as cloth. The date at the top had been changed six times. #522
+Itsuki: "You were drowned. Dr Kuroda restarted your heart, but you did not come back. Pause here in case he has questions." #523
+Koharu (sad): Have you? #524
+Itsuki: Not yet. "Three. You had three friends, Isobe, Tokiwa and Urabe. The Sounder could fetch you back, at the cost of all that they remembered of you." #525
 Hatori (sad): They were asked. I am told that Isobe did not let the question finish. #252
 Koharu (neutral): I don't remember that. #253
 Hatori (sad): No. That was the price. #254
-Hatori (neutral): Item four. You have had the use of those memories. When you dive, they go home to the keel. Isobe has now had all that can be shaken loose. #255
+Itsuki: "Four. You have had the use of those memories." Then it's in ink. "Diving sends them home to the keel. Isobe has had all that can be shaken loose." #526
 Hatori (sad): The other girls' are in you still. But they were stacked on top of hers, and have gone down behind something. I do not think that you will reach them. #515
 Itsuki: That's why I could see the back of my head. It was their view. #256
 Hatori (sad): You generally went first. #257
 It's a peculiar thing to be told. I kept waiting to feel that the floor had gone, and all I could think was that I hadn't been on my own. #258
 All those years, showing off to nobody. #259
 There had been someone just behind me the whole time, looking. That's what the picture was. #260
+Itsuki: I've got a question now. My father told me I had a fever. He told me what flavour the medicine was. #527
+Hatori (sad): He asked me what he should say. I suggested the fever. The medicine must have been his own. #528
+Itsuki: It says, "Five. Ask his pardon." That's been crossed out. #529
+Hatori (sad): It seemed to be asking you for something further. I should like the card back, please. I am used to having it. #530
+I gave it to him. I wasn't ready to do item five, and he didn't wait to see whether I would be. #531
 Itsuki: And the squid? The free tram? Why didn't anybody say? #261
 Hatori (neutral): That is the town's affair, and I will leave the town to tell you or not. It was kindly meant. #262
 Itsuki: What happens if I dive again? #263

@@ -1,4 +1,4 @@
-@ids 532
+@ids 546
 @title Dry Land #1
 @recap The Low Quarter came dry, the crossing hut gave up Tatsuo's last slate, and Itsuki collected twenty-nine of his thirty minutes. Now a typhoon is coming, and its surge needs somewhere to go. #2
 
@@ -558,18 +558,24 @@ The foreman was there, and the Director. He had locked Sayo out of the hall the 
 Sayo (neutral): It turned on Friday, and at four this morning it stopped wavering. It is coming here. It will arrive with the highest tide of the year. #432
 Hatori (neutral): The Board's forecast puts the surge at noon on Tuesday, the first. #433
 Sayo (neutral): I think that it may be sooner, but I cannot prove that until it is nearer. #434
-Koharu (neutral): How high? #435
+Koharu (smile): Let it come. I've slept, I've had an egg, I could fight a horse. How high? #533
 Sayo (sad): Thirty-five centimetres above the Ring. It will come from the north-west and pile up in the bight, between Eight and Ten, for about a quarter of an hour. #436
 Foreman: Over? #437
 Sayo (neutral): Over, and then it will scour the footing, and then through. The high street would have three metres. The clinic would have four. #438
-Koharu (angry): Sandbags, then. Boards. I can put half a metre on that wall by Tuesday, if I have every door on the island. #439
-Sayo (sad): It would take them straight off. I have tried it sixteen ways, Isobe. I have been here since four, trying to make it be something else. #440
-Sayo (neutral): It is only the top of the wave that does it. If that much could be let out of the bight, at exactly the right minute, the rest would hold. #441
-Itsuki: Let out where? #442
-Sayo (sad): It would need somewhere low, and empty, and directly behind the wall. It would have to hold about half a million tonnes. #443
+Koharu (neutral): Then you don't stop it, you bleed it. Same as a boiler. Open something at the right minute and take the top off. Have you not thought of that? #534
+Sayo (sad): It did occur to me. #535
+Koharu (laugh): Up since four, and it takes a mechanic! Give us that pencil. How much have we got to lose? #536
+Hatori (sad): Isobe, perhaps you would like to sit down first. #537
+Koharu (smile): Don't you start. Length of the bight, times that, times a quarter of an hour. Hold it flat, Mainland. Carry the six. #538
+She did it on the edge of the chart, with her tongue out. I had seen the foreman take off her hat, and I would have given anything to jog her elbow. #539
+Koharu (smile): There. Half a million tonnes. So all you want's somewhere low and empty, just behind Nine, that holds... #540
 @music off
-Nobody looked at Koharu. There was only one such place, and she had just spent four years emptying it. #444
-Koharu (neutral): That's a coincidence. #445
+She went back and did the carrying again. #541
+Koharu (neutral): School field. #542
+Sayo (sad): It is uphill. I have tried sixteen places, Isobe. I tried the cemetery. I did not send for you until I had run out. #543
+Koharu (sad): Mainland, check that. I'm always out when I'm showing off. Look at it and say it back. #544
+I went through it figure by figure. I have never wanted so much to catch her in a mistake. #545
+Itsuki: Half a million tonnes. It's the Low Quarter. #546
 Sayo (tearful): If it had still been full, there would be nothing at all that we could do. I should like you to have that. You have built the only thing that can save the town. #446
 Koharu (neutral): It's not a thing. It's Net Lane. #447
 Hatori (sad): We must flood the Low Quarter again. The motors cannot be trusted in that sea, so it will have to be the crank. I shall of course turn it myself. #448

@@ -1,4 +1,4 @@
-@ids 540
+@ids 561
 @title Gate Nine #1
 @recap The surge came twelve hours early, with the families still in the Low Quarter and the pawl still bolted. Itsuki went down the valve pit, and Koharu took hold of the crank again. #2
 
@@ -15,10 +15,27 @@ Koharu (angry): Not the fig! It's DEAD! Who's that with the bus shelter? Put it 
 Sunday's wind had dropped again in the night, which nobody cared for. #8
 There wasn't a cloud or a gull in the whole sky. It looked as if it had been cleared for something. #9
 We had got Two to Seven up on sleepers by dawn, with their hoses laid and capped. Pump One was under a tarpaulin, with more rope on her than the ferry. #10
-Koharu (neutral): Noon tomorrow. So they can have tonight, if they want it, and everybody out by six. #11
-Koharu (neutral): Plate off straight after. Then we've the whole morning to stand about and feel sick. #12
-Itsuki: Sayo still thinks it'll be sooner. #13
-Koharu (neutral): She thinks ten. I've allowed for nine. What are you taking? Everybody gets one barrow. #14
+Koharu (neutral): Tokiwa says it might be ten tomorrow, not noon. So I'm having them all out by dark, and that plate off tonight. I'll start with the easy one. #541
+The easy one was at the bottom of Cockle Lane. He'd had his bedstead hosed down and a dry mattress put on it, and he was in it, in his good trousers. #542
+Koharu (neutral): Barrow's here, Mr Hirano. #543
+Hirano: Eh? No, thank you. I'll go in the morning. #544
+Koharu (neutral): It's only for a fortnight. I'll have it dry again by the middle of September. #545
+Hirano: I know you will. You're a good girl. I mightn't be here, though. #546
+Koharu (angry): You'll be here if I have to bolt you down. #547
+Hirano: This is my side. That was Sumi's. I was asleep, last time, and then I was on a man's back. I never knew it was the last night. I'd like to know. #548
+Koharu (sad): If I let you, they'll all want to. #549
+Hirano: Yes, I expect they will. #550
+Koharu (sad): I'll line your roof again. I'll do you a plum tree, in copper, with every leaf. #551
+Hirano: You've done me such a lot of things, and I never asked for any. I'm asking for this. #552
+She could have picked him up under one arm. She went out to the back step instead, and did it on her fingers, and then on the wall with a nail. #553
+Koharu (neutral): Say it's not ten, say it's nine. Everybody out by six, plate off by seven. That's two hours in hand. Would you sign for two hours? #554
+Itsuki: It's more than you allow for anything else. #555
+Koharu (sad): Seven years I've waited for one of them to name something. Why couldn't it have been a shed? #556
+She put her head back in at the window. #557
+Koharu (angry): Six o'clock! And the barrow stops by the bed, pointing at the door! #558
+Hirano: Eh? Thank you. Pull that to, would you? She doesn't like a draught. #559
+It had got to the top of the lane before we did. All the way up, people were carrying their bedding back indoors. #560
+Koharu (neutral): Don't say anything. What are you taking? Everybody gets one barrow. #561
 Itsuki: There's nothing in sixteen that I know. #15
 Koharu (blush): Well, you can have something out of ours. Mum's only taking the curtains, she says she's not hemming them for a fish. #16
 We went up her stairs. I had a saw with me, as one does. #17
