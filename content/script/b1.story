@@ -1,4 +1,4 @@
-@ids 508
+@ids 529
 @title Significant Figures #1
 @recap Sayo turned Itsuki's four metres into forty, and his price for keeping quiet is one true answer a day. On their first dive the false figure was melting a hole in her floor, and afterwards one of his memories was gone. #2
 
@@ -453,19 +453,33 @@ Sayo (neutral): I was given a strip. I do not see who is supposed to be reading 
 It was sticking out of her pocket. She saw me looking and handed it over. It said, "High water 23:52, 1.7 m." #363
 Itsuki: That's going to happen anyway. #364
 Sayo (neutral): I have had my wish granted every year since I was twelve. I doubt that anyone else here can say so. #365
-Daigo (sad): Evening. Manabe's got Isobe at half nine and Urabe at eleven, and he's just rung his mum. He didn't say why. He said he was checking the line. #366
-Daigo (neutral): You've had divers before, Miss Tokiwa. What's it like for you? Having somebody come in? #367
-Sayo (neutral): They tell me that it is like being locked in a refrigerator with a reference section. #368
-Daigo (surprised): No, but for you. #369
-Sayo (neutral): The last but one took to wearing a scarf. She was very nice about it. She is in insurance now. #370
-Daigo (sad): Right. He's asked that wrong, hasn't he? He does that. Here, have an octopus ball. I've only licked the stick. #371
-She was so unprepared that she took it. Having no hand to spare, she stood it in the rain gauge. #508
-@hide daigo
-Rain ticked into the gauge. She had taken hold of her left cuff, with the watch inside it. #372
-Sayo (sad): There have been six. None went below the Shallows. It is not a thing that I do on purpose. #373
-Sayo (sad): I have read all the literature on trust. I have done the exercises. I once fell backwards at a conference. #374
+Sayo (neutral): Hold the umbrella. No, put it down, you will need both arms. Stand eighty centimetres behind me. #509
+Itsuki: What for? #510
+Sayo (neutral): You will go only as deep as I trust you, and I have until a quarter past ten to begin. I am going to fall over backwards. I did it once at a conference. #511
 Itsuki: Did they catch you? #375
 Sayo (neutral): I had put a mat down. #376
+There was no mat behind the shrine office. There was a puddle, with gravel in it. She crossed her arms on her chest, and I bent my knees. #512
+Sayo (neutral): Three. Two. One. #513
+A drum started up round the front. I studied the back of her collar, which had a name tape in it. #514
+Sayo (neutral): How far have I got? #515
+Itsuki: Your hair moved a bit. #516
+Sayo (angry): You gave me your whole head on Sunday, and you were terrified. It cannot be difficult. Three. Two. One. #517
+This time she tilted about as much as a gatepost does. Then her left foot shot out behind her, on its own authority, and came down on mine. #518
+Daigo (sad): Evening. Manabe's got Isobe at half nine and Urabe at eleven, and he's come round the back to ring his mum. Oh, is it falling? He can do falling! #519
+Sayo (neutral): I should be glad to see the technique. #520
+Daigo (laugh): Hold his octopus ball. There's no technique, Miss Tokiwa, you just assume there's somebody— #521
+@sfx splash
+I was two metres away, standing on one leg. #522
+Daigo (sad): No, that's fair. He didn't call for it. #523
+Sayo (surprised): You did not even look. Has that happened before? #524
+Daigo (neutral): About half the time. You keep that, he's got to go and find some trousers. #525
+@hide daigo
+She watched him all the way to the corner, mud from neck to heels, with plain envy. Then she stood the octopus ball in the rain gauge. #526
+Rain ticked into the gauge. She had taken hold of her left cuff, with the watch inside it. #372
+Sayo (sad): I have had six divers, and none went below the Shallows. #529
+Sayo (neutral): They tell me that it is like being locked in a refrigerator with a reference section. #368
+Sayo (sad): One took to wearing a scarf. I liked her very much, and it made no difference at all. #527
+Sayo (sad): I do not tell the foot to do that. I should like you to know. #528
 Sayo (sad): So I have acquired the finest diver in the world, by fraud, and it may be that he will stand in my lobby all summer with his coat on. #377
 Itsuki: Did any of them say goodbye? #501
 Sayo (sad): They were all most polite. They went to the Director and asked whether Isobe had a vacancy. The wall between our offices is only plywood. #502

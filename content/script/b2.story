@@ -1,4 +1,4 @@
-@ids 561
+@ids 580
 @title Unscheduled Load #1
 @recap Sayo dived alone, put out every light in town, and let Koharu take the blame. She is looking for someone under her floor, and Itsuki has not told her that his memories are going missing. #2
 
@@ -110,13 +110,26 @@ Sayo (neutral): It is the weekend. #88
 @ambience cicadas
 There are nine hundred and six electricity meters on Okinose. We settled for the thirty biggest. #89
 I pedalled. She sat behind with a clipboard, saying "Bell", and at each stop she slid off, opened a little door, and watched a wheel go round. #90
-Sayo (neutral): Mrs Nagi, at what time does your ice machine rest? #91
-Nagi: Half past nine! Why? Who wants to know? Is it the Board? #92
-Sayo (neutral): Every night? Including Fridays? #93
-Nagi: Every night! What are you up to, Sayo Tokiwa? You've got that look! You had it when you measured my cat! #94
+That worked until the fish shop. Mrs Nagi saw the clipboard, backed up against her little door, and spread out her apron. #562
+Nagi: It's broken! It's being painted! We haven't got one! #563
+Sayo (neutral): You have the largest ice machine on the street, Mrs Nagi. I cannot do without you. I need only thirty seconds. #564
+Nagi: Who sent you? Was it the Board? You've got that look! You had it when you measured my cat! #565
 Sayo (neutral): I have no recollection of your cat. #556
-Nagi: No! No, you wouldn't! You had it in a sling, and he was holding the— somebody was holding the other end! Take a sardine! Take two! Go away! #557
-Sayo wrote down half past nine. Then she stood looking at the fish scales in the window, with the pan swinging, for longer than the survey required. #558
+Nagi: No! You wouldn't! You had it in a sling, and he was holding the— oh, go on, then! Look! Send me to prison! #566
+She stood aside. Tied to the top of the meter with fishing line was a horseshoe magnet the size of a crab. #567
+Nagi: Five years! It was the winter the mackerel never came! I meant to take it off, and then I'd have had to explain why it went up! #568
+Nagi: I can't look that meter man in the face! I give him a lobster every quarter! He thinks I'm after him! #569
+Sayo timed the wheel. She lifted off the magnet, gave it to me, and timed the wheel again. #570
+Sayo (neutral): It makes no difference. This model is shielded. You have been paying in full. #571
+Nagi: I've what? #572
+Sayo (neutral): You are entirely honest. #573
+Nagi: Twenty lobsters! #574
+She had to be sat on a crate. Sayo waited for what she judged to be the length of the grief. #575
+Sayo (neutral): At what time does the machine rest? On a Friday, for instance? #576
+Nagi: Half past nine, same as any night! Why Friday? I've two crates of bream coming Friday! Nothing's going to happen to my bream? #577
+Sayo (neutral): I have no reason to expect so. #578
+Nagi: Well, that's good enough for me! If it was anyone else I'd get in extra ice! #579
+Sayo wrote down half past nine. At the door she turned round, and I thought that she was going to say something about ice, but she only gave back the magnet. #580
 The tram was put on charge at ten. The bathhouse pumps went off at nine. The school had a kiln, but it was between potters. #95
 She drew the town's whole use of power as a range of hills. Between half past nine and ten at night there was a narrow valley, and she kept going back to it. #96
 Itsuki: Is this really a hobby? #97

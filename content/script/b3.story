@@ -1,4 +1,4 @@
-@ids 521
+@ids 543
 @title Errata #1
 @recap The Board trims every forecast, so Sayo broadcasts the true ones from a transmitter that Itsuki carried up the shrine hill. She has been seen to laugh, and her charts now show a third signal. #2
 
@@ -17,33 +17,36 @@ Itsuki: What does it do? #8
 Sayo (neutral): I should prefer you to carry it without knowing. Then if you are caught you will be merely stupid. #9
 Itsuki: This is the question. #10
 Sayo (angry): I had hoped that you would squander that on geese again. #11
-Sayo (neutral): Very well. I shall give you why today, and you may see what on Wednesday. What was the reading that you brought up for this morning's tide? #12
-Itsuki: One point eight two. #13
-She handed me the Official Forecast, which comes over from the mainland every day with a crest on it, and is pinned up in the post office and the school. #14
-Itsuki: One point six seven. They've got it wrong. #15
-Sayo (neutral): Here is Tuesday's, and what you brought up for Tuesday. Here is last week. Here are the last three years. #16
-I'm not quick at sums, but it was the same sum every time. #17
+Sayo (neutral): Very well. You may have why today, and what on Wednesday. Give me the thing that you keep in the back of your notebook. #522
+I hadn't thought that she knew. The Official Forecast is pinned up daily in the post office, with a crest on it, and I'd been asking for the old ones. #523
+It was because of the small print at the bottom. "Reading obtained by I. Amagai." I had never obtained anything before. #524
+Itsuki: They're for my dad. For when I've told him. #525
+Sayo (sad): I was afraid that they might be. This is your first. What did you bring up for that Saturday? #526
+Itsuki: One point five. I'll know it when I'm ninety. #527
+Sayo (sad): Now read the large print. #528
+It said one point three five. I'd never once looked higher than my own name. #529
+Itsuki: I got it wrong? #530
+Sayo (angry): You did not. You have never been out by more than two centimetres. Try this morning's. #531
+I had fetched one point eight two, and it said one point six seven. I laid them all out along the desk. I'm not quick, but it was the same sum every time. #532
 Itsuki: They take off fifteen centimetres. #18
 Sayo (neutral): It is called the Reassurance Adjustment. There is a man whose whole job it is. #19
-Itsuki: Why? #20
-Sayo (neutral): If the forecast passes two metres on more than ten days in a year, the Board is obliged by law to raise the Ring. It would cost as much as an airport. #21
-Sayo (neutral): It has not passed two metres on more than nine days since the law was made. #22
-Itsuki: And the actual sea? #23
-Sayo (neutral): Thirty-one, last year. The sea has not been told. #24
-I thought about the cone, and the stepladder, and my nose. I thought about her lying in a tank twice a week being the entire Pacific. #25
-Itsuki: So I go in there and fetch it, correct to two centimetres, and then a man takes off fifteen. #26
-Sayo (sad): He does it very accurately. #27
-Sayo (neutral): They adjust the times, too, if a peak falls at an awkward hour. Night work is paid double. You will notice that nothing ever happens here on a Sunday. #28
-Itsuki: Doesn't the Director mind? #496
-Sayo (neutral): He minds in writing, on the first of every month. Then he goes round the gates and has them all shut fifteen centimetres early, and calls it a drill. #497
-Sayo (sad): But he cannot follow every old man down every flight of steps. #498
+Sayo (neutral): If the forecast passes two metres on more than ten days a year, the Board must raise the Ring. So it does so on nine. The sea managed thirty-one. #533
+Sayo (neutral): They move the times as well, if a peak falls at night. The Director shuts the gates early and calls it a drill, but he cannot shut the steps. #534
 Itsuki: Does it matter much? It's only this far. #29
 I showed her with my hands. She took hold of one of them and moved it a centimetre in. #30
 Sayo (sad): On the ninth of May Mr Hirano had himself carried down the outer steps with his nets, to the one that the forecast said would be dry. He is eighty-four. #31
 Sayo (sad): They got him out. It was his good hip. I had known the right figure for four days, and I had initialled the wrong one, because that is my job. #32
+Tomorrow's was in her tray, waiting to go across to the post office. I had it behind my back before I'd thought. #535
+Itsuki: Then don't initial it. We'll write and complain. #536
 Sayo (neutral): I have written to the Board sixty-two times. They send a card. #33
 She showed me one. It thanked her for her interest in tides. #34
-Sayo (neutral): So on the tenth of May I went to the library, the ordinary one, and asked for something on wireless. #35
+Sayo (neutral): If I refuse, they will send an analyst who does not, and I shall have to give up my key. I cannot be without my key. Please, Amagai. #537
+She held out her hand, and didn't reach. It took me a long while to give it to her, and it took her no time at all: S.T., very small. #538
+Sayo (sad): I can have your name left off. There is a form. #539
+Itsuki: Can you have yours left off? #540
+Sayo (neutral): No. #541
+Itsuki: Then leave it. I'd have liked you to do something, that's all. Besides letters. #542
+She said nothing, at some length. I found that I was looking at the coat hanger, and then at a library book on wireless, due back in May. #543
 Itsuki: It's a transmitter. #36
 Sayo (angry): That is Wednesday's. You are not to deduce things ahead of the schedule. #37
 Itsuki: Why can't we move it tonight? #38

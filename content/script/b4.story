@@ -1,4 +1,4 @@
-@ids 506
+@ids 526
 @title The Third Signal #1
 @recap Sayo's mother is awake inside the Sounder, and spent a year of her strength to stop Gate Nine. She has about thirty days left, and the only record of how she went down is behind a steel door. #2
 
@@ -202,19 +202,29 @@ He went away to his office by the corridor that goes past the steel door. I list
 @bg bathhouse day
 @music bathhouse-rules
 @ambience cicadas
-With the application in the out tray, she had nothing to do. It had never happened before, and she came round to the bathhouse to report it. #407
-Sayo (neutral): I have been to the office, and it is all done. I have been home, and it is all still there. It is ten past one. What do people do? #408
-Itsuki: In this? Lie on the floor. #409
-Sayo (neutral): To what end? #410
-Oda (neutral): Never mind to what end. Get down there and be quiet. Mind my feet, I'm pinning. #411
-I was standing on the low table in the late Mr Oda's wedding shirt. #412
+On Thursday afternoon I was standing on Mrs Oda's low table, being pinned into her late husband's wedding shirt. #507
 He had been a short man with an enormous neck, and I could turn round inside the collar. #476
+Sayo (smile): Good afternoon. I wish to reserve the women's bath for the first of September next year. Two persons. One will need a stool with a back. #508
+Oda (neutral): What two? #509
+Sayo (neutral): Myself and my mother. #510
+She had the exact money ready. She laid it on the counter in two piles, and Mrs Oda took the pins out of her mouth, one at a time. #511
+Oda (sad): Has Dr Kuroda said something? #512
+Sayo (neutral): No. I am not yet able to publish. #513
+Oda (angry): Then I don't take bookings. Pick that up. #514
+Sayo (surprised): You take them from the gate crews. The book is under the towels. #515
+Oda (angry): I laid my husband's place for a year and a half, madam, and nobody had the kindness to tell me to stop. I'll not help you lay one. #516
+Sayo (sad): He was dead, Mrs Oda. She has only been washed with a flannel for seven years, and she did so like it hot. #517
+I'd have left the room, but I was attached to the pincushion. #518
+Oda (sad): Forty-four degrees. She brought her own thermometer. In my house. #519
+Oda (sad): And if it comes round, and it's only you? #520
+Sayo (neutral): Then you may keep the deposit. #521
+Oda (angry): Then you'll come anyway, and I'll do your back, and you'll not sit in that house. Those are my terms. #522
+Sayo went over them for a catch, and nodded. The book stopped at December, so it had to go on the inside of the cover. #523
+Oda (angry): Now you've gone grey. Running about in this heat, hoping. You'll have the first afternoon off of your life, and you'll have it on that floor. #524
 Sayo lay down on the matting, parallel to the wall, with her arms by her sides. #413
-Sayo (neutral): Is this right? #414
-Oda (neutral): Not like that, you'll frighten the customers. Bend something. #415
-She bent a knee. The fan went to and fro. A wind chime that hadn't moved since Saturday hung in the doorway with its tongue out. #416
+The fan went to and fro. After a minute or two, without being told, she bent one knee. #525
 Sayo (neutral): There is a stain on your ceiling in the shape of Tasmania. #417
-Oda (smile): That's it. Now you're getting it. #418
+Oda (neutral): It's been there since before you were born. Leave it alone. #526
 Sayo (surprised): I have seen it before. I have seen it from exactly here. There was somebody's foot in my ribs, and I had been eating watermelon. #419
 Mrs Oda put a pin into me. #420
 Oda (neutral): All the children came here. It's a bathhouse. #421

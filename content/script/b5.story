@@ -1,4 +1,4 @@
-@ids 518
+@ids 538
 @title Borrowed Time #1
 @recap The perfect burglary went wrong at every step, but Sayo and Itsuki got away with a dive log that they cannot read. She lost her mother's stopped watch in the archive, and next morning it was on her desk, going. #2
 
@@ -555,17 +555,26 @@ Mrs Oda found that her clock had stopped altogether. #501
 So it was on my futon, at one in the morning, that she plugged the cartridge into a reader the size of a lunchbox, and we saw what we had stolen. #388
 @show sayo neutral
 It was gibberish, from edge to edge. It went on being gibberish for nine thousand screens. #389
-Itsuki: Is it broken? #390
-Sayo (neutral): It is enciphered. She did it to everything. She did it to the shopping. #391
-Itsuki: What's the password? #392
-Sayo (neutral): It will be a number, of twelve figures, that she thought nobody could forget. I have tried pi, e, and the mean height of the sea. #393
-Itsuki: Try your birthday. #394
-Sayo (sad): She was not sentimental. #395
-She tried it, though, when she thought I was looking at the fan. It wasn't. #396
-Sayo (neutral): Then the reader must go through them all, from nought. It can do half a million a second. It may take three weeks. #397
-Itsuki: We've got twenty-two days. #398
-Sayo (neutral): Yes. It is nice to have something in hand. #399
-We put it in the cupboard, under my jumpers, where it made a noise like someone very small knitting. #400
+Sayo (neutral): It is enciphered. She did it to the shopping. It will be a number of twelve figures, which she thought that nobody could forget. #519
+Itsuki: Can't the reader just try them all? #520
+Sayo (neutral): In three weeks. That is for strangers. I knew her for twelve years, and I shall need about five minutes. #521
+She tried pi, and the mean height of the sea. She tried the patent number of the hinge. Each time the reader gave a small, polite cough. #522
+By two o'clock she'd had sixty coughs, and had stopped telling me what they were. #523
+Itsuki: You haven't done your birthday. #524
+Sayo (neutral): It has only eight figures. #525
+Itsuki: You could put noughts in front. You did for the hinge. #526
+Sayo (angry): She was not sentimental. I am going to try the hinge backwards. #527
+Her right hand had gone round her bare wrist again. She was having to type with the other. #528
+Sayo (sad): I thought of it first. I thought of it on your shoulders. So long as I do not put it in, it may be that, and I have lost enough for one evening. #529
+Itsuki: I could do it. You could look at the fan, and I needn't say anything either way. #530
+Sayo (sad): I should hear it cough. #531
+I put my thumb over the little speaker. She considered the thumb. Then she wrote the date on the back of my hand, and turned round to face the fan. #532
+I did it carefully, and then I did it with the noughts behind. Both times it buzzed against my thumb like a fly. #533
+I hadn't thought about what came next. There were twenty-two days, and only one thing to do with them, and no way of doing it quietly. #534
+I gave her as long as I could. Then I set it going from nought, and it began making a noise like someone very small knitting. #535
+Sayo (sad): Yes. That is the sensible course. #536
+Sayo (tearful): It would have been a very weak password. I should have been ashamed of her. #537
+I shut it in the cupboard, under both my jumpers. You could still hear it. #538
 Sayo (neutral): The Director comes in at eight, even on Sundays. Mr Abe's report will be on his desk, with the watch on top of it. I shall be sent for at five past. #401
 Sayo (sad): If I am not allowed in the building, you will have to go on without me. I have written out what to do. It is mostly apologising to the bee man. #402
 Itsuki: This is the question. It's tomorrow. Are you frightened? #403

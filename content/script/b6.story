@@ -1,4 +1,4 @@
-@ids 511
+@ids 533
 @title Residuals #1
 @recap Sayo found out that the dives are taking Itsuki's memories, and stopped them. She told him that she pulled her mother's tether; what she told Koharu on the quay, to be slapped for it, she will not say. #2
 
@@ -123,27 +123,34 @@ I had, too. I'd have enjoyed it more if it hadn't been so much like watching som
 @bg sounder-hall lit
 @music three-burglars
 @ambience hum
-On Wednesday afternoon the Director held his inquiry into the burglary. It took place at a card table by the pool, and we were called in together, to save time. #388
-Exhibit A was on a saucer. #389
-Hatori (neutral): This is a bar of soap. It has been shaved down to ninety grams exactly, and the corners have been chamfered. Does either of you wish to say anything? #390
-Sayo (neutral): It is very neatly done. #391
-Hatori (neutral): I thought so. There are also three sets of footprints, or possibly five, and a fish fork. Four items are missing, from three different shelves. #392
-Sayo (surprised): Four? #393
-Hatori (sad): I kept that door shut for seven years, and it appears to have been opened by everyone I know in the course of one hour. #394
-Hatori (neutral): I find that the shelves fell by themselves, owing to a firework. I have some experience of findings. That concludes the inquiry. #395
+On Wednesday the Director held his inquiry into the burglary, at a card table by the pool. Exhibit A was on a saucer. #512
+Hatori (neutral): One bar of soap, of ninety grams, with the corners chamfered. Four items missing. Before I proceed, Mr Abe has asked to make a statement. #513
+Mr Abe stood up. He put his cap on the table, and his torch in the cap. #514
+Guard: I was on the roof, sir. Nobody put it in my head. I went up because I wanted to, and it was lovely, and I think I'd better go now. #515
+Guard: The torch sticks. You have to give it a little shake. If you'd tell the next man. #516
+He didn't look at Sayo. He had clearly been practising not looking at her all morning. #517
+I knew this bit. I'd stood beside her for it in the bathhouse, and again at Gate Nine. I looked at the floor, to give her somewhere private to fail. #518
+Sayo (angry): Director, it was I who— #519
+Hatori (angry): The inquiry is not taking questions. #520
+Sayo (surprised): It is not a question. I chamfered that— #521
+@sfx clank
+He had pushed the saucer off the table. He did it quite slowly, with one finger, looking straight at her. #522
+Hatori (neutral): The exhibit has fallen, and I missed your remark. Note: any employee heard to admit entering the archive is barred from this building. #523
+Sayo (tearful): I know that. He is not to give you his torch. I have let it happen once, and I will go on saying this until you run out of crockery. #524
 @music the-quiet
-He didn't get up, though. He turned the saucer round by the rim. #396
+There was only the cup left. The Director looked at it, and drew his papers toward him. #525
+Hatori (neutral): I find that Mr Abe was on the roof by my order, watching for sparks. I find that the shelves fell owing to a firework. I have some experience of findings. #526
+Guard: Was I, sir? Shall I be next year? #527
+Hatori (neutral): Annually. Take your hat. #528
+When he had gone, Sayo was still standing there with the rest of her sentence. #529
+Sayo (angry): I had got it out. I had got as far as the verb. #530
+Hatori (sad): You had. I was very proud not to hear it. #531
 Hatori (neutral): If a person had taken a certain cartridge, she would find it enciphered. She might get it open in time. I would ask her not to read it alone. #397
 Sayo (sad): Is it as bad as that? #398
 Hatori (sad): It is the finest thing that I ever saw anyone do. I have not been able to look at a wheelbarrow since. #399
 Hatori (neutral): A separate matter. You did not dive on Monday. I have had a memorandum about the water. #400
-Sayo (neutral): Yes. #401
-Hatori (neutral): I have been trying to stop those dives since the first of July, with all the powers of my office. I should be interested to know what I left out. #402
-Sayo (sad): So should I, Director. #403
-He looked at her for a while, and then at me, and something dawned on him that he evidently had no form for. The tips of his ears went red. #404
-Hatori (surprised): Ah. #405
-Sayo (angry): What? If you have a hypothesis, I wish that you would share it. #406
-Hatori (neutral): It is not a guardian's place. There was a pamphlet, but I never found the moment. Amagai, it is Wednesday. #407
+Sayo (sad): I cannot add to it. #532
+Hatori (neutral): I do not ask you to. I have had it framed. Amagai, it is Wednesday. #533
 I'd said it five times by then, and it had got quite smooth. But I had never had to say it with her standing next to me, not breathing. #408
 Itsuki: No. #409
 Hatori (sad): No. Mind the step. #410

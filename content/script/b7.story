@@ -1,4 +1,4 @@
-@ids 496
+@ids 513
 @title Ninety-Seven Point Three #1
 @recap The log says that Itsuki drowned, and was rebuilt in thirds from three friends' memories, with a small gap that he filled himself. He has chosen to go on, and Sayo says that she has found a dive that will cost him nothing. #2
 
@@ -10,22 +10,24 @@
 Sayo (neutral): The deeper you go, the more you lose, and you go as deep as I trust you. We have three days in which to lower my opinion. #3
 She had drawn a tall thermometer on the blackboard, labelled it TRUST, and coloured it in. #4
 Sayo (neutral): I had hopes of the five weeks' lying. Unfortunately I find that I understand it. You will have to do something fresh. #5
-Itsuki: Such as? #6
-Sayo (neutral): I cannot tell you, or it will be cooperation. #7
-So I went out and came in again twenty minutes late. #8
-Sayo (sad): You have been standing in the corridor. I could see your feet. #9
-I moved her ruler to the other side of the blotter. I said "approximately" four times. I told her that I'd always thought the dolphin was rather sweet. #10
-Sayo (neutral): That is better. I felt something then. Go on. #11
-Itsuki: I think there might be something in horoscopes. #12
-Sayo (neutral): There is. I put it there. #13
-Itsuki: I once read the end of a book first. #14
-Sayo (neutral): So does everybody. It is where the index is. #15
-Daigo (neutral): If Manabe could come in here. He's been let down by a lot of people, and what they generally do is borrow money. #16
-I borrowed five hundred yen. We all stood there. #17
-Sayo (angry): You are going to pay it back. It is all over your face. #18
-Daigo (neutral): Or he could be seen with another woman. #19
-Sayo (surprised): Which? #20
-Daigo (neutral): Any, really. It's the being seen. #21
+Sayo (neutral): I have it prepared. I am going to fall over backwards, and you are going to promise to catch me, and not. #497
+Itsuki: This is a concrete floor. #498
+Sayo (neutral): It needs to be memorable. Manabe is here to see fair play, and to telephone. #499
+Daigo (sad): He'd like it minuted that he's against this fixture. #500
+Itsuki: You can't even do it. At the Star Festival you stood on my foot. #501
+Sayo (angry): You insisted on this dive. If a lump on my head will save you a single memory, you will kindly supply it. #502
+I couldn't find anything wrong with that. I got behind her, and put my hands in my pockets, and took hold of the linings. #503
+Itsuki: I'll catch you. #504
+Sayo (neutral): Thank you. Three. Two. One. #505
+I was counting on the foot. I watched it the whole way, and it never stirred. She went over like a plank, with her eyes shut and her face perfectly calm. #506
+@shake
+There was a ripping noise. #507
+Daigo (surprised): And he's held it! Ten centimetres off the ground! He's brought the pockets with him! #508
+Sayo (angry): You were given one instruction. #509
+Itsuki: You didn't put your foot out! You knew I wasn't going to catch you, and you didn't put your foot out! #510
+Sayo (sad): I knew that you had agreed not to. It seems that the foot knew better. #511
+I stood her up again. It took longer than it need have, on both sides. #512
+Daigo (neutral): There's jealousy, if you want something with no falling. It did for Manabe's auntie. He'd only have to be seen with somebody. #513
 I went across the road and was seen with Mrs Nagi for a quarter of an hour. When I got back, Sayo had snapped a pencil, and was looking at it with interest. #22
 Sayo (surprised): She is sixty-three, and she was showing you a halibut. I knew that it was an exercise. I had synchronised our watches. #23
 Itsuki: Did it go down? #24

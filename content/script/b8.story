@@ -1,4 +1,4 @@
-@ids 511
+@ids 528
 @title One True Answer #1
 @recap Itsuki worked out that Sayo has always meant to take her mother's place, and she admitted that she does not want to. Locked out of the hall with a typhoon coming, they have one night, a bathhouse keeper, Daigo and a crab. #2
 
@@ -128,16 +128,24 @@ She leaned over and put her left arm down on the pillow, so that the watch was n
 Sayo (sad): You used to do this when I could not sleep. You said that it was to keep the arm out of the way. I have been meaning to return it. #490
 @sfx watch-tick
 Sayo (neutral): That concludes the report. #98
-Dr Kuroda was waiting in the corridor. She let Sayo go by, and put her arm across the doorway. #99
-Kuroda: She's asked me whether the other bed is free. Long term. Is she expecting you to have a relapse? #100
-Itsuki: No, it's all fixed. I'm not going to lose anything. #101
-Kuroda: Who says so? #506
-Itsuki: She does. I asked her properly. She can't lie, Doctor, she goes a funny colour. #507
-Kuroda: She's had her teeth seen to. She's asked me how often you turn a patient of forty-eight kilos. Her mother weighs forty-three. #508
-Itsuki: She's very thorough. #509
-Kuroda: I've known that girl since she was a minute old, and she has never once said goodbye to me. She's done it three days running. #510
-I remember feeling sorry for her. It must be hard, I thought, to be a doctor, and not be able to see a person happy without looking for the cause. #511
-Kuroda: Well, you know her best. She wanted to know if it got the morning sun. #102
+Dr Kuroda was waiting in the corridor with her arm across it, and a small card between two fingers. #512
+Kuroda: Flu jab. Ninth of October, ten o'clock. Say you'll be there. #513
+Sayo (neutral): I expect to be in the building. #514
+Kuroda: That's not what I asked. You'll walk in at that door and roll up your own sleeve. Say it. #515
+Sayo (neutral): You have never given me a card before. #516
+Kuroda: You've never asked if the other bed's free before. Or how often I'd turn a patient of forty-eight kilos. Your mother's forty-three. #517
+Sayo looked at the card. She had begun to go the colour that she went over the nought. #518
+Kuroda: I've got all day. I was the first person who ever slapped you. Ninth of October. #519
+Another ten seconds would have done it. I've asked them both since, and they agree. #520
+But I could see that she was being bullied, and I've always been quick to help. #521
+Itsuki: It's needles, isn't it? It's all right, Doctor. Give it to me, I'll see that she gets there. #522
+I took it out of her fingers. I believe that I winked. #523
+Sayo (sad): Thank you, Amagai. You are always so useful. #524
+She ducked under the arm, and went out by the side door. #525
+@hide sayo
+Kuroda: I broke two ribs getting blood to that brain. #526
+Itsuki: It's all fixed, honestly. I asked her properly. Nobody's going to need the bed. #527
+Kuroda: She wanted to know if it got the morning sun. #528
 
 == dry-land
 @date 27 August

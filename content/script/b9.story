@@ -1,4 +1,4 @@
-@ids 550
+@ids 567
 @title Soundings #1
 @recap On the night of the typhoon Itsuki swam his forty metres, and he and Sayo reached the floor of the Sounder. They named the minute that saved the town, and found Reiko, with one tether too few. #2
 
@@ -31,13 +31,24 @@ Tamura: We'll only be a few more hours, Miss Tokiwa. The Satos have nearly dug o
 Sayo (neutral): If there is a siren, how long will you need? #16
 Nagi: We did it in half an hour last time, and that was from bed! #17
 Sayo (neutral): Then keep your boots on, and point the prams at the embankment. I shall try to get you half an hour. #18
-I helped her down. She stood looking along the street, at all the little pegged-out faces. #19
-Sayo (sad): If the surge comes over the Ring, it will fill the island. The only cure is to open one gate, and let the top of it off into somewhere empty. #20
-Itsuki: Here. #21
+I helped her down. We had nearly reached the embankment when Mr Tamura came trotting after us, wiping his hands. #551
+Tamura: Miss Tokiwa, I don't like to ask. It's only that you've such an eye. I've put my shelf back up, and I can't tell if it's straight. #552
+His kitchen had three walls. He had scrubbed one of them, and on the clean part was a plank, with a teapot on it. #553
+Tamura: It won't come as high as that, will it? Tonight? I thought if I put it well up. #554
+She had only been asked about a shelf. I saw her find the accurate answer, and look at it, and leave it where it was. #555
+Sayo (sad): It will be several metres under, Mr Tamura. If the surge tops the Ring it fills the island, unless a gate is opened and it is let off into somewhere empty. #556
+Tamura: Oh. Oh, I see. And we've just got it so nice and empty. #557
+Sayo (sad): It can be done only once. Five minutes early, and this is full before the peak. Somebody must go to the bottom of the Sounder and name the minute. #558
+Sayo (sad): It will not be an accident, this time. It will be me. I should not like you to hear it from someone else, and to have gone on giving me the bench. #559
+His chin went. He looked about for some syrup to blame, and there wasn't any nearer than the high street. #560
+Tamura: All the way down there? In the cold? Oh, you poor child. Have you had any lunch? #561
+Sayo (surprised): You have not understood. I am going to drown your kitchen. #562
+Tamura: No, I have. I'll just take the teapot, then. But is it straight? I'd like to think of it being straight. #563
+She went back three paces, and shut one eye. #564
+Sayo (tearful): Up two millimetres on the left. #565
+He folded a tram ticket and pushed it under the end. She had him try it both ways, and didn't speak again until we were out in the street. #566
 Sayo (sad): Isobe has made the one hole in the world that is the right size. I expect that she has noticed. I saw her greasing the crank. #22
-Sayo (neutral): But it can be done only once. Five minutes early, and it is full before the peak. Five minutes late, and there is no need to bother. #23
-Itsuki: And the right minute's at the bottom of the Sounder. #24
-Sayo (neutral): Anything that big goes straight through me. My mother will have it. #25
+She looked back along the washing lines. Somebody had started peeling potatoes for supper. #567
 Sayo (angry): I could have told them eleven o'clock. They would have gone, for a number. I had it in my mouth, and it would have been only the second of my life. #26
 @choice #27
 * [+5] "They'll need to believe the real one." #28
