@@ -1,4 +1,4 @@
-import { unionRanges } from '@tidelock/story/runtime';
+import { unionRanges, type SerialRange } from '@tidelock/story/runtime';
 import { CHAPTER_STATES, unionIds, type Progress } from '../records/progress';
 import type { SaveSlot } from '../records/reading';
 import { buildTables, type ReadingData } from '../records/reading-data';
@@ -27,13 +27,24 @@ function pickNewerRecord(left: Stamped<unknown>, right: Stamped<unknown>): Stamp
   return getSortKey(right) > getSortKey(left) ? right : left;
 }
 
+/** Most chapters are the same on both sides. Returning `left` spares a sort, and the app a write. */
+function mergeRanges(left: SerialRange[], right: SerialRange[]): SerialRange[] {
+  const areEqual =
+    left.length === right.length &&
+    left.every((range, index) => range[0] === right[index]?.[0] && range[1] === right[index][1]);
+  return areEqual ? left : unionRanges(left, right);
+}
+
 function mergeProgress(left: Progress, right: Progress): Progress {
   // Comparing the flags breaks a tie on `updatedAt` the same way on every device.
-  const getSortKey = ({ updatedAt, choiceFlags }: Progress) =>
-    `${updatedAt} ${Object.entries(choiceFlags).sort().join()}`;
-  const { choiceFlags, updatedAt } = getSortKey(right) > getSortKey(left) ? right : left;
+  const describeFlags = ({ choiceFlags }: Progress) => Object.entries(choiceFlags).sort().join();
+  const isRightNewer =
+    left.updatedAt === right.updatedAt
+      ? describeFlags(right) > describeFlags(left)
+      : right.updatedAt > left.updatedAt;
+  const { choiceFlags, updatedAt } = isRightNewer ? right : left;
   return {
-    readLineIds: mergeMaps(left.readLineIds, right.readLineIds, unionRanges),
+    readLineIds: mergeMaps(left.readLineIds, right.readLineIds, mergeRanges),
     choiceFlags,
     chapterStates: mergeMaps(left.chapterStates, right.chapterStates, (a, b) =>
       CHAPTER_STATES.indexOf(b) > CHAPTER_STATES.indexOf(a) ? b : a,
