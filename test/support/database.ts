@@ -20,7 +20,14 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
   return {
     url,
     async drop() {
-      await runStatement(replaceDatabaseName(url, 'postgres'), `DROP DATABASE ${name} (FORCE)`);
+      const maintenanceUrl = replaceDatabaseName(url, 'postgres');
+      // FORCE would also signal autovacuum, which only a superuser may do.
+      await runStatement(
+        maintenanceUrl,
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+        [name],
+      );
+      await runStatement(maintenanceUrl, `DROP DATABASE ${name}`);
     },
   };
 }
