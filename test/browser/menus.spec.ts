@@ -47,3 +47,26 @@ test('the dev panel opens a locked chapter with given flags', async ({ app, page
   await page.getByTestId('slot-1').click();
   await expect(page.getByTestId('slot-1')).toHaveAccessibleName(/The Folded Edge.*Closeness 72/);
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a pinch zooms the picture', async ({ app, page }) => {
+    const device = await prepareDevice('prologue');
+    device.readUntil(({ line }) => line.cgId);
+    await app.launch(device);
+    await app.press('Gallery', 'The Ring');
+    const picture = page.getByTestId('viewer-picture');
+    await picture.waitFor();
+    await app.waitForFrames();
+    const session = await page.context().newCDPSession(page);
+    for (const [index, spread] of [30, 50, 70, 90, 120, 150].entries()) {
+      const touchPoints = [-spread, spread].map((offset, id) => ({ id, x: 195, y: 420 + offset }));
+      await session.send('Input.dispatchTouchEvent', {
+        type: index === 0 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await expect.poll(async () => (await picture.boundingBox()).width).toBeGreaterThan(600);
+  });
+});

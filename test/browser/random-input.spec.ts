@@ -1,5 +1,6 @@
-import { selectContinueReading } from '@tidelock/app/store/profile/selectors';
+import { selectContinueReading, selectKnownSecrets } from '@tidelock/app/store/profile/selectors';
 import { mergeReadingData } from '@tidelock/shared';
+import { builtStory } from '../support/built-story';
 import { launchHeadlessApp } from '../support/headless-app';
 import { MemoryStorage } from '../support/memory-storage';
 import { createSeededRandom } from '../support/seeded-random';
@@ -30,6 +31,7 @@ async function sendInputs(numbers) {
       if (waitedMs > 5000) return false;
       await sleep(50);
     }
+    window.seenText = `${window.seenText ?? ''}${document.body.textContent}`;
     const pick = (items) => items[Math.floor(number / 4) % items.length];
     if (number % 4 === 0) {
       for (const type of ['keydown', 'keyup']) {
@@ -50,6 +52,19 @@ async function launchFromBrowserStorage(page) {
   });
 }
 
+/** Lists the answers that any screen has shown since the last call, and that `device` does not know. */
+async function listLeakedAnswers(page, device) {
+  const menuText = JSON.parse(await builtStory.readFile('en/menu'));
+  const unknownAnswers = builtStory.index.secrets
+    .filter((secret) => !selectKnownSecrets(device.getState()).includes(secret))
+    .map(({ id }) => menuText[`secret.${id}.answer`]);
+  return page.evaluate((answers) => {
+    const { seenText } = window;
+    window.seenText = '';
+    return answers.filter((answer) => seenText.includes(answer));
+  }, unknownAnswers);
+}
+
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const [seed, chapterId] of [
@@ -58,7 +73,7 @@ for (const [seed, chapterId] of [
   [3, 'b1'],
   [4, 'c1'],
 ]) {
-  test(`${INPUTS_PER_SEED} random taps, keys, reloads and network changes lose nothing (seed ${seed})`, async ({
+  test(`${INPUTS_PER_SEED} random taps, keys, reloads and network changes lose and leak nothing (seed ${seed})`, async ({
     app,
     page,
   }) => {
@@ -78,7 +93,11 @@ for (const [seed, chapterId] of [
         ),
       ).toBe(true);
 
+      // Leaving the foreground stores everything.
+      await app.setForeground(false);
       const current = await launchFromBrowserStorage(page);
+      await app.setForeground(true);
+      expect(await listLeakedAnswers(page, current)).toEqual([]);
       const { readLineIds, unlockedCgIds } = mergeReadingData(
         previous.getData(),
         current.getData(),
