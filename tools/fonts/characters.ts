@@ -33,10 +33,12 @@ export function collectLocaleText(
   const interfaceText = JSON.stringify(
     JSON.parse(readTextFile(join(ASSETS_DIRECTORY, `../locales/${locale}.json`))),
   );
-  const menuText = [
+  const writtenText = [
     interfaceText,
     ...listDateSamples(locale),
     ...listMenuTextKeys(story).map((key) => table[key] ?? ''),
   ].join('');
+  // Overlines are drawn in capitals.
+  const menuText = writtenText + writtenText.toUpperCase();
   return { allText: menuText + Object.values(table).join(''), menuText };
 }
