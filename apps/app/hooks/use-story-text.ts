@@ -30,26 +30,37 @@ export function useHeroineName() {
 export const joinLabels = (...labels: (string | number | null | false | undefined)[]) =>
   labels.filter(Boolean).join(' · ');
 
+/** Returns a function that names a chapter by route and number, which spoils nothing. */
+export function useChapterPosition() {
+  const { t } = useTranslation();
+  const getHeroineName = useHeroineName();
+  return (chapterId: ChapterId) => {
+    const heroineName = getHeroineName(getRouteId(chapterId));
+    const number = getChapterNumber(chapterId);
+    const ordinal = number === 0 ? t('common.prologue') : t('common.chapter', { number });
+    return {
+      heroineName,
+      /** "Chapter 3" */
+      ordinal,
+      /** "Koharu · Chapter 3" */
+      position: joinLabels(heroineName, ordinal),
+    };
+  };
+}
+
 /** The only source of chapter titles, so that an unopened chapter's title is never shown. */
 export function useChapterLabels(chapterId: ChapterId) {
-  const { t } = useTranslation();
   const title = useAppSelector((state) =>
     selectHasOpenedChapter(state, chapterId)
       ? lookUpText(state.story.menuText, state.story.index.chapters[chapterId].titleKey).text
       : null,
   );
-  const heroineName = useHeroineName()(getRouteId(chapterId));
-  const number = getChapterNumber(chapterId);
-  const ordinal = number === 0 ? t('common.prologue') : t('common.chapter', { number });
-  const position = joinLabels(heroineName, ordinal);
+  const labels = useChapterPosition()(chapterId);
+  const { heroineName, ordinal, position } = labels;
   return {
+    ...labels,
     title,
-    heroineName,
-    /** "Chapter 3" */
-    ordinal,
-    /** "Koharu · Chapter 3" */
-    position,
     /** "Koharu · 3 · Salvage Rights", or `position` while the title is hidden. */
-    full: title ? joinLabels(heroineName, number || ordinal, title) : position,
+    full: title ? joinLabels(heroineName, getChapterNumber(chapterId) || ordinal, title) : position,
   };
 }

@@ -1,8 +1,8 @@
 import {
   applyFlagDelta,
   DEPTH_FLAG,
-  getAffinity,
   getAffinityFlag,
+  getAffinityWithBonus,
   getRouteId,
   getSynchroDepth,
   listConditionFlags,
@@ -49,8 +49,7 @@ function listTransitions(
       .map((option) => [option.target, applyFlagDelta(flags, option.flagDelta)]);
   }
   if (line.type === 'synchro') {
-    const affinity =
-      getAffinity(flags, getRouteId(line.chapterId)) + (flags[SYNCHRO_BONUS_FLAG] ?? 0);
+    const affinity = getAffinityWithBonus(flags, getRouteId(line.chapterId));
     return [[index + 1, { ...flags, [DEPTH_FLAG]: getSynchroDepth(affinity) }]];
   }
   return [

@@ -32,6 +32,11 @@ export function getAffinity(flags: Flags, routeId: RouteId | null): number {
   return routeId ? (flags[getAffinityFlag(routeId)] ?? 0) : 0;
 }
 
+/** The value that decides a Synchro scene's depth. */
+export function getAffinityWithBonus(flags: Flags, routeId: RouteId | null): number {
+  return getAffinity(flags, routeId) + (flags[SYNCHRO_BONUS_FLAG] ?? 0);
+}
+
 /** Returns the route picked at the prologue's last choice. */
 export function getChosenRouteId(flags: Flags): RouteId | null {
   return ROUTE_IDS.find((routeId) => flags[getKeelFlag(routeId)]) ?? null;

@@ -2,7 +2,7 @@ import { getStop, type ChapterScript, type Stop } from './chapter';
 import {
   applyFlagDelta,
   DEPTH_FLAG,
-  getAffinity,
+  getAffinityWithBonus,
   getSynchroDepth,
   meetsCondition,
   SYNCHRO_BONUS_FLAG,
@@ -54,8 +54,7 @@ export function getCurrentStop(script: ChapterScript, run: Run): Stop {
 }
 
 function measureSynchroAffinity(run: Run): number {
-  const flags = getRunFlags(run);
-  return getAffinity(flags, getRouteId(run.chapterId)) + (flags[SYNCHRO_BONUS_FLAG] ?? 0);
+  return getAffinityWithBonus(getRunFlags(run), getRouteId(run.chapterId));
 }
 
 export function getSynchroAffinity(run: Run): number {
